@@ -1,0 +1,132 @@
+import * as z from "zod";
+
+import { leads } from "../leads/lead";
+import { profiles } from "../people/profile";
+import {
+  baseFields,
+  baseFilters,
+  type RecordKind,
+  trackedColumns,
+  type ValuesOf,
+} from "../records/kind";
+import { latestFirst } from "../records/order";
+import type { FieldProblems } from "../refusal";
+import { flag, id, instant, limits, optionalInstant, optionalText } from "../values/schemas";
+import { searchText } from "../values/search";
+
+export const followUpStatuses = ["pending", "done", "rescheduled", "cancelled"] as const;
+
+const fields = {
+  lead_id: id,
+  status: z.enum(followUpStatuses),
+  next_at: instant,
+  assigned_to: id,
+  notes: optionalText(limits.longText),
+  is_visit: z.boolean(),
+  checkin_lat: z.number().min(-90).max(90).nullable(),
+  checkin_lng: z.number().min(-180).max(180).nullable(),
+  checkin_at: optionalInstant,
+  ...baseFields,
+};
+
+const columns = { ...trackedColumns, ...fields, kind: z.enum(["fresh", "repeat"]) };
+
+const record = z
+  .object({
+    ...columns,
+    assigned_to_name: z.string(),
+    parent_name: z.string(),
+    /** The lead's company, or its category when it has none. */
+    parent_detail: z.string().nullable(),
+    parent_phone: z.string().nullable(),
+    parent_archived: z.boolean(),
+  })
+  .meta({ id: "FollowUp" });
+
+const filters = z.object({
+  ...baseFilters,
+  lead_id: id.optional(),
+  kind: columns.kind.optional(),
+  status: fields.status.optional(),
+  assigned_to: id.optional(),
+  /** Pending or rescheduled. */
+  open: flag.optional(),
+  from: instant.optional(),
+  before: instant.optional(),
+});
+
+export type FollowUp = z.infer<typeof record>;
+export type FollowUpFields = ValuesOf<typeof fields>;
+export type FollowUpFilters = z.infer<typeof filters>;
+
+export const exactFollowUpFilters = ["lead_id", "kind", "status", "assigned_to"] as const;
+
+export function isToDo({ status }: Partial<Pick<FollowUp, "status">>): boolean {
+  return status === "pending" || status === "rescheduled";
+}
+
+export function followUpKind(leadHasOne: boolean): FollowUp["kind"] {
+  return leadHasOne ? "repeat" : "fresh";
+}
+
+type Draft = Partial<FollowUpFields>;
+
+/** Judged only when the plan changes, so that an overdue follow-up's notes can still be edited. */
+function checkPlan(draft: Draft, previous: FollowUp | null, savedAt: string): FieldProblems {
+  const replanned = draft.next_at !== previous?.next_at || draft.status !== previous?.status;
+  const past = draft.next_at !== undefined && draft.next_at <= savedAt;
+  return replanned && isToDo(draft) && past ? { next_at: "not_in_future" } : {};
+}
+
+function checkCheckIn(draft: Draft, previous: FollowUp | null): FieldProblems {
+  if (previous?.checkin_at) {
+    const names = ["is_visit", "checkin_at", "checkin_lat", "checkin_lng"] as const;
+    const changed = names.filter((name) => draft[name] !== previous[name]);
+    return Object.fromEntries(changed.map((name) => [name, "locked"]));
+  }
+  const { checkin_lat: lat, checkin_lng: lng } = draft;
+  if (lat === null && lng !== null) return { checkin_lat: "required" };
+  if (lng === null && lat !== null) return { checkin_lng: "required" };
+  return !draft.is_visit && (lat !== null || draft.checkin_at) ? { is_visit: "required" } : {};
+}
+
+export const followUps: RecordKind<FollowUp, FollowUpFields, FollowUpFilters> = {
+  entity: "follow_up",
+  path: "/follow-ups",
+  fields,
+  columns,
+  record,
+  filters,
+  links: { lead_id: "lead" },
+  defaults: ({ profile }) => ({ status: "pending", assigned_to: profile.id, is_visit: false }),
+  check: (draft, previous, { savedAt }) => ({
+    ...checkPlan(draft, previous, savedAt),
+    ...checkCheckIn(draft, previous),
+    ...(previous && draft.lead_id !== previous.lead_id && { lead_id: "locked" }),
+  }),
+  derive: ({ checkin_at, checkin_lat }, _previous, { savedAt }) => ({
+    checkin_at: checkin_at ?? (checkin_lat === null ? null : savedAt),
+  }),
+  labels: (followUp, lookup) => {
+    const lead = lookup(leads, followUp.lead_id);
+    return {
+      assigned_to_name: lookup(profiles, followUp.assigned_to)?.full_name,
+      parent_name: lead && leads.title(lead),
+      parent_detail: lead?.company_name ?? lead?.category,
+      parent_phone: lead?.phone,
+      parent_archived: lead?.archived,
+    };
+  },
+  assignees: (followUp) => [followUp.assigned_to],
+  title: (followUp) => followUp.parent_name,
+  searchText: (followUp) => searchText([followUp.notes]),
+  sortKey: (followUp) =>
+    isToDo(followUp) ? `0${followUp.next_at}` : `1${latestFirst(followUp.next_at)}`,
+  matches: (followUp, wanted) =>
+    exactFollowUpFilters.every((name) => !wanted[name] || wanted[name] === followUp[name]) &&
+    (wanted.open === undefined || wanted.open === isToDo(followUp)) &&
+    (!wanted.from || followUp.next_at >= wanted.from) &&
+    (!wanted.before || followUp.next_at < wanted.before) &&
+    // An archived lead keeps its history, but takes its follow-ups out of everyone's day.
+    (wanted.lead_id !== undefined || !followUp.parent_archived),
+};

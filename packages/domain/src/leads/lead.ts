@@ -1,0 +1,93 @@
+import * as z from "zod";
+
+import { profiles } from "../people/profile";
+import {
+  baseFields,
+  baseFilters,
+  type RecordKind,
+  trackedColumns,
+  type ValuesOf,
+} from "../records/kind";
+import { latestFirst } from "../records/order";
+import {
+  email,
+  id,
+  limits,
+  optionalPhone,
+  optionalText,
+  orBlank,
+  phone,
+  requiredText,
+  text,
+} from "../values/schemas";
+import { searchText } from "../values/search";
+
+export const leadSources = ["walk_in", "referral", "web", "event", "cold_call", "other"] as const;
+export const leadRatings = ["hot", "warm", "cold"] as const;
+export const leadStatuses = ["new", "contacted", "qualified", "converted", "lost"] as const;
+
+const fields = {
+  first_name: requiredText(limits.name),
+  last_name: optionalText(limits.name),
+  phone,
+  email: orBlank(email),
+  designation: optionalText(limits.shortText),
+  company_name: optionalText(limits.shortText),
+  company_address: optionalText(limits.shortText),
+  industry: optionalText(limits.shortText),
+  source: z.enum(leadSources),
+  category: requiredText(limits.shortText),
+  rating: z.enum(leadRatings),
+  status: z.enum(leadStatuses),
+  reference_name: optionalText(limits.name),
+  reference_phone: optionalPhone,
+  notes: optionalText(limits.longText),
+  assigned_to: id.nullable(),
+  ...baseFields,
+};
+
+const columns = { ...trackedColumns, ...fields };
+
+const record = z
+  .object({ ...columns, assigned_to_name: z.string().nullable() })
+  .meta({ id: "Lead" });
+
+const filters = z.object({
+  ...baseFilters,
+  status: fields.status.optional(),
+  rating: fields.rating.optional(),
+  source: fields.source.optional(),
+  category: fields.category.optional(),
+  /** A rating, a source or a category. */
+  classification: text(limits.shortText).optional(),
+  assigned_to: id.optional(),
+});
+
+export type Lead = z.infer<typeof record>;
+export type LeadFields = ValuesOf<typeof fields>;
+export type LeadFilters = z.infer<typeof filters>;
+
+/** The filters that ask for one value of the column of their name. */
+export const exactLeadFilters = ["status", "rating", "source", "category", "assigned_to"] as const;
+
+export const leads: RecordKind<Lead, LeadFields, LeadFilters> = {
+  entity: "lead",
+  path: "/leads",
+  fields,
+  columns,
+  record,
+  filters,
+  defaults: ({ profile }) => ({ status: "new", assigned_to: profile.id }),
+  labels: (lead, lookup) => ({
+    assigned_to_name: lead.assigned_to && lookup(profiles, lead.assigned_to)?.full_name,
+  }),
+  assignees: (lead) => (lead.assigned_to ? [lead.assigned_to] : []),
+  title: (lead) => [lead.first_name, lead.last_name].filter(Boolean).join(" "),
+  searchText: (lead) =>
+    searchText([lead.first_name, lead.last_name, lead.company_name], [lead.phone]),
+  sortKey: (lead) => latestFirst(lead.created_at),
+  matches: (lead, wanted) =>
+    exactLeadFilters.every((name) => !wanted[name] || wanted[name] === lead[name]) &&
+    (!wanted.classification ||
+      [lead.rating, lead.source, lead.category].includes(wanted.classification)),
+};

@@ -1,0 +1,23 @@
+import type { BaseRecord, ListedKind } from "./kind";
+
+/** A part of a sort key that puts later instants or dates first. */
+export function latestFirst(instant: string): string {
+  return instant.replace(/\D/g, "").replace(/\d/g, (digit) => String(9 - Number(digit)));
+}
+
+/** A string whose plain order is the record's place in its list. */
+export function placeOf<R extends BaseRecord>(
+  kind: Pick<ListedKind<R>, "sortKey">,
+  record: R,
+): string {
+  return `${kind.sortKey(record)}\0${record.id}`;
+}
+
+export function inOrder<R extends BaseRecord>(
+  kind: Pick<ListedKind<R>, "sortKey">,
+  records: Iterable<R>,
+): R[] {
+  return Array.from(records, (record) => ({ record, place: placeOf(kind, record) }))
+    .sort((a, b) => (a.place < b.place ? -1 : 1))
+    .map(({ record }) => record);
+}

@@ -1,0 +1,59 @@
+import { plainCharacters } from "./characters";
+import { digitsOf, phoneSpellings, readPhone, type Region } from "./phone";
+
+/** Letters that Unicode does not take apart into a base and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  þ: "th",
+  ø: "o",
+  đ: "d",
+  ð: "d",
+  ł: "l",
+  ħ: "h",
+  ı: "i",
+  ŋ: "n",
+  ŧ: "t",
+  ə: "e",
+  ς: "σ",
+};
+
+// Accents and the optional vowel points of Hebrew and Arabic. Other marks, such as Devanagari's
+// vowel signs, spell the word and stay.
+const ACCENTS = /[\u0300-\u036f\u0591-\u05bd\u064b-\u0652]/g;
+const APOSTROPHES = /['`´‘’‛′ʹʻʼ＇]/g;
+const PHONE_PART = /^[(+]*\d[\d()./-]*$/;
+
+/** Text as search compares it: no case, accents or apostrophes. */
+export function fold(text: string): string {
+  return plainCharacters(text.replace(APOSTROPHES, ""))
+    .toLowerCase()
+    .normalize("NFD")
+    .replace(ACCENTS, "")
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .normalize("NFC");
+}
+
+function wordsOf(text: string): string[] {
+  return fold(text)
+    .split(" ")
+    .filter(Boolean)
+    .map((word) => (PHONE_PART.test(word) ? digitsOf(word) : word));
+}
+
+/** What a record is found by. The server stores it, and the app works it out when offline. */
+export function searchText(names: (string | null)[], phones: (string | null)[] = []): string {
+  return [
+    ...wordsOf(names.join(" ")),
+    ...phones.flatMap((phone) => (phone ? phoneSpellings(phone) : [])),
+  ].join(" ");
+}
+
+/** The pieces that a record's search text must all contain. */
+export function searchWords(query: string, region: Region): string[] {
+  const phone = /\p{L}/u.test(query) ? null : readPhone(query, region);
+  if (!phone) return wordsOf(query);
+  // Without a plus these may be the last digits of a foreign number, so no country is assumed.
+  return [query.includes("+") ? digitsOf(phone.number) : phone.nationalNumber];
+}
