@@ -1,0 +1,85 @@
+import pg from "pg";
+import type { Sql } from "sql-template-tag";
+
+/** Runs statements, on a pool or inside a transaction. */
+export type Queries = {
+  rows<Row extends object>(statement: Sql): Promise<Row[]>;
+  first<Row extends object>(statement: Sql): Promise<Row | undefined>;
+};
+
+const statementNames = new Map<string, string>();
+
+/** Values travel as parameters, so texts are few, and each is parsed once per connection. */
+function nameOf(text: string): string {
+  const name = statementNames.get(text) ?? `s${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
+export function queriesOn(connection: pg.Pool | pg.PoolClient): Queries {
+  async function rows<Row extends object>({ text, values }: Sql): Promise<Row[]> {
+    return (await connection.query<Row>({ name: nameOf(text), text, values })).rows;
+  }
+  return {
+    rows,
+    first: async <Row extends object>(statement: Sql) => (await rows<Row>(statement))[0],
+  };
+}
+
+export type PoolOptions = {
+  url: string;
+  size: number;
+  /** Every connection of the pool takes this role. */
+  role?: string;
+  onError(error: Error): void;
+};
+
+export function openPool({ url, size, role, onError }: PoolOptions): pg.Pool {
+  const types = new pg.TypeOverrides();
+  // A calendar date is the same in every zone; as a Date it would become the server's midnight.
+  types.setTypeParser(pg.types.builtins.DATE, String);
+
+  const pool = new pg.Pool({
+    connectionString: url,
+    application_name: "placecard",
+    max: size,
+    types,
+    pipeline: true,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 10 * 60_000,
+    async onConnect(client) {
+      // A connection lost while in use fails its query. Without a listener it also ends the process.
+      client.on("error", () => undefined);
+      // Compiling a statement costs more than any of ours takes to run.
+      await client.query("set jit = off");
+      if (role) await client.query(`set role ${pg.escapeIdentifier(role)}`);
+    },
+  });
+  pool.on("error", onError);
+  return pool;
+}
+
+/**
+ * Runs `work` in a transaction. The connection is pipelined, so `begin` travels with the first
+ * statements. `work` may call `commit` without waiting for its last ones, to save a round trip.
+ */
+export async function transaction<T>(
+  pool: pg.Pool,
+  work: (queries: Queries, commit: () => Promise<unknown>) => Promise<T>,
+): Promise<T> {
+  const client = await pool.connect();
+  let committing: Promise<unknown> | undefined;
+  const commit = (): Promise<unknown> => (committing ??= client.query("commit"));
+  let broken = false;
+  try {
+    const [, result] = await Promise.all([client.query("begin"), work(queriesOn(client), commit)]);
+    await commit();
+    return result;
+  } catch (error) {
+    await client.query("rollback").catch(() => (broken = true));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}

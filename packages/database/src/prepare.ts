@@ -1,0 +1,45 @@
+import { fileURLToPath } from "node:url";
+
+import { runner } from "node-pg-migrate";
+import pg from "pg";
+
+import { isUnavailable, SetupError } from "./errors";
+import { ensureTenantRole } from "./tenant-role";
+
+/** The build copies this folder to the same place beside the bundle. */
+export const migrationsFolder = fileURLToPath(new URL("../migrations", import.meta.url));
+
+export async function connect(url: string): Promise<pg.Client> {
+  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    return client;
+  } catch (cause) {
+    const server = `PostgreSQL at ${client.host}:${client.port}`;
+    const message = isUnavailable(cause)
+      ? `${server} does not answer: start it, or set DATABASE_URL in .env to a server that runs.`
+      : `${server} refused the login (${(cause as Error).message}): correct DATABASE_URL.`;
+    throw new SetupError(message, { cause });
+  }
+}
+
+/** Brings the database up to date and gives the tenant role's name. */
+export async function prepareDatabase(url: string): Promise<string> {
+  const client = await connect(url);
+  try {
+    // Servers that start together take turns. The lock goes with the connection.
+    await client.query("select pg_advisory_lock(hashtext('placecard.prepare'))");
+    await runner({
+      dbClient: client,
+      dir: migrationsFolder,
+      migrationsTable: "migrations",
+      direction: "up",
+      singleTransaction: true,
+      noLock: true,
+      log: () => undefined,
+    });
+    return await ensureTenantRole(client);
+  } finally {
+    await client.end();
+  }
+}
