@@ -1,0 +1,15 @@
+import { Hono } from "hono";
+
+import type { Services } from "./lib/services";
+import { sendRefusal } from "./middleware/refusals";
+import { requestLog } from "./middleware/request-log";
+import { apiRoutes } from "./routes/api.routes";
+
+/** The server as a function of what it is given. */
+export function createApp(services: Services): Hono {
+  const app = new Hono();
+  app.use(requestLog(services.logger));
+  app.onError(sendRefusal(services.logger));
+  app.route("/api", apiRoutes(services));
+  return app;
+}

@@ -1,0 +1,98 @@
+import type { OpenAPIHono } from "@hono/zod-openapi";
+import type { UserDatabase } from "@placecard/database";
+import {
+  type Endpoint,
+  IDEMPOTENCY_HEADER,
+  type Input,
+  limits,
+  parseInput,
+  parseOrRefuse,
+  Refusal,
+  requiredText,
+  TOUCHED_HEADER,
+} from "@placecard/domain";
+import type { Context, Handler, MiddlewareHandler } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import type { ContentfulStatusCode } from "hono/utils/http-status";
+
+import { type SessionEnv, signedInOnly } from "../middleware/signed-in";
+import type { AccessTokens } from "../modules/auth/access-tokens";
+import { performWrite, type Write } from "../modules/records/write";
+import { jsonBody } from "./json-body";
+import { describeEndpoint } from "./openapi";
+import type { Services } from "./services";
+
+/** Serves the domain's endpoints: each is guarded, validated and documented from its definition. */
+export type Router = {
+  /** `answer` gives the JSON as text, which PostgreSQL builds faster than Node would. */
+  read<Query>(
+    route: Endpoint<unknown, Query>,
+    answer: (database: UserDatabase, input: Input<Query>) => Promise<string>,
+  ): void;
+  /** `change` runs in one transaction, and once for each idempotency key. */
+  write<Answer, Body>(
+    route: Endpoint<Answer, unknown, Body>,
+    change: (write: Write, input: Input<unknown, Body>) => Promise<Answer>,
+  ): void;
+  /** For a route that needs the request or the response itself. */
+  handle<Query, Body>(
+    route: Endpoint<unknown, Query, Body>,
+    respond: (c: Context<SessionEnv>, input: Input<Query, Body>) => Promise<Response>,
+  ): void;
+};
+
+const idempotencyKey = requiredText(limits.shortText).optional();
+
+const limitBody = bodyLimit({
+  maxSize: limits.jsonBytes,
+  onError() {
+    throw new Refusal("too_large", `A JSON body may have ${limits.jsonBytes / 1024} KB at most`);
+  },
+});
+
+function jsonText(c: Context, text: string, status: number): Response {
+  if (status === 204) return c.body(null, 204);
+  return c.body(text, status as ContentfulStatusCode, { "content-type": "application/json" });
+}
+
+export function createRouter(
+  api: OpenAPIHono<SessionEnv>,
+  { database, clock }: Services,
+  tokens: AccessTokens,
+): Router {
+  const guard = signedInOnly(database, tokens);
+
+  const handle: Router["handle"] = (route, respond) => {
+    const handler: Handler<SessionEnv> = async (c) => {
+      const body = route.body && (await jsonBody(c));
+      return respond(c, parseInput(route, { id: c.req.param("id"), query: c.req.query(), body }));
+    };
+    const path = route.path.replace("{id}", ":id");
+    const checks: MiddlewareHandler[] = [
+      ...(route.open ? [] : [guard]),
+      ...(route.body ? [limitBody] : []),
+    ];
+    for (const step of [...checks, handler]) api.on(route.method, path, step);
+    api.openAPIRegistry.registerPath(describeEndpoint(route));
+  };
+
+  return {
+    handle,
+    read: (route, answer) =>
+      handle(route, async (c, input) => jsonText(c, await answer(c.var.database, input), 200)),
+    write: (route, change) =>
+      handle(route, async (c, input) => {
+        const request = {
+          key: parseOrRefuse(idempotencyKey, c.req.header(IDEMPOTENCY_HEADER), IDEMPOTENCY_HEADER),
+          now: clock().toISOString(),
+          savedAt: (input.body as { saved_at?: string } | undefined)?.saved_at,
+          status: route.status ?? 200,
+        };
+        const outcome = await performWrite(c.var.database, request, (write) =>
+          change(write, input),
+        );
+        c.header(TOUCHED_HEADER, outcome.touched);
+        return jsonText(c, outcome.answer, outcome.status);
+      }),
+  };
+}

@@ -1,0 +1,32 @@
+import { expect, test } from "vitest";
+
+import { readSettings } from "./settings";
+
+const good = {
+  DATABASE_URL: "postgres://localhost/placecard",
+  PUBLIC_URL: "https://crm.example.com/",
+  AUTH_SECRET: "x".repeat(32),
+  TRUST_PROXY: "true",
+};
+
+test("behind a proxy the server listens on loopback", () => {
+  expect(readSettings(good)).toMatchObject({
+    host: "127.0.0.1",
+    port: 3000,
+    publicUrl: "https://crm.example.com",
+  });
+});
+
+test.each([
+  [{ DATABASE_URL: undefined }, /^DATABASE_URL must be PostgreSQL's address/],
+  [{ DATABASE_URL: "mysql://localhost" }, /^DATABASE_URL must be PostgreSQL's address/],
+  [{ PUBLIC_URL: "http://crm.example.com" }, /^PUBLIC_URL must be the https/],
+  [{ AUTH_SECRET: "short" }, /^AUTH_SECRET must be 32 characters/],
+  [{ PORT: "99999" }, /^PORT must be a port number/],
+  [{ TRUST_PROXY: "" }, /HTTPS only/],
+  [{ TLS_CERT_FILE: "missing.pem" }, /^TLS_CERT_FILE cannot be read/],
+  [{ TLS_CERT_FILE: "package.json" }, /set both/],
+  [{ TLS_CERT_FILE: "package.json", TLS_KEY_FILE: "package.json" }, /must be a PEM certificate/],
+])("%j stops the server with the cure", (wrong, message) => {
+  expect(() => readSettings({ ...good, ...wrong })).toThrow(message);
+});

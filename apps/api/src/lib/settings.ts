@@ -1,0 +1,106 @@
+import { readFileSync } from "node:fs";
+import { createSecureContext } from "node:tls";
+
+import { SetupError } from "@placecard/database";
+import { config } from "dotenv";
+import * as z from "zod";
+
+type Environment = Record<string, string | undefined>;
+
+const fileContents = z.string().transform((path, context) => {
+  try {
+    return readFileSync(path, "utf8");
+  } catch {
+    context.addIssue(`cannot be read at ${path}: name a PEM file that this user may read`);
+    return z.NEVER;
+  }
+});
+
+/** Each setting with its cure, which follows its name in the message. */
+export const settingSchemas = {
+  DATABASE_URL: z
+    .string(
+      "must be PostgreSQL's address, such as postgres://placecard:password@localhost/placecard",
+    )
+    .regex(/^postgres(ql)?:\/\//),
+  PUBLIC_URL: z
+    .url({
+      protocol: /^https$/,
+      error: "must be the https:// address that people use, such as https://crm.example.com",
+    })
+    .transform((url) => new URL(url).origin),
+  PORT: z.coerce
+    .number("must be a port number from 0 to 65535")
+    .int()
+    .min(0)
+    .max(65_535)
+    .default(3000),
+  HOST: z.string().optional(),
+  AUTH_SECRET: z
+    .string("must be 32 characters or more: make one with `openssl rand -base64 32`")
+    .min(32),
+  TLS_CERT_FILE: fileContents.optional(),
+  TLS_KEY_FILE: fileContents.optional(),
+  TRUST_PROXY: z.stringbool({ error: "must be true or false" }).default(false),
+};
+
+/** The process's variables, over those of `.env`. */
+export function loadEnvironment(): Environment {
+  config({ quiet: true });
+  return process.env;
+}
+
+export function readVariables<S extends z.ZodRawShape>(
+  shape: S,
+  environment: Environment,
+): z.infer<z.ZodObject<S>> {
+  const given = Object.entries(environment).filter(([, value]) => value !== "");
+  const result = z.object(shape).safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  throw new SetupError(
+    result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join("\n"),
+  );
+}
+
+export type Settings = {
+  databaseUrl: string;
+  publicUrl: string;
+  port: number;
+  /** Undefined listens on every address. */
+  host?: string;
+  authSecret: string;
+  tls?: { cert: string; key: string };
+  trustProxy: boolean;
+};
+
+function readCertificate(cert?: string, key?: string): Settings["tls"] {
+  if (cert === undefined && key === undefined) return undefined;
+  if (!cert || !key) throw new SetupError("TLS_CERT_FILE and TLS_KEY_FILE go together: set both.");
+  try {
+    createSecureContext({ cert, key });
+    return { cert, key };
+  } catch {
+    throw new SetupError(
+      "TLS_CERT_FILE and TLS_KEY_FILE must be a PEM certificate and its own key.",
+    );
+  }
+}
+
+export function readSettings(environment: Environment): Settings {
+  const values = readVariables(settingSchemas, environment);
+  const tls = readCertificate(values.TLS_CERT_FILE, values.TLS_KEY_FILE);
+  if (!tls && !values.TRUST_PROXY) {
+    throw new SetupError(
+      "Placecard is served over HTTPS only: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUST_PROXY=true behind a proxy that ends TLS.",
+    );
+  }
+  return {
+    databaseUrl: values.DATABASE_URL,
+    publicUrl: values.PUBLIC_URL,
+    port: values.PORT,
+    host: values.HOST ?? (values.TRUST_PROXY ? "127.0.0.1" : undefined),
+    authSecret: values.AUTH_SECRET,
+    tls,
+    trustProxy: values.TRUST_PROXY,
+  };
+}

@@ -1,0 +1,30 @@
+import { isUnavailable, sqlStateOf, sqlStates } from "@placecard/database";
+import { notFound, Refusal } from "@placecard/domain";
+import type { ErrorHandler } from "hono";
+
+import type { Logger } from "../lib/logger";
+
+export function refusalFor(error: unknown, logger: Logger): Refusal {
+  if (error instanceof Refusal) return error;
+  // Every foreign key includes the organization, so this is an id that the caller's does not have.
+  if (sqlStateOf(error) === sqlStates.foreignKeyViolation) return notFound("linked record");
+  if (isUnavailable(error)) {
+    logger.warn({ err: error }, "the database is away");
+    return new Refusal("unavailable", "The database is away; try again shortly", {
+      retryAfterSeconds: 2,
+    });
+  }
+  logger.error({ err: error }, "a request failed");
+  return new Refusal("internal", "Something went wrong on the server");
+}
+
+/** Puts whatever was thrown into the API's error envelope. */
+export function sendRefusal(logger: Logger): ErrorHandler {
+  return (error, c) => {
+    const refusal = refusalFor(error, logger);
+    c.header("retry-after", refusal.details.retryAfterSeconds?.toString());
+    // The rest of the body is never read, so the connection cannot carry another request.
+    if (refusal.code === "too_large") c.header("connection", "close");
+    return c.json(refusal.toJSON(), refusal.status);
+  };
+}

@@ -1,0 +1,85 @@
+import { join, raw, type Sql, sql } from "@placecard/database";
+import { type BaseFilters, id, invalid, PAGE_SIZE, type Paging } from "@placecard/domain";
+
+import type { Condition, Table } from "./table";
+import { recordJson } from "./table";
+
+/** A search reads this many rows in list order before it turns to the trigram index. */
+const SCAN_WINDOW = 1000;
+
+export function allOf(conditions: Condition[]): Sql {
+  return join([sql`true`, ...conditions.filter(Boolean)], " and ");
+}
+
+/** A cursor is the last row's id and sort key, in hexadecimal. */
+function pastCursor(cursor: string): Sql {
+  const text = Buffer.from(cursor, "hex").toString();
+  const lastId = id.safeParse(text.slice(0, 36)).data;
+  if (!lastId || text.includes("\0")) throw invalid({ cursor: "invalid" });
+  return sql`(r.sort_key, r.id) > (${text.slice(36)}, ${lastId})`;
+}
+
+export function filterConditions<Filters extends BaseFilters>(
+  table: Pick<Table<never, Filters>, "where"> & { kind: Pick<Table["kind"], "columns"> },
+  filters: Filters,
+): Condition[] {
+  const archived = "archived" in table.kind.columns ? raw("r.archived") : raw("false");
+  return [sql`${archived} = ${filters.archived ?? false}`, ...table.where(filters)];
+}
+
+export function likePatterns(words: string[]): string[] {
+  return words.map((word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`);
+}
+
+/**
+ * A common word fills its page from the first rows of the list, and the index is never read. For
+ * a rare one the index has few rows to give.
+ */
+function searchedRows(table: Table, wanted: Sql, words: string[]): Sql {
+  const patterns = likePatterns(words);
+  return sql`
+    with head as (
+      select r.id, r.sort_key, r.search from ${raw(table.name)} r where ${wanted}
+      order by r.sort_key, r.id limit ${raw(String(SCAN_WINDOW))}
+    ), found as (
+      select id from head where search like all (${patterns})
+      union all
+      select rest.id
+      from (select id, sort_key from head offset ${raw(String(SCAN_WINDOW - 1))}) edge, lateral (
+        select s.id from search_index(${table.name}, ${patterns}) s
+        where (s.sort_key collate "C", s.id) > (edge.sort_key, edge.id)
+        order by s.sort_key collate "C", s.id
+      ) rest
+    )
+    select r.* from found, lateral (
+      select * from ${raw(table.name)} r where r.id = found.id offset 0
+    ) r where ${wanted}`;
+}
+
+/** One page of a list as JSON text, in a column named `json`. */
+export function pageQuery(table: Table, query: BaseFilters & Paging, words: string[]): Sql {
+  const { cursor, page = 1 } = query;
+  const wanted = allOf([...filterConditions(table, query), cursor && pastCursor(cursor)]);
+  const rows =
+    words.length > 0
+      ? searchedRows(table, wanted, words)
+      : sql`select r.* from ${raw(table.name)} r where ${wanted} order by r.sort_key, r.id`;
+  const size = raw(String(PAGE_SIZE));
+  // A literal zero lets PostgreSQL keep one plan for the pages that the app asks for.
+  const skipped = cursor || page === 1 ? raw("0") : (page - 1) * PAGE_SIZE;
+
+  // One row more than the page tells whether another follows.
+  return sql`
+    select format(
+      '{"items":[%s],"next_cursor":%s}',
+      string_agg(${recordJson(table)}::text, ',') filter (where place <= ${size}),
+      case when count(*) > ${size}
+        then '"' || encode(convert_to(min(id || sort_key) filter (where place = ${size}), 'UTF8'), 'hex') || '"'
+        else 'null'
+      end
+    ) as json
+    from (
+      select page.*, row_number() over () as place
+      from (${rows} limit ${size} + 1 offset ${skipped}) page
+    ) r`;
+}

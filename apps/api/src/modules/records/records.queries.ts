@@ -1,0 +1,76 @@
+import { join, type Queries, raw, type Sql, sql } from "@placecard/database";
+import type { BaseRecord } from "@placecard/domain";
+
+import { recordJson, type Table } from "./table";
+
+/** The record's columns, with the two that the domain works out for lists. */
+function storedValues<R extends BaseRecord>(
+  { kind }: Table<R>,
+  record: R,
+): Record<string, unknown> {
+  return {
+    ...Object.fromEntries(Object.keys(kind.columns).map((name) => [name, record[name as keyof R]])),
+    search: kind.searchText(record),
+    sort_key: kind.sortKey(record),
+  };
+}
+
+export function recordQuery(table: Table, id: string): Sql {
+  return sql`select ${recordJson(table)}::text as json from ${raw(table.name)} r where r.id = ${id}`;
+}
+
+async function oneRecord<R>(queries: Queries, statement: Sql): Promise<R | undefined> {
+  const row = await queries.first<{ json: string }>(statement);
+  return row && (JSON.parse(row.json) as R);
+}
+
+/** Reads a record and holds it against other writers until the transaction ends. */
+export async function lockRecord<R extends BaseRecord>(
+  queries: Queries,
+  table: Table<R>,
+  id: string,
+): Promise<R | undefined> {
+  // Two statements, so that the second sees what the writer before us did to the rows around it.
+  const [, record] = await Promise.all([
+    queries.rows(sql`select from ${raw(table.name)} where id = ${id} for no key update`),
+    oneRecord<R>(queries, recordQuery(table, id)),
+  ]);
+  return record;
+}
+
+/** Gives the stored record with its labels, or nothing when its id is taken. */
+export function insertRecord<R extends BaseRecord>(
+  queries: Queries,
+  table: Table<R>,
+  record: R,
+): Promise<R | undefined> {
+  const values = storedValues(table, record);
+  return oneRecord(
+    queries,
+    sql`insert into ${raw(table.name)} as r (${raw(Object.keys(values).join(", "))})
+        values (${join(Object.values(values))})
+        on conflict (org_id, id) do nothing
+        returning ${recordJson(table)}::text as json`,
+  );
+}
+
+/** Stores a record that the transaction has locked, and gives it with its new `updated_at`. */
+export async function updateRecord<R extends BaseRecord>(
+  queries: Queries,
+  table: Table<R>,
+  record: R,
+  now: string,
+): Promise<R> {
+  const { id, org_id: _org, updated_at: _base, ...values } = storedValues(table, record);
+  const assignments = Object.entries(values).map(([name, value]) => sql`${raw(name)} = ${value}`);
+  // `updated_at` is the edit base, so it must move on even within one millisecond.
+  const stored = await oneRecord<R>(
+    queries,
+    sql`update ${raw(table.name)} r
+        set ${join(assignments)}, updated_at = greatest(${now}, updated_at + interval '1 ms')
+        where r.id = ${id}
+        returning ${recordJson(table)}::text as json`,
+  );
+  if (!stored) throw new Error(`A locked row of ${table.name} is gone`);
+  return stored;
+}

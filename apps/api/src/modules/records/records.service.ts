@@ -1,0 +1,125 @@
+import type { Queries, Sql, UserDatabase } from "@placecard/database";
+import {
+  alreadyExists,
+  type BaseFilters,
+  type BaseRecord,
+  type CreateBody,
+  createRecord,
+  type EditBody,
+  editRecord,
+  newAssignees,
+  notFound,
+  type Paging,
+  requireAssignable,
+  requireBase,
+  searchWords,
+  type TrackedRecord,
+  type Values,
+} from "@placecard/domain";
+
+import { findColleagues } from "../people/people.queries";
+import { pageQuery } from "./list.queries";
+import { insertRecord, lockRecord, recordQuery, updateRecord } from "./records.queries";
+import type { RecordTable, Table } from "./table";
+import type { Write } from "./write";
+
+/** Runs a statement that gives its answer as text in a column named `json`. */
+export async function readJson(
+  source: Pick<Queries, "first">,
+  statement: Sql,
+  what = "record",
+): Promise<string> {
+  const row = await source.first<{ json: string }>(statement);
+  if (!row) throw notFound(what);
+  return row.json;
+}
+
+/** Like `readJson`, for a statement that searches. Only a search waits to learn the phone region. */
+export function readSearched(
+  database: UserDatabase,
+  q: string | undefined,
+  statement: (words: string[]) => Sql,
+): Promise<string> {
+  if (!q) return readJson(database, statement([]));
+  return database.transaction((queries, { organization }) =>
+    readJson(queries, statement(searchWords(q, organization.region))),
+  );
+}
+
+export function readPage(
+  database: UserDatabase,
+  table: Table,
+  query: BaseFilters & Paging,
+): Promise<string> {
+  return readSearched(database, query.q, (words) => pageQuery(table, query, words));
+}
+
+export function readRecord(database: UserDatabase, table: Table, id: string): Promise<string> {
+  return readJson(database, recordQuery(table, id), table.kind.entity);
+}
+
+/** The record, held against other writers for the rest of the write. */
+export async function hold<R extends BaseRecord>(
+  write: Write,
+  table: Table<R>,
+  id: string,
+): Promise<R> {
+  const record = await lockRecord(write.queries, table, id);
+  if (!record) throw notFound(table.kind.entity);
+  return record;
+}
+
+async function store<R extends TrackedRecord>(
+  write: Write,
+  table: RecordTable<R>,
+  record: R,
+  previous: R | null,
+): Promise<R> {
+  const { queries, now } = write;
+  const assignees = newAssignees(table.kind, previous, record, write);
+  if (assignees.length > 0)
+    requireAssignable(write, assignees, await findColleagues(queries, assignees));
+
+  const complete = (await table.complete?.(write, record, previous)) ?? record;
+  const stored = previous
+    ? await updateRecord<R>(queries, table, complete, now)
+    : await insertRecord<R>(queries, table, complete);
+  if (!stored) throw alreadyExists(await hold<R>(write, table, record.id));
+
+  write.touched.push({
+    id: stored.id,
+    before: previous?.updated_at ?? null,
+    after: stored.updated_at,
+  });
+  return stored;
+}
+
+export function create<R extends TrackedRecord>(
+  write: Write,
+  table: RecordTable<R>,
+  body: CreateBody,
+): Promise<R> {
+  const identity = { id: body.id ?? crypto.randomUUID(), created_at: write.now };
+  return store(write, table, createRecord(table.kind, identity, body, write), null);
+}
+
+/** Changes a record that the write holds. */
+export function change<R extends TrackedRecord>(
+  write: Write,
+  table: RecordTable<R>,
+  held: R,
+  values: Values,
+): Promise<R> {
+  return store(write, table, editRecord(table.kind, held, values, write), held);
+}
+
+export async function edit<R extends TrackedRecord>(
+  write: Write,
+  table: RecordTable<R>,
+  id: string,
+  body: EditBody,
+): Promise<R> {
+  const held = await hold<R>(write, table, id);
+  requireBase(held, body.updated_at);
+  return change(write, table, held, body);
+}

@@ -1,0 +1,67 @@
+import { empty, raw, type Sql, sql } from "@placecard/database";
+import {
+  type BaseFields,
+  type BaseFilters,
+  type BaseRecord,
+  type ListedKind,
+  type RecordKind,
+  type TrackedRecord,
+  valueTypeOf,
+} from "@placecard/domain";
+
+import type { Write } from "./write";
+
+/** Where one kind of record is kept. In its SQL, `r` is the record's row. */
+export type Table<R extends BaseRecord = BaseRecord, Filters extends BaseFilters = BaseFilters> = {
+  kind: ListedKind<R, Filters>;
+  name: string;
+  /** What the record shows beyond its columns, as a select list. */
+  labels?: Sql;
+  /** Joins that the labels need. They must keep each row exactly once. */
+  joins?: Sql;
+  /** Conditions for the kind's own filters: the twin of its `matches`. */
+  where(filters: Filters): Condition[];
+};
+
+export type RecordTable<
+  R extends TrackedRecord = TrackedRecord,
+  Filters extends BaseFilters = BaseFilters,
+> = Table<R, Filters> & {
+  kind: RecordKind<R, BaseFields, Filters>;
+  /** Adds what only the server can decide, just before the row is stored. */
+  complete?(write: Write, record: R, previous: R | null): Promise<R>;
+};
+
+/** A filter that was not given leaves a falsy value, which is skipped. */
+export type Condition = Sql | false | "" | undefined;
+
+export function equalities<Name extends string>(
+  names: readonly Name[],
+  filters: Partial<Record<Name, unknown>>,
+): Condition[] {
+  return names.map((name) => filters[name] !== undefined && sql`r.${raw(name)} = ${filters[name]}`);
+}
+
+export function profileName(column: string): Sql {
+  return sql`(select full_name from profiles p where (p.org_id, p.id) = (r.org_id, r.${raw(column)}))`;
+}
+
+const projections = new WeakMap<Table, Sql>();
+
+/** The row `r` as the API's JSON. */
+export function recordJson(table: Table): Sql {
+  let projection = projections.get(table);
+  if (!projection) {
+    const columns = Object.entries(table.kind.columns).map(([name, schema]) =>
+      valueTypeOf(schema) === "instant" ? `iso(r.${name}) as ${name}` : `r.${name}`,
+    );
+    projection = sql`(
+      select row_to_json(shown) from (
+        select ${raw(columns.join(", "))} ${table.labels ? sql`, ${table.labels}` : empty}
+        from (select) one ${table.joins ?? empty}
+      ) shown
+    )`;
+    projections.set(table, projection);
+  }
+  return projection;
+}

@@ -1,0 +1,51 @@
+import { OpenAPIHono } from "@hono/zod-openapi";
+import { sql } from "@placecard/database";
+import { API_HEADER, health, notFound } from "@placecard/domain";
+
+import { createRouter } from "../lib/router";
+import type { Services } from "../lib/services";
+import type { SessionEnv } from "../middleware/signed-in";
+import { createAccessTokens } from "../modules/auth/access-tokens";
+import { createAuthService } from "../modules/auth/auth.service";
+import { leadTable } from "../modules/leads/leads.queries";
+import { profileTable } from "../modules/people/people.queries";
+import { serveAuth } from "./auth.routes";
+import { serveFollowUps } from "./follow-ups.routes";
+import { serveList, serveRecords } from "./records.routes";
+
+export function apiRoutes(services: Services): OpenAPIHono<SessionEnv> {
+  const api = new OpenAPIHono<SessionEnv>();
+  const tokens = createAccessTokens(services);
+  const router = createRouter(api, services, tokens);
+
+  api.use((c, next) => {
+    // A shared computer's browser must not keep one user's answers for the next.
+    c.header("cache-control", "no-store");
+    c.header("x-content-type-options", "nosniff");
+    c.header(API_HEADER, "1");
+    return next();
+  });
+
+  router.handle(health, async (c) => {
+    await services.database.system.rows(sql`select`);
+    return c.json({ status: "ok" });
+  });
+  serveAuth(router, createAuthService(services, tokens), services.settings);
+  serveList(router, profileTable);
+  serveRecords(router, leadTable);
+  serveFollowUps(router);
+
+  api.openAPIRegistry.registerComponent("securitySchemes", "bearer", {
+    type: "http",
+    scheme: "bearer",
+  });
+  api.doc31("/openapi.json", {
+    openapi: "3.1.0",
+    info: { title: "Placecard", version: "1" },
+    servers: [{ url: "/api" }],
+  });
+  api.all("*", () => {
+    throw notFound("route");
+  });
+  return api;
+}

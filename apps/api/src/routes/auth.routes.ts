@@ -1,0 +1,50 @@
+import { login, logout, refresh } from "@placecard/domain";
+import type { Context } from "hono";
+import { deleteCookie, getCookie, setCookie } from "hono/cookie";
+
+import { clientAddress } from "../lib/client-address";
+import type { Router } from "../lib/router";
+import type { Settings } from "../lib/settings";
+import { bearerToken } from "../middleware/signed-in";
+import type { AuthService } from "../modules/auth/auth.service";
+import { DAY_SECONDS } from "../modules/auth/better-auth";
+
+/** A browser has no secure store, so there the refresh token is remembered in this cookie. */
+const COOKIE = "placecard_session";
+
+/** The longest that browsers allow. The session behind the cookie has its own, shorter life. */
+const COOKIE_SECONDS = 400 * DAY_SECONDS;
+
+export function serveAuth(router: Router, auth: AuthService, settings: Settings): void {
+  const cookieOptions = {
+    path: "/api/auth",
+    httpOnly: true,
+    sameSite: "Strict",
+    secure: settings.publicUrl.startsWith("https:"),
+  } as const;
+
+  function remember(c: Context, refreshToken: string | null): void {
+    if (refreshToken)
+      setCookie(c, COOKIE, refreshToken, { ...cookieOptions, maxAge: COOKIE_SECONDS });
+    else deleteCookie(c, COOKIE, cookieOptions);
+  }
+
+  router.handle(login, async (c, { body }) => {
+    const session = await auth.signIn(body, clientAddress(c, settings.trustProxy));
+    remember(c, body.remember_me ? session.refresh_token : null);
+    return c.json(session);
+  });
+
+  router.handle(refresh, async (c, { body }) => {
+    if (body.refresh_token) return c.json(await auth.renew(body.refresh_token));
+    // The cookie is not set again here: a slow answer would put it back over a later sign-in's.
+    const session = await auth.renew(getCookie(c, COOKIE) ?? "");
+    return c.json({ ...session, refresh_token: null });
+  });
+
+  router.handle(logout, async (c, { body }) => {
+    await auth.signOut(body.refresh_token || bearerToken(c) || (getCookie(c, COOKIE) ?? ""));
+    remember(c, null);
+    return c.body(null, 204);
+  });
+}
