@@ -1,0 +1,1 @@
+export { FollowUpsScreen as default } from "@/features/follow-ups/screens/follow-ups-screen";

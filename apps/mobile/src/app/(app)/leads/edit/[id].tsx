@@ -1,0 +1,1 @@
+export { LeadFormScreen as default } from "@/features/leads/screens/lead-form-screen";

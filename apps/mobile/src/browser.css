@@ -1,0 +1,26 @@
+html,
+body,
+#root {
+  height: 100%;
+}
+body {
+  overflow: hidden;
+  background: var(--page);
+}
+#root {
+  display: flex;
+}
+.dark {
+  color-scheme: dark;
+}
+* {
+  scrollbar-width: thin;
+}
+:root :focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 2px;
+}
+/* A text field shows its focus with its own edge and fill. */
+:root :is(input, textarea, [tabindex="-1"]):focus-visible {
+  outline: none;
+}

@@ -1,0 +1,38 @@
+import type { FollowUp } from "@placecard/domain";
+import { memo, type ReactNode } from "react";
+
+import type { RowProps } from "@/shared/components/records/list-screen";
+import { SyncBadge } from "@/shared/components/records/sync-badge";
+import { Avatar } from "@/shared/components/ui/avatar";
+import { Badge, Remark } from "@/shared/components/ui/badge";
+import { Row } from "@/shared/components/ui/row";
+import { dotted } from "@/shared/lib/format/text";
+import { useToday } from "@/shared/lib/format/use-today";
+import { t } from "@/shared/lib/i18n/i18n";
+import { openRecord } from "@/shared/lib/navigation/record-routes";
+
+import { iconOf, statusOf, timingOf } from "../lib/follow-up-looks";
+
+export const FollowUpRow = memo(function FollowUpRow({
+  record: followUp,
+  last,
+}: RowProps<FollowUp>): ReactNode {
+  const { label, tone } = timingOf(followUp, useToday());
+  const unlocated = followUp.checkin_at !== null && followUp.checkin_lat === null;
+  return (
+    <Row
+      start={<Avatar name={followUp.parent_name} />}
+      title={followUp.parent_name}
+      flag={<SyncBadge id={followUp.id} />}
+      note={dotted(unlocated && t("follow_up.checkIn.noLocation"), followUp.parent_detail)}
+      end={
+        <>
+          <Badge {...statusOf(followUp)} />
+          <Remark icon={iconOf(followUp)} label={label} tone={tone} strong={tone !== "quiet"} />
+        </>
+      }
+      last={last}
+      onPress={() => openRecord("follow_up", followUp.id)}
+    />
+  );
+});

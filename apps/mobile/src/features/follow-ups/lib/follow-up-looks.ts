@@ -1,0 +1,46 @@
+import { type FollowUp, isToDo } from "@placecard/domain";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import Check from "lucide-react-native/icons/check";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Phone from "lucide-react-native/icons/phone";
+import Repeat from "lucide-react-native/icons/repeat";
+import X from "lucide-react-native/icons/x";
+
+import type { StatusTone } from "@/shared/components/ui/badge";
+import type { Glyph } from "@/shared/components/ui/icon";
+import { momentText } from "@/shared/lib/format/dates";
+import { t } from "@/shared/lib/i18n/i18n";
+
+const statusLooks: Record<FollowUp["status"], { icon?: Glyph; tone?: StatusTone }> = {
+  pending: {},
+  rescheduled: { icon: Repeat },
+  done: { icon: Check, tone: "good" },
+  cancelled: { icon: X, tone: "quiet" },
+};
+
+export function statusOf({ status }: FollowUp): { label: string; icon?: Glyph; tone?: StatusTone } {
+  return { ...statusLooks[status], label: t(`follow_up.choices.status.${status}`) };
+}
+
+export function iconOf({ is_visit }: FollowUp): Glyph {
+  return is_visit ? MapPin : Phone;
+}
+
+type Timing = {
+  group: "overdue" | "today" | "upcoming" | "finished";
+  label: string;
+  tone: StatusTone;
+};
+
+/** When a follow-up is, as people say it, and how pressing that is. */
+export function timingOf(followUp: FollowUp, today: Date): Timing {
+  const moment = new Date(followUp.next_at);
+  const label = momentText(moment, today);
+  if (!isToDo(followUp)) return { group: "finished", label, tone: "quiet" };
+  const daysLate = differenceInCalendarDays(today, moment);
+  if (daysLate > 0)
+    return { group: "overdue", label: t("dates.overdue", { count: daysLate }), tone: "bad" };
+  return daysLate === 0
+    ? { group: "today", label, tone: "caution" }
+    : { group: "upcoming", label, tone: "quiet" };
+}

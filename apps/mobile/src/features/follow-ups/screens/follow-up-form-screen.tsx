@@ -1,0 +1,96 @@
+import { type FollowUp, followUps, followUpStatuses, leads } from "@placecard/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { leadNote } from "@/features/leads/lib/lead-looks";
+import { FormAssignee } from "@/shared/components/form/form-assignee";
+import { FormChips } from "@/shared/components/form/form-chips";
+import { FormLink } from "@/shared/components/form/form-link";
+import { FormRoute } from "@/shared/components/form/form-route";
+import { FormScreen } from "@/shared/components/form/form-screen";
+import { FormText } from "@/shared/components/form/form-text";
+import { ArchiveButton } from "@/shared/components/records/archive-button";
+import { CallButton } from "@/shared/components/records/quick-actions";
+import { Avatar } from "@/shared/components/ui/avatar";
+import { Button } from "@/shared/components/ui/button";
+import { Field } from "@/shared/components/ui/field";
+import { Row } from "@/shared/components/ui/row";
+import { t } from "@/shared/lib/i18n/i18n";
+import { openRecord } from "@/shared/lib/navigation/record-routes";
+
+import { CheckInRemark } from "../components/check-in-remark";
+import { NextTimeField } from "../components/next-time-field";
+import { VisitFields } from "../components/visit-fields";
+import { useCheckIn } from "../lib/use-check-in";
+import { useFollowUpForm } from "../lib/use-follow-up-form";
+
+/** A saved follow-up stays with its lead, so the lead is shown to open or call rather than to choose. */
+function ParentRow({ followUp }: { followUp: FollowUp }): ReactNode {
+  const { parent_name: name, parent_detail, parent_phone, lead_id } = followUp;
+  return (
+    <View className="-mt-3 border-b border-rule">
+      <Row
+        start={<Avatar name={name} />}
+        title={name}
+        note={parent_detail}
+        control={<CallButton name={name} phone={parent_phone} />}
+        last
+        onPress={() => openRecord("lead", lead_id)}
+      />
+    </View>
+  );
+}
+
+function FollowUpForm({ record }: { record?: FollowUp }): ReactNode {
+  const form = useFollowUpForm(record);
+  const checkIn = useCheckIn(form);
+
+  return (
+    <FormScreen
+      title={t(record ? "follow_up.one" : "follow_up.new")}
+      form={form}
+      buttons={
+        <Button
+          look="main"
+          label={t("common.save")}
+          busy={checkIn.saveWaits}
+          onPress={checkIn.save}
+          className="flex-1"
+        />
+      }
+    >
+      {record ? (
+        <ParentRow followUp={record} />
+      ) : (
+        <FormLink
+          form={form}
+          name="lead_id"
+          kind={leads}
+          placeholder={t("lead.choose")}
+          searchHint={t("lead.searchHint")}
+          noteOf={leadNote}
+        />
+      )}
+      {record?.checkin_at ? (
+        <Field label={t("follow_up.visit")}>
+          <CheckInRemark visit={record} />
+        </Field>
+      ) : (
+        <VisitFields form={form} checkIn={checkIn} />
+      )}
+      <FormChips form={form} name="status" values={followUpStatuses} />
+      <NextTimeField form={form} />
+      <FormAssignee form={form} name="assigned_to" />
+      <FormText form={form} name="notes" as="paragraph" />
+      {record && !form.formState.isDirty && (
+        <View className="items-center pt-2">
+          <ArchiveButton kind={followUps} record={record} />
+        </View>
+      )}
+    </FormScreen>
+  );
+}
+
+export function FollowUpFormScreen(): ReactNode {
+  return <FormRoute kind={followUps} title={t("follow_up.one")} form={FollowUpForm} />;
+}

@@ -1,0 +1,68 @@
+import { followUps, isToDo, type Lead, leads } from "@placecard/domain";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { FollowUpHistory } from "@/features/follow-ups/components/follow-up-history";
+import { NextFollowUp } from "@/features/follow-ups/components/next-follow-up";
+import { planFollowUp } from "@/features/follow-ups/lib/plan-follow-up";
+import { DetailHeading, DetailScreen } from "@/shared/components/records/detail-screen";
+import { QuickActions, reachActions } from "@/shared/components/records/quick-actions";
+import { Avatar } from "@/shared/components/ui/avatar";
+import { Badge } from "@/shared/components/ui/badge";
+import { useList } from "@/shared/lib/data/use-list";
+import { t } from "@/shared/lib/i18n/i18n";
+import { useIsRoomy } from "@/shared/lib/theme/layout";
+
+import { ratingOf, statusOf } from "../lib/lead-looks";
+import { LeadFacts } from "./lead-facts";
+
+function LeadBody({ lead }: { lead: Lead }): ReactNode {
+  const roomy = useIsRoomy();
+  const history = useList(followUps, { lead_id: lead.id }, { whole: true });
+  const next = history.items.find(isToDo);
+  const name = leads.title(lead);
+  const column = roomy ? "flex-1" : undefined;
+
+  return (
+    <>
+      <DetailHeading
+        record={lead}
+        name={name}
+        note={lead.designation}
+        start={<Avatar name={name} />}
+      >
+        <Badge {...ratingOf(lead)} />
+        <Badge {...statusOf(lead)} />
+      </DetailHeading>
+      <QuickActions
+        actions={[
+          ...reachActions({ phone: lead.phone, whatsapp: lead.phone }),
+          {
+            label: t("follow_up.add"),
+            short: t("follow_up.one"),
+            icon: CalendarPlus,
+            onPress: () => planFollowUp(lead.id),
+          },
+        ]}
+      />
+      {next && <NextFollowUp followUp={next} />}
+      <View className={roomy ? "flex-row gap-8" : undefined}>
+        <View className={column}>
+          <LeadFacts lead={lead} />
+        </View>
+        <View className={column}>
+          <FollowUpHistory lead={lead} list={history} />
+        </View>
+      </View>
+    </>
+  );
+}
+
+export function LeadDetail({ id }: { id: string }): ReactNode {
+  return (
+    <DetailScreen kind={leads} id={id} title={t("lead.one")}>
+      {(lead) => <LeadBody lead={lead} />}
+    </DetailScreen>
+  );
+}

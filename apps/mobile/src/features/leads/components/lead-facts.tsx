@@ -1,0 +1,61 @@
+import { type Lead, leads } from "@placecard/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { AssigneeSheet } from "@/shared/components/records/assignee-sheet";
+import { ColleagueName } from "@/shared/components/records/colleague";
+import { useQuickEdit } from "@/shared/components/records/use-quick-edit";
+import { Fact } from "@/shared/components/ui/fact";
+import { useSheet } from "@/shared/components/ui/sheet";
+import { Text } from "@/shared/components/ui/text";
+import { useValueText } from "@/shared/lib/format/use-value-text";
+import { t } from "@/shared/lib/i18n/i18n";
+
+import { leadSections } from "../lib/lead-sections";
+
+export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
+  const valueText = useValueText(leads);
+  const quickEdit = useQuickEdit(leads);
+  const sheet = useSheet();
+  const assignees = leads.assignees(lead);
+
+  return (
+    <View>
+      {leadSections.map(({ name, fields }) => {
+        const [first, ...rest] = fields
+          .filter((field) => lead[field] !== null)
+          .map((field) => valueText(field, lead[field]));
+        return (
+          <Fact key={name} label={t(`lead.sections.${name}`)}>
+            <Text selectable tone={first ? "ink" : "quiet"}>
+              {first ?? t("lead.notGiven")}
+            </Text>
+            {rest.length > 0 && (
+              <Text selectable variant="note" tone="quiet">
+                {rest.join(" · ")}
+              </Text>
+            )}
+          </Fact>
+        );
+      })}
+      {lead.notes && <Fact label={t("lead.fields.notes")}>{lead.notes}</Fact>}
+      <Fact label={t("lead.fields.assigned_to")} onPress={sheet.show}>
+        {lead.assigned_to ? (
+          <ColleagueName id={lead.assigned_to} name={lead.assigned_to_name ?? ""} />
+        ) : (
+          t("record.unassigned")
+        )}
+      </Fact>
+      <AssigneeSheet
+        {...sheet}
+        title={t("lead.fields.assigned_to")}
+        chosen={assignees}
+        kept={assignees}
+        onChoose={(id) =>
+          id !== lead.assigned_to &&
+          void quickEdit(lead, { assigned_to: id }, t("record.assignedToast"))
+        }
+      />
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { type LeadFilters, leads } from "@placecard/domain";
+import { router } from "expo-router";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+
+import { ListScreen } from "@/shared/components/records/list-screen";
+import { SearchAndFilter } from "@/shared/components/records/search-and-filter";
+import { ListDetail } from "@/shared/components/shell/list-detail";
+import { useFiltering } from "@/shared/lib/data/use-filtering";
+import { useList } from "@/shared/lib/data/use-list";
+import { t } from "@/shared/lib/i18n/i18n";
+
+import { LeadDetail } from "../components/lead-detail";
+import { LeadRow } from "../components/lead-row";
+import { useLeadFilterGroups } from "../lib/use-lead-filter-groups";
+
+function LeadList(): ReactNode {
+  const filtering = useFiltering<LeadFilters>();
+  return (
+    <ListScreen
+      title={t("lead.many")}
+      list={useList(leads, filtering.filters)}
+      row={LeadRow}
+      empty={{ icon: Users, message: t("lead.empty") }}
+      onShowAll={filtering.showAll}
+      create={{ label: t("lead.new"), onPress: () => router.navigate("/leads/new") }}
+    >
+      <SearchAndFilter
+        label={t("lead.search")}
+        placeholder={t("lead.searchHint")}
+        filtering={filtering}
+        groups={useLeadFilterGroups()}
+      />
+    </ListScreen>
+  );
+}
+
+export function LeadsScreen(): ReactNode {
+  return (
+    <ListDetail
+      detail={(id) => <LeadDetail id={id} />}
+      invitation={{ icon: Users, message: t("lead.invitation") }}
+    >
+      <LeadList />
+    </ListDetail>
+  );
+}

@@ -1,0 +1,66 @@
+import LogOut from "lucide-react-native/icons/log-out";
+import Moon from "lucide-react-native/icons/moon";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import Sun from "lucide-react-native/icons/sun";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { ColleagueAvatar } from "@/shared/components/records/colleague";
+import { Page, Screen } from "@/shared/components/shell/screen";
+import { Button } from "@/shared/components/ui/button";
+import { Chips } from "@/shared/components/ui/chips";
+import { Fact } from "@/shared/components/ui/fact";
+import { SectionTitle } from "@/shared/components/ui/section-title";
+import { Text } from "@/shared/components/ui/text";
+import { showFailure } from "@/shared/components/ui/toasts";
+import { hostOf } from "@/shared/lib/api/server-address";
+import { t } from "@/shared/lib/i18n/i18n";
+import { useIdentity, useSessionControl } from "@/shared/lib/session/use-session";
+import { chooseTheme, themes, useAppearance } from "@/shared/lib/theme/theme";
+
+const themeIcons = { light: Sun, dark: Moon, system: Smartphone };
+
+export function SettingsScreen(): ReactNode {
+  const session = useSessionControl();
+  const { profile, organization } = useIdentity();
+  const theme = useAppearance((state) => state.theme);
+
+  return (
+    <Screen title={t("settings.title")}>
+      <Page>
+        <View className="flex-row items-center gap-4 pt-5">
+          <ColleagueAvatar id={profile.id} name={profile.full_name} size="large" />
+          <View className="flex-1">
+            <Text variant="title">{profile.full_name}</Text>
+            <Text tone="quiet">{t(`roles.${profile.role}`)}</Text>
+          </View>
+        </View>
+
+        <SectionTitle title={t("settings.theme")} className="pb-3 pt-6" />
+        <Chips
+          label={t("settings.theme")}
+          columns={3}
+          choices={themes.map((value) => ({
+            value,
+            label: t(`settings.themes.${value}`),
+            icon: themeIcons[value],
+          }))}
+          value={theme}
+          onChange={(value) => void chooseTheme(value).catch(showFailure)}
+        />
+
+        <SectionTitle title={t("settings.account")} />
+        <Fact label={t("auth.email")}>{profile.email}</Fact>
+        <Fact label={t("settings.organization")}>{organization.name}</Fact>
+        <Fact label={t("settings.server")}>{hostOf(session.store.getState().address ?? "")}</Fact>
+        <Button
+          look="danger"
+          icon={LogOut}
+          label={t("settings.signOut")}
+          className="mt-6"
+          onPress={() => void session.signOut().catch(showFailure)}
+        />
+      </Page>
+    </Screen>
+  );
+}

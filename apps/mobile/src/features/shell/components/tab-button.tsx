@@ -1,0 +1,39 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Icon } from "@/shared/components/ui/icon";
+import { Text } from "@/shared/components/ui/text";
+import { Touchable } from "@/shared/components/ui/touchable";
+import { haptics } from "@/shared/lib/device/haptics";
+
+import type { Tab } from "../lib/tabs";
+
+type TabButtonProps = { tab: Tab; current: boolean; className?: string; onPress(): void };
+
+export function TabButton({ tab, current, className, onPress }: TabButtonProps): ReactNode {
+  const tone = current ? "accent" : "quiet";
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={current}
+      className={clsx("min-h-14 items-center justify-center gap-0.5 rounded-field", className)}
+      onPress={() => {
+        haptics.selection();
+        onPress();
+      }}
+    >
+      <View
+        className={clsx(
+          "h-8 w-12 items-center justify-center rounded-full",
+          current ? "bg-tint" : "bg-card",
+        )}
+      >
+        <Icon glyph={tab.icon} size={22} tone={tone} />
+      </View>
+      <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {tab.label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,24 @@
+import { type Href, useSegments } from "expo-router";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Users from "lucide-react-native/icons/users";
+
+import type { Glyph } from "@/shared/components/ui/icon";
+import { t } from "@/shared/lib/i18n/i18n";
+
+export type Tab = { name: string; href: Href; label: string; icon: Glyph };
+
+export function mainTabs(): Tab[] {
+  return [
+    { name: "leads", href: "/leads", label: t("lead.many"), icon: Users },
+    { name: "follow-ups", href: "/follow-ups", label: t("follow_up.many"), icon: CalendarClock },
+    { name: "more", href: "/more", label: t("shell.more"), icon: Ellipsis },
+  ];
+}
+
+/** The tab that the open screen belongs to. What has no tab of its own is under More. */
+export function useCurrentTab(): string {
+  const segments: string[] = useSegments();
+  const section = segments.find((segment) => !segment.startsWith("(")) ?? "index";
+  return mainTabs().some(({ name }) => name === section) ? section : "more";
+}

@@ -1,0 +1,53 @@
+import { Stack, ThemeProvider } from "expo-router";
+import { hide as hideSplash } from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+
+import { ToastHost } from "@/shared/components/ui/toasts";
+import type { SessionControl } from "@/shared/lib/session/session";
+import { useRunningSession } from "@/shared/lib/session/use-running-session";
+import { SessionContext } from "@/shared/lib/session/use-session";
+import { useInter } from "@/shared/lib/theme/fonts";
+import { useAppliedTheme } from "@/shared/lib/theme/theme";
+
+import { useNavigationTheme } from "../lib/use-navigation-theme";
+
+/** The one place that decides between Sign-in and the app. */
+function GuardedRoutes({ session }: { session: SessionControl }): ReactNode {
+  const signedIn = useStore(session.store, ({ workspace }) => workspace !== null);
+  useEffect(hideSplash, []);
+  return (
+    <SessionContext value={session}>
+      <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
+        <Stack.Protected guard={signedIn}>
+          <Stack.Screen name="(app)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+      {/* Keyed, so that no toast of one user is left on screen for the next. */}
+      <ToastHost key={String(signedIn)} />
+    </SessionContext>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const session = useRunningSession();
+  const ready = [useAppliedTheme(), useInter()].every(Boolean);
+  const theme = useNavigationTheme();
+  if (!session || !ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider value={theme}>
+          <StatusBar style={theme.dark ? "light" : "dark"} />
+          <GuardedRoutes session={session} />
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,49 @@
+import { type ReactNode, useCallback, useRef } from "react";
+import { View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
+
+import { RevealErrorContext } from "../ui/field";
+
+/** The pinned main button, and some air, between the keyboard and the field being typed in. */
+const ABOVE_KEYBOARD = 120;
+
+type FormScrollProps = {
+  /** Each time this goes up, the first field in error is scrolled into view. */
+  stops: number;
+  children: ReactNode;
+};
+
+export function FormScroll({ stops, children }: FormScrollProps): ReactNode {
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+  const handled = useRef(0);
+
+  const reveal = useCallback(
+    (field: View) => {
+      if (handled.current === stops || !content.current) return;
+      handled.current = stops;
+      field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - 16 }));
+    },
+    [stops],
+  );
+
+  return (
+    <KeyboardAwareScrollView
+      ref={scroller}
+      bottomOffset={ABOVE_KEYBOARD}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View
+        ref={content}
+        collapsable={false}
+        className="w-full max-w-form grow gap-4 self-center px-5 py-4"
+      >
+        <RevealErrorContext value={reveal}>{children}</RevealErrorContext>
+      </View>
+    </KeyboardAwareScrollView>
+  );
+}

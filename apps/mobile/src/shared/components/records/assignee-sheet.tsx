@@ -1,0 +1,47 @@
+import { mayAssign } from "@placecard/domain";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useTeam } from "@/shared/lib/data/use-team";
+import { t } from "@/shared/lib/i18n/i18n";
+import { useIdentity } from "@/shared/lib/session/use-session";
+
+import { ChoiceRow } from "../ui/choice-row";
+import { Sheet, type SheetState } from "../ui/sheet";
+import { ColleagueAvatar } from "./colleague";
+
+type AssigneeSheetProps = SheetState & {
+  title: string;
+  chosen: string[];
+  /** Who has the record now. Anyone may leave it with them. */
+  kept: string[];
+  onChoose(id: string): void;
+};
+
+/** Offers the colleagues whom the user may assign to. */
+export function AssigneeSheet({ chosen, kept, onChoose, ...sheet }: AssigneeSheetProps): ReactNode {
+  const identity = useIdentity();
+  const offered = useTeam().filter(
+    (colleague) => kept.includes(colleague.id) || mayAssign(identity, colleague),
+  );
+  return (
+    <Sheet {...sheet}>
+      <View role="radiogroup" aria-label={sheet.title}>
+        {offered.map(({ id, full_name, role }, index) => (
+          <ChoiceRow
+            key={id}
+            start={<ColleagueAvatar id={id} name={full_name} />}
+            title={full_name}
+            note={id === identity.profile.id ? t("common.you") : t(`roles.${role}`)}
+            chosen={chosen.includes(id)}
+            last={index === offered.length - 1}
+            onPress={() => {
+              onChoose(id);
+              sheet.onClose();
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

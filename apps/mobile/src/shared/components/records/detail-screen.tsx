@@ -1,0 +1,96 @@
+import type { RecordKind, TrackedRecord } from "@placecard/domain";
+import Archive from "lucide-react-native/icons/archive";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useRecord } from "@/shared/lib/data/use-record";
+import { t } from "@/shared/lib/i18n/i18n";
+import { openRecordForm } from "@/shared/lib/navigation/record-routes";
+import { useWorkspace } from "@/shared/lib/session/use-session";
+
+import { useRefresher } from "../shell/refresh";
+import { Page, Screen } from "../shell/screen";
+import { Badge } from "../ui/badge";
+import { TextButton } from "../ui/button";
+import { Text } from "../ui/text";
+import { ArchiveButton } from "./archive-button";
+import { FallbackScreen } from "./read-fallback";
+import { RefusalStrip } from "./refusal-strip";
+import { SyncBadge } from "./sync-badge";
+
+type DetailScreenProps<R extends TrackedRecord> = {
+  kind: RecordKind<R>;
+  id: string;
+  title: string;
+  children(record: R): ReactNode;
+};
+
+/** The frame of every record's detail: loading it, Edit, a refused write, and Archive. */
+export function DetailScreen<R extends TrackedRecord>({
+  kind,
+  id,
+  title,
+  children,
+}: DetailScreenProps<R>): ReactNode {
+  const { record, ...state } = useRecord(kind, id);
+  const { queryClient } = useWorkspace();
+  const refresher = useRefresher(() => queryClient.invalidateQueries());
+  if (!record) return <FallbackScreen title={title} state={state} />;
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        <TextButton label={t("common.edit")} onPress={() => openRecordForm(kind.entity, id)} />
+      }
+    >
+      <RefusalStrip id={id} />
+      <Page refreshControl={refresher.control}>
+        {children(record)}
+        <View className="items-center pt-8">
+          <ArchiveButton kind={kind} record={record} />
+        </View>
+      </Page>
+    </Screen>
+  );
+}
+
+type DetailHeadingProps = {
+  record: TrackedRecord;
+  name: string;
+  note?: string | null;
+  start?: ReactNode;
+  children?: ReactNode;
+};
+
+/** A record's name at the top of its detail. `children` are its badges. */
+export function DetailHeading({
+  record,
+  name,
+  note,
+  start,
+  children,
+}: DetailHeadingProps): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 py-4">
+      <View className="max-w-full flex-row items-center gap-3">
+        {start}
+        <View className="shrink">
+          <Text role="heading" aria-level={2} variant="title" selectable>
+            {name}
+          </Text>
+          {note ? (
+            <Text variant="note" tone="quiet">
+              {note}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      <View className="max-w-full flex-row flex-wrap gap-1">
+        {children}
+        {record.archived && <Badge icon={Archive} label={t("record.archived")} />}
+        <SyncBadge id={record.id} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Entity } from "@placecard/domain";
+import { createContext, type ReactNode, use, useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { openRecord } from "@/shared/lib/navigation/record-routes";
+import { useIsWide } from "@/shared/lib/theme/layout";
+
+import { Notice, type NoticeProps } from "../ui/notice";
+import { BesideListContext } from "./screen";
+
+const SelectionContext = createContext<{ id: string | null; select(id: string): void } | null>(
+  null,
+);
+
+/** Gives a row what it needs to open its record: beside the list where there is room, or else on a screen of its own. */
+export function useOpening(entity: Entity, id: string): { selected: boolean; onPress(): void } {
+  const selection = use(SelectionContext);
+  return {
+    selected: selection?.id === id,
+    onPress: () => (selection ? selection.select(id) : openRecord(entity, id)),
+  };
+}
+
+type ListDetailProps = {
+  detail(id: string): ReactNode;
+  /** Shown until a row is chosen. */
+  invitation: NoticeProps;
+  children: ReactNode;
+};
+
+export function ListDetail({ detail, invitation, children }: ListDetailProps): ReactNode {
+  const wide = useIsWide();
+  const [id, select] = useState<string | null>(null);
+  const selection = useMemo(() => (wide ? { id, select } : null), [wide, id]);
+
+  return (
+    <View className="flex-1 flex-row bg-page">
+      <View
+        className={
+          wide ? "w-[38%] min-w-[340px] max-w-[420px] border-r border-rule" : "flex-1 border-rule"
+        }
+      >
+        <SelectionContext value={selection}>{children}</SelectionContext>
+      </View>
+      {wide && (
+        <View key={id} className="flex-1 justify-center">
+          <BesideListContext value>
+            {id ? detail(id) : <Notice {...invitation} />}
+          </BesideListContext>
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { Platform, RefreshControl, type RefreshControlProps, View } from "react-native";
+
+import { t } from "@/shared/lib/i18n/i18n";
+import { useIsWide } from "@/shared/lib/theme/layout";
+import { usePalette } from "@/shared/lib/theme/theme";
+
+import { IconButton } from "../ui/button";
+import { Spinner } from "../ui/spinner";
+
+export type Refresher = { control: ReactElement<RefreshControlProps>; button: ReactNode };
+
+/** Pull to refresh, and a header button where there may be a mouse: in a browser pulling never fires. */
+export function useRefresher(refresh: () => Promise<unknown>): Refresher {
+  const [busy, setBusy] = useState(false);
+  const { accent, quiet, card } = usePalette();
+  const needsButton = useIsWide() || Platform.OS === "web";
+
+  function run(): void {
+    setBusy(true);
+    void refresh().finally(() => setBusy(false));
+  }
+
+  const button = busy ? (
+    <View className="h-11 w-11 items-center justify-center">
+      <Spinner />
+    </View>
+  ) : (
+    <IconButton icon={RefreshCw} label={t("common.refresh")} onPress={run} />
+  );
+  return {
+    control: (
+      <RefreshControl
+        refreshing={busy}
+        onRefresh={run}
+        tintColor={quiet}
+        colors={[accent]}
+        progressBackgroundColor={card}
+      />
+    ),
+    button: needsButton && button,
+  };
+}

@@ -1,0 +1,82 @@
+import { clsx } from "clsx";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import { createContext, type ReactNode, use } from "react";
+import { ScrollView, type ScrollViewProps, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { t } from "@/shared/lib/i18n/i18n";
+import { goBack } from "@/shared/lib/navigation/go-back";
+import { InTabsContext, useBottomClearance } from "@/shared/lib/theme/layout";
+
+import { IconButton } from "../ui/button";
+import { Text } from "../ui/text";
+import { OfflineBanner } from "./offline-banner";
+
+/** True for a detail that stands beside its list, and so has nothing to go back to. */
+export const BesideListContext = createContext(false);
+
+type ScreenProps = {
+  title: string;
+  /** On the header's left, where there is no back button. */
+  start?: ReactNode;
+  actions?: ReactNode;
+  onBack?(): void;
+  children: ReactNode;
+};
+
+/** The frame of every signed-in screen: its header, and the offline banner under it. */
+export function Screen({
+  title,
+  start,
+  actions,
+  onBack = goBack,
+  children,
+}: ScreenProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  const besideList = use(BesideListContext);
+  const canGoBack = !use(InTabsContext) && !besideList;
+  return (
+    <View className="flex-1 bg-page" style={{ paddingTop: Math.max(top, 8) }}>
+      <View className="min-h-11 flex-row items-center border-b border-rule px-2">
+        <View className="min-w-20 flex-1 flex-row">
+          {canGoBack ? (
+            <IconButton icon={ChevronLeft} label={t("common.goBack")} onPress={onBack} />
+          ) : (
+            start
+          )}
+        </View>
+        <Text
+          role="heading"
+          aria-level={1}
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="shrink"
+        >
+          {title}
+        </Text>
+        <View className="min-w-20 flex-1 flex-row justify-end">{actions}</View>
+      </View>
+      {!besideList && <OfflineBanner />}
+      {children}
+    </View>
+  );
+}
+
+type PageProps = Pick<ScrollViewProps, "refreshControl" | "onLayout" | "children"> & {
+  wide?: boolean;
+};
+
+/** A screen's scrolling content, within the gutters and clear of the foot. */
+export function Page({ wide, children, ...scroll }: PageProps): ReactNode {
+  return (
+    <ScrollView {...scroll}>
+      <View
+        className={clsx("w-full self-center px-5", !wide && "max-w-page")}
+        style={{ paddingBottom: useBottomClearance() + 24 }}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}

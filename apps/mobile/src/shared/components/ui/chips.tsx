@@ -1,0 +1,72 @@
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { haptics } from "@/shared/lib/device/haptics";
+
+import { Field, type FieldProps } from "./field";
+import { type Glyph, Icon } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+export type Choice<T> = { value: T; label: string; icon?: Glyph };
+
+export type ChoiceProps<T> = FieldProps & {
+  choices: Choice<T>[];
+  value: NoInfer<T> | null | undefined;
+  onChange(value: T): void;
+};
+
+const columnWidths = { 2: "min-w-[45%]", 3: "min-w-[30%]", 6: "min-w-[14%]" };
+
+type ChipsProps<T> = ChoiceProps<T> & { columns?: keyof typeof columnWidths };
+
+/** One choice among a few, as pills. */
+export function Chips<T>({
+  label,
+  error,
+  choices,
+  value,
+  onChange,
+  columns,
+}: ChipsProps<T>): ReactNode {
+  const fillsRows = columns !== undefined || choices.length <= 4;
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+      {choices.map((choice) => {
+        const chosen = choice.value === value;
+        const tone = chosen ? "accent" : "ink";
+        return (
+          <Touchable
+            key={String(choice.value)}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => {
+              haptics.selection();
+              onChange(choice.value);
+            }}
+            className={clsx(
+              "min-h-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border py-1",
+              fillsRows ? "grow px-1.5" : "px-4",
+              columns && columnWidths[columns],
+              chosen ? "border-accent bg-tint" : ["bg-well", error ? "border-bad" : "border-well"],
+            )}
+          >
+            {choice.icon && <Icon glyph={choice.icon} size={16} tone={tone} />}
+            <Text variant="label" tone={tone} className="shrink">
+              {choice.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function ChipsField<T>(props: ChipsProps<T>): ReactNode {
+  return (
+    <Field label={props.label} error={props.error}>
+      <Chips {...props} />
+    </Field>
+  );
+}

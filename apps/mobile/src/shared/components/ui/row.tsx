@@ -1,0 +1,81 @@
+import { clsx } from "clsx";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { type Role, View } from "react-native";
+
+import { Icon } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+type RowProps = {
+  /** An avatar or an icon well. */
+  start: ReactNode;
+  title: ReactNode;
+  /** A badge beside the title. */
+  flag?: ReactNode;
+  note?: ReactNode;
+  /** Values or badges on the right. */
+  end?: ReactNode;
+  chevron?: boolean;
+  /** A button of its own on the right, such as call or tick. */
+  control?: ReactNode;
+  /** Its detail is open beside the list. */
+  selected?: boolean;
+  /** The last row of a group has no hairline. */
+  last?: boolean;
+  role?: Role;
+  checked?: boolean;
+  onPress?(): void;
+};
+
+export function Row({
+  start,
+  title,
+  flag,
+  note,
+  end,
+  chevron,
+  control,
+  selected,
+  last,
+  role,
+  checked,
+  onPress,
+}: RowProps): ReactNode {
+  const layout = "min-h-[68px] flex-1 flex-row items-center gap-3 rounded-field px-3 py-2";
+  const content = (
+    <>
+      {start}
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <Text variant="strong" numberOfLines={1} className="shrink">
+            {title}
+          </Text>
+          {flag}
+        </View>
+        {note ? (
+          <Text variant="note" tone="quiet" numberOfLines={1}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+      {end ? <View className="max-w-[45%] items-end gap-1">{end}</View> : null}
+      {chevron && <Icon glyph={ChevronRight} tone="quiet" />}
+    </>
+  );
+  return (
+    <View className={clsx("-mx-3 flex-row items-center rounded-field", selected && "bg-tint")}>
+      {onPress ? (
+        <Touchable role={role} aria-checked={checked} onPress={onPress} className={layout}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={layout}>{content}</View>
+      )}
+      {control ? <View className="pr-3">{control}</View> : null}
+      {!last && !selected && (
+        <View className="absolute bottom-0 left-[68px] right-3 h-px bg-rule" />
+      )}
+    </View>
+  );
+}

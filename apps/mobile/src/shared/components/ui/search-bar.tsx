@@ -1,0 +1,73 @@
+import { limits } from "@placecard/domain";
+import { clsx } from "clsx";
+import Search from "lucide-react-native/icons/search";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { t } from "@/shared/lib/i18n/i18n";
+
+import { IconButton } from "./button";
+import { Icon } from "./icon";
+import { Input } from "./input";
+import { Touchable } from "./touchable";
+
+type SearchBarProps = {
+  label: string;
+  placeholder: string;
+  value: string;
+  onChange(value: string): void;
+  /** Adds the filter button. `count` is how many filters are on. */
+  filters?: { count: number; onPress(): void };
+};
+
+export function SearchBar({
+  label,
+  placeholder,
+  value,
+  onChange,
+  filters,
+}: SearchBarProps): ReactNode {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View className="flex-row gap-2">
+      <View
+        className={clsx(
+          "flex-1 flex-row items-center gap-2 rounded-field border bg-card pl-4 pr-1",
+          focused ? "border-accent" : "border-rule",
+        )}
+      >
+        <Icon glyph={Search} tone="quiet" />
+        <Input
+          role="searchbox"
+          aria-label={label}
+          placeholder={placeholder}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          maxLength={limits.shortText}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+        />
+        {value !== "" && (
+          <IconButton icon={X} label={t("list.clearSearch")} onPress={() => onChange("")} />
+        )}
+      </View>
+      {filters && (
+        <Touchable
+          aria-label={t("list.filtersButton", { count: filters.count })}
+          onPress={filters.onPress}
+          className={clsx(
+            "min-h-[54px] w-[54px] items-center justify-center rounded-field border",
+            filters.count ? "border-accent bg-accent" : "border-rule bg-card",
+          )}
+        >
+          <Icon glyph={SlidersHorizontal} tone={filters.count ? "on-accent" : "ink"} />
+        </Touchable>
+      )}
+    </View>
+  );
+}

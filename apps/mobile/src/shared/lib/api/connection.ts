@@ -1,0 +1,40 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+const PROBE_EVERY_MS = 3000;
+
+/** Whether the server can be reached, by the latest evidence. Unknown is not offline. */
+export type Connection = {
+  store: StoreApi<{ offline: boolean }>;
+  report(reached: boolean): void;
+  /** Asks the server now. */
+  check(): void;
+  onReconnect(listener: () => void): () => void;
+  stop(): void;
+};
+
+/** `probe` makes a request whose client calls `report`. It repeats while offline, since a Wi-Fi portal lets go without telling. */
+export function watchConnection(probe: () => Promise<unknown>): Connection {
+  const store = createStore(() => ({ offline: false }));
+  let probes = 0;
+
+  function check(): void {
+    probes += 1;
+    void probe()
+      .catch(() => undefined)
+      .finally(() => (probes -= 1));
+  }
+  const timer = setInterval(
+    () => store.getState().offline && probes === 0 && check(),
+    PROBE_EVERY_MS,
+  );
+
+  return {
+    store,
+    check,
+    report(reached) {
+      if (store.getState().offline === reached) store.setState({ offline: !reached });
+    },
+    onReconnect: (listener) => store.subscribe(({ offline }) => !offline && listener()),
+    stop: () => clearInterval(timer),
+  };
+}

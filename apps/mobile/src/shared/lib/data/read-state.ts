@@ -1,0 +1,52 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
+
+import { Unreachable } from "../api/api-client";
+import { useOffline, useWorkspace } from "../session/use-session";
+import { type DataKey, isSearch } from "./queries";
+
+/** How a read is going, for a screen that has nothing of it to show yet. */
+export type ReadState = {
+  loading: boolean;
+  /** Being offline is no error: the banner says so, and what is saved is shown. */
+  error: Error | null;
+  retry(): void;
+};
+
+const SEARCH_KEPT_MS = 60_000;
+
+export function lifetimeOf(key: DataKey): { gcTime?: number } {
+  return isSearch(key) ? { gcTime: SEARCH_KEPT_MS } : {};
+}
+
+type Result = Pick<UseQueryResult, "isPending" | "isFetching" | "error"> & {
+  refetch(): Promise<unknown>;
+};
+
+/** Also fetches a stale query again when its screen comes back into view, since tabs stay mounted. */
+export function useReadState(
+  key: DataKey,
+  { isPending, isFetching, error, refetch }: Result,
+): ReadState {
+  const { queryClient } = useWorkspace();
+  const offline = useOffline();
+  const keyText = JSON.stringify(key);
+
+  useFocusEffect(
+    useCallback(() => {
+      const queryKey = JSON.parse(keyText) as DataKey;
+      void queryClient.refetchQueries(
+        { queryKey, exact: true, stale: true },
+        { cancelRefetch: false },
+      );
+    }, [queryClient, keyText]),
+  );
+
+  const noSignal = error instanceof Unreachable && !error.timedOut;
+  return {
+    loading: isPending && !offline,
+    error: noSignal || isFetching ? null : error,
+    retry: () => void refetch(),
+  };
+}

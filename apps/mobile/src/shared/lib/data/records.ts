@@ -1,0 +1,104 @@
+import type { BaseRecord, Change, Entity, ListedKind, Lookup } from "@placecard/domain";
+import { type QueryClient, replaceEqualDeep } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { OutboxEntry } from "../sync/entry";
+import type { Outbox } from "../sync/outbox";
+import { entitiesOf, recordsIn } from "./cached";
+import type { DataKey } from "./queries";
+
+type Kind<R extends BaseRecord> = Pick<ListedKind<R>, "entity" | "record">;
+
+/** Every record on the device, whichever list brought it, and what the outbox does to them. */
+export type Records = {
+  /** Tells its subscribers of any change to saved records, too. */
+  store: StoreApi<{ pending: Change[] }>;
+  /** The newest copy that the server gave of each record. The same map until one changes. */
+  saved<R extends BaseRecord>(kind: Kind<R>): ReadonlyMap<string, R>;
+  /** These two give records as screens show them, with unsent changes laid over. */
+  lookup: Lookup;
+  all<R extends BaseRecord>(kind: Kind<R>): R[];
+  stop(): void;
+};
+
+export function trackRecords(queryClient: QueryClient, outbox: Outbox): Records {
+  const cache = queryClient.getQueryCache();
+  const indexes = new Map<Entity, Map<string, BaseRecord>>();
+  let pendingById = new Map<string, Change>();
+  const store = createStore(() => ({ pending: [] as Change[] }));
+
+  function indexOf(entity: Entity): Map<string, BaseRecord> {
+    let index = indexes.get(entity);
+    if (index) return index;
+    index = new Map();
+    // Oldest first: of two copies of one version, the later has the fresher labels.
+    for (const { queryKey, state } of cache
+      .getAll()
+      .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt)) {
+      for (const record of state.data ? recordsIn(queryKey as DataKey, state.data, entity) : []) {
+        if (record.updated_at >= (index.get(record.id)?.updated_at ?? ""))
+          index.set(record.id, record);
+      }
+    }
+    indexes.set(entity, index);
+    return index;
+  }
+
+  function overlay(entries: OutboxEntry[]): Map<string, Change> {
+    const changes = new Map<string, Change>();
+    for (const { effects, subject, refusal } of entries) {
+      for (const { entity, id, before: seen, patch } of effects) {
+        const earlier = changes.get(id);
+        const theirs = id === subject.id ? (refusal?.current as BaseRecord | undefined) : undefined;
+        const before = earlier ? earlier.before : (indexOf(entity).get(id) ?? theirs ?? seen);
+        changes.set(id, {
+          entity,
+          before,
+          after: { ...(earlier?.after ?? before), ...patch } as BaseRecord,
+        });
+      }
+    }
+    // Unchanged records keep their identity, so that their rows are not drawn again.
+    for (const [id, change] of changes)
+      changes.set(id, replaceEqualDeep(pendingById.get(id), change));
+    return changes;
+  }
+
+  function publish(): void {
+    pendingById = overlay(outbox.entries());
+    const [previous, pending] = [store.getState().pending, [...pendingById.values()]];
+    const same =
+      previous.length === pending.length &&
+      pending.every((change, index) => change === previous[index]);
+    store.setState({ pending: same ? previous : pending });
+  }
+
+  const stops = [
+    outbox.store.subscribe(publish),
+    cache.subscribe((event) => {
+      if (event.type !== "updated" || event.action.type !== "success") return;
+      for (const entity of entitiesOf(event.query.queryKey as DataKey)) indexes.delete(entity);
+      publish();
+    }),
+  ];
+  publish();
+
+  const saved = <R extends BaseRecord>(kind: Kind<R>): Map<string, R> =>
+    indexOf(kind.entity) as Map<string, R>;
+
+  return {
+    store,
+    saved,
+    lookup<R extends BaseRecord>(kind: Kind<R>, id: string | null) {
+      const change = pendingById.get(id ?? "");
+      return change?.entity === kind.entity ? (change.after as R) : saved(kind).get(id ?? "");
+    },
+    all<R extends BaseRecord>(kind: Kind<R>) {
+      const shown = new Map(saved(kind));
+      for (const { entity, after } of pendingById.values())
+        if (entity === kind.entity) shown.set(after.id, after as R);
+      return [...shown.values()];
+    },
+    stop: () => stops.forEach((stop) => stop()),
+  };
+}

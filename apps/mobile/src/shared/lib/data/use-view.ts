@@ -1,0 +1,51 @@
+import { asNew, type BaseFilters, kinds, type View } from "@placecard/domain";
+import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { useIdentity, useOffline, useWorkspace } from "../session/use-session";
+import { viewQuery } from "./queries";
+import { lifetimeOf, type ReadState, useReadState } from "./read-state";
+import { useSearchPause } from "./use-search-pause";
+import { useStable } from "./use-stable";
+
+/** Counts or totals, with unsent changes included. Offline and never fetched, they are worked out from the saved records. */
+export function useView<Answer, Query>(
+  view: View<Answer, Query>,
+  wanted: NoInfer<Query>,
+): ReadState & { answer: Answer | undefined } {
+  const { client, records } = useWorkspace();
+  const identity = useIdentity();
+  const query = useStable(wanted);
+
+  const options = viewQuery(client, view, query);
+  const result = useQuery({
+    ...options,
+    ...lifetimeOf(options.queryKey),
+    enabled: useSearchPause((query as BaseFilters | null)?.q),
+  });
+  const fetched = result.data as Answer | undefined;
+  const needsSaved = useOffline() && fetched === undefined;
+  const saved = useStore(
+    records.store,
+    useShallow(() =>
+      needsSaved ? view.reads.map((entity) => records.saved(kinds[entity])) : null,
+    ),
+  );
+  const pending = useStore(
+    records.store,
+    useShallow((state) => state.pending.filter(({ entity }) => view.reads.includes(entity))),
+  );
+
+  const answer = useMemo(() => {
+    const everything =
+      saved && view.reads.flatMap((entity, index) => asNew(entity, saved[index]?.values() ?? []));
+    const base = everything ? view.apply(view.empty, everything, query, identity) : fetched;
+    return base === undefined || pending.length === 0
+      ? base
+      : view.apply(base, pending, query, identity);
+  }, [view, query, identity, fetched, saved, pending]);
+
+  return { ...useReadState(options.queryKey, result), answer };
+}

@@ -1,0 +1,37 @@
+import { formatPhone, kinds, type ListedKind, valueTypeOf } from "@placecard/domain";
+
+import { t } from "../i18n/i18n";
+import { choiceLabel } from "../i18n/record-words";
+import { useWorkspace } from "../session/use-session";
+import { momentText } from "./dates";
+import { useToday } from "./use-today";
+
+/** Words any field's value, for where a screen cannot know which fields it will show. */
+export function useValueText(kind: ListedKind): (field: string, value: unknown) => string {
+  const { records } = useWorkspace();
+  const today = useToday();
+
+  function titleOf(id: string): string | undefined {
+    for (const other of Object.values(kinds)) {
+      const record = records.lookup(other, id);
+      if (record) return other.title(record);
+    }
+    return undefined;
+  }
+
+  return function valueText(field, value): string {
+    if (Array.isArray(value)) return value.map((each) => valueText(field, each)).join(", ");
+    if (typeof value === "boolean") return t(value ? "common.yes" : "common.no");
+    if (typeof value !== "string")
+      return typeof value === "number" ? String(value) : t("common.none");
+    const schema = kind.columns[field];
+    switch (schema && valueTypeOf(schema)) {
+      case "phone":
+        return formatPhone(value);
+      case "instant":
+        return momentText(new Date(value), today);
+      default:
+        return titleOf(value) ?? choiceLabel(kind.entity, field, value);
+    }
+  };
+}

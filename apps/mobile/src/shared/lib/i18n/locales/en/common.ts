@@ -1,0 +1,118 @@
+import type { Problem, RefusalCode } from "@placecard/domain";
+
+export const common = {
+  cancel: "Cancel",
+  close: "Close",
+  discard: "Discard",
+  done: "Done",
+  edit: "Edit",
+  goBack: "Go back",
+  loading: "Loading",
+  messages: "Messages",
+  mine: "Mine",
+  no: "No",
+  none: "None",
+  notNow: "Not now",
+  open: "Open",
+  refresh: "Refresh",
+  retry: "Retry",
+  save: "Save",
+  undo: "Undo",
+  yes: "Yes",
+  you: "You",
+};
+
+export const roles = { staff: "Staff", manager: "Manager" };
+
+export const dates = {
+  yesterday: "Yesterday",
+  today: "Today",
+  tomorrow: "Tomorrow",
+  overdue_one: "{{count}} day overdue",
+  overdue_other: "{{count}} days overdue",
+  date: "Date",
+  time: "Time",
+  hour: "Hour",
+  minutes: "Minutes",
+  chooseDate: "Choose a date",
+};
+
+export const list = {
+  search: "Search",
+  clearSearch: "Clear search",
+  results: "Results",
+  searchForMore: "Search to find others",
+  filters: "Filters",
+  filtersButton_zero: "Filters",
+  filtersButton_one: "Filters, {{count}} on",
+  filtersButton_other: "Filters, {{count}} on",
+  archivedOnly: "Archived only",
+  reset: "Reset",
+  noMatch: "Nothing matches",
+  showAll: "Show all",
+};
+
+export const record = {
+  archive: "Archive",
+  archived: "Archived",
+  archivedToast: "{{name}} archived",
+  restore: "Restore",
+  restoredToast: "{{name}} restored",
+  unassigned: "Nobody yet",
+  assignedToast: "Assignee changed",
+};
+
+export const reach = {
+  call: "Call",
+  callName: "Call {{name}}",
+  email: "Email",
+  whatsApp: "WhatsApp",
+  noApp: "This device has no app for that",
+};
+
+export const form = {
+  back: "Back",
+  next: "Next",
+  stepOf: "Step {{step}} of {{steps}}",
+  steps: "Steps",
+  discardTitle: "Discard your changes?",
+  discardNote: "What you typed here has not been saved.",
+  keepEditing: "Keep editing",
+};
+
+export const problem: Record<Problem, string> = {
+  required: "This is needed",
+  invalid: "This cannot be used – check it",
+  too_long: "This is too long",
+  too_short: "This is too short",
+  out_of_range: "This is out of range",
+  invalid_email: "Enter an address like name@example.com",
+  invalid_phone: "Check the number – start with + for another country",
+  not_in_future: "Choose a time in the future",
+  locked: "This can no longer be changed",
+  unknown_field: "The server does not know this field – ask your administrator to update it",
+};
+
+export const refusal: Record<RefusalCode, string> = {
+  unreadable: "The server could not read this",
+  unauthenticated: "Your session has ended – sign in again",
+  invalid_credentials: "Invalid credentials",
+  not_authorized: "Account not authorized – contact your administrator",
+  forbidden: "Only a manager can do this, and only with active colleagues",
+  not_found: "This could not be found on the server",
+  conflict: "Changed by someone else",
+  already_exists: "The server already has this",
+  too_large: "This is too large",
+  unsupported_type: "This type of file is not allowed",
+  invalid: "This breaks a rule",
+  rate_limited: "Too many attempts – try again in {{minutes}} min",
+  internal: "Something went wrong on the server",
+  unavailable: "The server is busy – try again shortly",
+};
+
+export const failure = {
+  unreachable: "Server unreachable",
+  timeout: "Server unreachable – it took too long to answer",
+  storage:
+    "Not saved: this device's storage is full or unavailable. Free some space and try again.",
+};

@@ -1,0 +1,17 @@
+export const sync = {
+  offline: "Offline – showing saved data",
+  notOnDevice: "This is not saved on this device yet",
+  pending: "Pending sync",
+  refused: "Not synced",
+  refusedTitle: "The server did not accept this",
+  review: "Review",
+  fix: "Fix",
+  discardChanges_one: "Discard my change",
+  discardChanges_other: "Discard my {{count}} changes",
+  conflict: "Changed by someone else – reload?",
+  theirs: "Theirs",
+  yours: "Yours",
+  reload: "Reload",
+  reloadNote: "Reload opens their version with your changes filled in, ready to save.",
+  reloaded: "Their latest version, with your changes on top",
+};

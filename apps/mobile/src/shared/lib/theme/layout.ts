@@ -1,0 +1,27 @@
+import { createContext, use } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+const TABLET_WIDTH = 768;
+const ROOMY_WIDTH = 1150;
+
+export const tabBar = { height: 72, margin: 16 } as const;
+
+/** From this width the tabs are a side rail, and a list has its detail beside it. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= TABLET_WIDTH;
+}
+
+/** From this width a detail beside its list has room for two columns. */
+export function useIsRoomy(): boolean {
+  return useWindowDimensions().width >= ROOMY_WIDTH;
+}
+
+export const InTabsContext = createContext(false);
+
+/** How much of the screen's foot the home bar and the floating tabs cover. */
+export function useBottomClearance(): number {
+  const { bottom } = useSafeAreaInsets();
+  const wide = useIsWide();
+  return use(InTabsContext) && !wide ? bottom + tabBar.margin + tabBar.height : bottom;
+}

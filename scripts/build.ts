@@ -1,0 +1,54 @@
+import { cp, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { join, resolve } from "node:path";
+import { promisify } from "node:util";
+import { brotliCompress, gzip } from "node:zlib";
+
+import { migrationsFolder } from "@placecard/database";
+import { build } from "esbuild";
+
+import { expo } from "./expo";
+
+async function buildServer(): Promise<void> {
+  await build({
+    entryPoints: ["apps/api/src/main.ts"],
+    outdir: "dist/server",
+    bundle: true,
+    platform: "node",
+    target: "node20",
+    format: "esm",
+    sourcemap: true,
+    plugins: [
+      {
+        name: "bundle-only-our-workspaces",
+        setup(bundler) {
+          bundler.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
+            kind === "entry-point" || path.startsWith("@placecard/") ? null : { external: true },
+          );
+        },
+      },
+    ],
+  });
+  await cp(migrationsFolder, "dist/migrations", { recursive: true });
+}
+
+/** Compressed once here, at the best level, so that the server only has to pick a file. */
+async function compress(path: string): Promise<void> {
+  const content = await readFile(path);
+  await writeFile(`${path}.gz`, await promisify(gzip)(content, { level: 9 }));
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(content));
+}
+
+async function buildWebApp(): Promise<void> {
+  const folder = resolve("dist/web");
+  await expo("apps/mobile", ["export", "--platform", "web", "--output-dir", folder]);
+  const files = await readdir(folder, { recursive: true });
+  await Promise.all(
+    files
+      .filter((file) => /\.(js|css|html|ttf)$/.test(file))
+      .map((file) => compress(join(folder, file))),
+  );
+}
+
+await rm("dist", { recursive: true, force: true });
+await Promise.all([buildServer(), buildWebApp()]);
+console.log("Built the server and the web app in dist/. Run them with `npm start`.");
