@@ -1,0 +1,57 @@
+import { screen } from "@testing-library/react-native";
+import { secrets } from "expo-secure-store";
+
+import { chooseServer, enterCredentials, find, installApp, signIn, tap } from "./support/app";
+
+test("the server is asked for once, and must be encrypted", async () => {
+  const { restart } = await installApp();
+  await chooseServer("http://crm.example.com");
+  expect(await screen.findByText(/Enter the https:\/\/ address/)).toBeOnTheScreen();
+
+  await chooseServer();
+  await restart();
+
+  expect(await screen.findByText("crm.example.com")).toBeOnTheScreen();
+});
+
+test("each way to fail has its own words", async () => {
+  const { mei, hotel, network } = await installApp();
+  await chooseServer();
+
+  await enterCredentials(mei, "wrong password");
+  expect(await screen.findByText("Invalid credentials")).toBeOnTheScreen();
+  await enterCredentials(await hotel.addAccount("Admin"));
+  expect(
+    await screen.findByText("Account not authorized – contact your administrator"),
+  ).toBeOnTheScreen();
+  network.always("offline");
+  await enterCredentials(mei);
+  expect(await screen.findByText("Server unreachable")).toBeOnTheScreen();
+});
+
+test("remember-me keeps the token in the secure store until sign-out", async () => {
+  const { mei, restart } = await installApp();
+  await signIn(mei);
+  expect(secrets.size).toBe(1);
+
+  await restart();
+  await tap("More", "tab");
+  await tap("Settings");
+  await tap("Sign out");
+
+  expect(await find("button", "Sign in")).toBeOnTheScreen();
+  expect(secrets.size).toBe(0);
+});
+
+test("check 1: without remember-me, a restart shows Sign-in", async () => {
+  const { mei, restart } = await installApp();
+  await chooseServer();
+  await tap("Remember me", "switch");
+  await enterCredentials(mei);
+  await find("tab", "Leads");
+
+  await restart();
+
+  expect(await find("button", "Sign in")).toBeOnTheScreen();
+  expect(secrets.size).toBe(0);
+});

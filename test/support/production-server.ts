@@ -1,0 +1,71 @@
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { execa } from "execa";
+import { generate } from "selfsigned";
+
+import { freePort } from "../../dev/ports";
+import { AUTH_SECRET } from "./real-server";
+
+/** Resolves when a process has printed `text`, and fails if it ends first. */
+export function printed(child, text: string) {
+  return new Promise<void>((resolve, reject) => {
+    let output = "";
+    child.all.on("data", (chunk) => {
+      output = output.slice(-4000) + chunk;
+      if (output.includes(text)) resolve();
+    });
+    child.then(() => reject(new Error(`Ended without printing "${text}":\n${output}`)));
+  });
+}
+
+/** Runs what `npm start` runs. It needs `npm run build` first. */
+export async function runBuiltServer(settings: Record<string, string>) {
+  const env = { AUTH_SECRET, PUBLIC_URL: "https://crm.example.com", ...settings };
+  const child = execa("node", ["dist/server/main.js"], {
+    env,
+    all: true,
+    buffer: false,
+    reject: false,
+  });
+  await printed(child, "Placecard is serving");
+  return {
+    pid: child.pid,
+    async stop(signal: NodeJS.Signals = "SIGTERM") {
+      child.kill(signal);
+      return (await child).exitCode;
+    },
+  };
+}
+
+/** The production build over HTTPS, with a certificate made for it. */
+export async function startProductionServer(databaseUrl: string, settings = {}) {
+  const folder = await mkdtemp(join(tmpdir(), "placecard-"));
+  const [certFile, keyFile] = [join(folder, "cert.pem"), join(folder, "key.pem")];
+  const certificate = await generate([{ name: "commonName", value: "localhost" }], {
+    algorithm: "sha256",
+  });
+  await Promise.all([
+    writeFile(certFile, certificate.cert),
+    writeFile(keyFile, certificate.private),
+  ]);
+
+  const port = await freePort();
+  const origin = `https://localhost:${port}`;
+  const server = await runBuiltServer({
+    DATABASE_URL: databaseUrl,
+    PUBLIC_URL: origin,
+    PORT: String(port),
+    HOST: "127.0.0.1",
+    TRUST_PROXY: "false",
+    TLS_CERT_FILE: certFile,
+    TLS_KEY_FILE: keyFile,
+    ...settings,
+  });
+  return {
+    origin,
+    certFile,
+    stop: () => server.stop().finally(() => rm(folder, { recursive: true })),
+  };
+}
