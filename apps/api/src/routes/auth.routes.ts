@@ -43,8 +43,10 @@ export function serveAuth(router: Router, auth: AuthService, settings: Settings)
   });
 
   router.handle(logout, async (c, { body }) => {
-    await auth.signOut(body.refresh_token || bearerToken(c) || (getCookie(c, COOKIE) ?? ""));
-    remember(c, null);
+    const cookie = getCookie(c, COOKIE) ?? "";
+    await auth.signOut(body.refresh_token || bearerToken(c) || cookie);
+    // The cookie may be that of someone else, signed in in another tab.
+    if (!(await auth.isOpen(cookie))) remember(c, null);
     return c.body(null, 204);
   });
 }

@@ -20,6 +20,7 @@ type OpenSession = Session & { refresh_token: string };
 export type AuthService = {
   signIn(credentials: Credentials, address: string): Promise<OpenSession>;
   renew(refreshToken: string): Promise<OpenSession>;
+  isOpen(refreshToken: string): Promise<boolean>;
   /** Takes either token, expired or not. */
   signOut(token: string): Promise<void>;
 };
@@ -81,6 +82,7 @@ export function createAuthService(services: Services, tokens: AccessTokens): Aut
       return open(refreshToken, notAuthorized);
     },
     renew: (refreshToken) => open(refreshToken, unauthenticated),
+    isOpen: async (refreshToken) => (await findSession(refreshToken)) !== null,
     async signOut(token) {
       const sessionId = tokens.read(token)?.sessionId ?? (await findSession(token))?.id;
       if (sessionId) await deleteSession(system, sessionId);

@@ -25,7 +25,7 @@ const digest = (text: string): string => createHash("sha256").update(text).diges
 
 /**
  * Only wrong tries count. Someone who has signed in from an address before has a count of their
- * own there, so neither a guest on the hotel's Wi-Fi nor a stranger elsewhere can lock the staff out.
+ * own there, so neither tries on other accounts from the hotel's address nor tries from elsewhere lock them out.
  */
 export function createGuessLimiter(database: Database): GuessLimiter {
   const limiter = (
