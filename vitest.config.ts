@@ -6,7 +6,7 @@ export default defineConfig({
   resolve: { alias: { "@": fileURLToPath(new URL("apps/mobile/src", import.meta.url)) } },
   test: {
     testTimeout: 120_000,
-    hookTimeout: 120_000,
+    hookTimeout: 90_000,
     projects: [
       {
         extends: true,

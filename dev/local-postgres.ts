@@ -1,4 +1,5 @@
 import { existsSync } from "node:fs";
+import { rm } from "node:fs/promises";
 import { userInfo } from "node:os";
 
 import { loadEnvironment, readVariables, settingSchemas } from "@placecard/api";
@@ -62,8 +63,11 @@ export async function ensureDatabase(name: string): Promise<string> {
   return databaseUrl(name);
 }
 
-/** Drops a database with the tenant role that was made for it. */
+export const filesFolder = (databaseName: string): string => `data/${databaseName}`;
+
+/** Drops a database, with its files and the tenant role that was made for it. */
 export async function dropDatabase(name: string): Promise<void> {
+  await rm(filesFolder(name), { recursive: true, force: true });
   await onServer(async (client) => {
     await client.query(`drop database if exists ${client.escapeIdentifier(name)} with (force)`);
     await client.query(`drop role if exists ${client.escapeIdentifier(`${name}_tenant`)}`);

@@ -12,7 +12,7 @@ import { Hono } from "hono";
 import { cors } from "hono/cors";
 
 import { hasDemo, loadDemo } from "./demo/hotel";
-import { dropDatabase, ensureDatabase } from "./local-postgres";
+import { dropDatabase, ensureDatabase, filesFolder } from "./local-postgres";
 
 export type DevOptions = {
   databaseName: string;
@@ -37,6 +37,7 @@ async function openDemoServices({
       host: lan ? undefined : "127.0.0.1",
       authSecret: "for development only, where every password is public too",
       trustProxy: false,
+      filesDir: filesFolder(databaseName),
     };
     return openServices(settings, createLogger("warn"));
   };
@@ -45,7 +46,7 @@ async function openDemoServices({
   if (!reset && (await hasDemo(existing.database))) return existing;
 
   // Also where an earlier load was cut short.
-  await existing.database.close();
+  await Promise.all([existing.signals.close(), existing.database.close()]);
   await dropDatabase(databaseName);
   const services = await open();
   console.log("Loading the demo hotel…");

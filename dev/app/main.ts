@@ -7,6 +7,7 @@ import { registerApp } from "@/register-app";
 import { createAxiosClient } from "@/shared/lib/api/axios-client";
 
 import { DEMO_PASSWORD, demoLogins } from "../demo/logins";
+import { createLocalPushChannel } from "../push-channel";
 
 // The API runs on the computer that served this bundle.
 const host =
@@ -16,6 +17,7 @@ registerApp({
   address: `http://${host}:${process.env.EXPO_PUBLIC_API_PORT}`,
   // The API has another port than the page, so a browser must be told to carry the cookie.
   connect: (options) => createAxiosClient(options, { withCredentials: Platform.OS === "web" }),
+  push: createLocalPushChannel(),
   logins: Object.values(demoLogins).map(({ name, job, email }) => ({
     label: `${name.split(" ")[0]} · ${job}`,
     email,

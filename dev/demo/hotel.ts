@@ -1,9 +1,18 @@
-import { addOrganization, addUser, type Services } from "@placecard/api";
+import {
+  addOrganization,
+  addUser,
+  remindOfDueWork,
+  type Services,
+  setTeamPhoto,
+} from "@placecard/api";
 import { type Database, sql } from "@placecard/database";
 
+import { addDeals } from "./deals";
 import { addLeads } from "./leads";
 import { DEMO_PASSWORD, type DemoLogin, demoLogins } from "./logins";
-import { type Cast, openStage } from "./stage";
+import { portrait } from "./pictures";
+import { type Cast, dayAt, openStage } from "./stage";
+import { addTasks } from "./tasks";
 
 async function addHotel(database: Database, name: string, staff: DemoLogin[]): Promise<string> {
   // This computer's zone, so that the hotel's today is the developer's.
@@ -32,7 +41,13 @@ export async function loadDemo(services: Services): Promise<string> {
     mei: await stage.signIn(staff.mei),
     olga: await stage.signIn(staff.olga),
   };
-  await addLeads(stage, cast);
+  await addDeals(stage, cast, await addLeads(stage, cast));
+  await addTasks(stage, cast);
+  // Olga has none, to show the initials.
+  for (const [index, { id }] of [cast.nadia, cast.tomas, cast.mei].entries()) {
+    await setTeamPhoto(services, hotelId, id, await portrait(index));
+  }
+  await remindOfDueWork({ ...services, clock: () => dayAt(new Date().getHours() < 8 ? -1 : 0, 8) });
 
   await addHotel(services.database, "The Larkfield Inn", [freya]);
   return hotelId;

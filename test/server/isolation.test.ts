@@ -4,6 +4,7 @@ import { beforeAll, expect, test } from "vitest";
 import { loadDemo } from "../../dev/demo/hotel";
 import { DEMO_PASSWORD, demoLogins } from "../../dev/demo/logins";
 import { realServerForSuite } from "../support/backends";
+import { upload } from "../support/files";
 import { clientOf, inHours, openHotel, type Person } from "../support/hotel";
 
 const server = realServerForSuite();
@@ -18,7 +19,10 @@ const OPEN_ROUTES = [
 
 /** What a route needs to get past validation, where the record that it is aimed at is not enough. */
 const QUERY = new URLSearchParams({ from: inHours(-9000), before: inHours(9000) });
-const BODIES: Record<string, () => unknown> = {};
+const BODIES: Record<string, () => unknown> = {
+  "POST /leads/:id/convert": () => ({}),
+  "POST /tasks/:id/attachments": upload,
+};
 
 let demoId: string, owner: ReturnType<typeof clientOf>, stranger: Person;
 let routes: { method: string; path: string; name: string }[];
@@ -80,7 +84,9 @@ test("another organization's manager sees and changes nothing through any route"
         method === "GET"
           ? undefined
           : (BODIES[name]?.() ??
-            (theirs.status === 200 ? theirs.body : { updated_at: inHours(0) }));
+            (theirs.status === 200
+              ? { ...theirs.body, id: undefined }
+              : { updated_at: inHours(0) }));
 
       const answer = await server.send({
         method,

@@ -111,7 +111,10 @@ export class Accounts {
   }
 
   signOut(token: string) {
-    this.sessions.delete(this.accessTokens.get(token) ?? token);
+    const refreshToken = this.accessTokens.get(token) ?? token;
+    const account = this.sessions.get(refreshToken);
+    account?.store.feed.choose(account.id, { push_token: null });
+    this.sessions.delete(refreshToken);
   }
 
   authenticate(accessToken: string) {

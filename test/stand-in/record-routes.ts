@@ -15,6 +15,7 @@ import {
   placeOf,
   recordKinds,
   requireBase,
+  type View,
   views,
 } from "@placecard/domain";
 
@@ -51,13 +52,15 @@ function listRoute(kind: ListedKind) {
   });
 }
 
-/** The routes that need a session. Fixed paths come before those with an id. */
-export const routes: Route[] = [
+export function workOut(store: Store, view: View, query: unknown, caller: Write) {
+  const everything = view.reads.flatMap((entity) => asNew(entity, store.all(kinds[entity])));
+  return view.apply(view.empty, everything, query, caller);
+}
+
+/** The routes that follow from the domain's catalog. Fixed paths come before those with an id. */
+export const recordRoutes: Route[] = [
   ...views.map((view) =>
-    route(view, (store, { query }, caller) => {
-      const everything = view.reads.flatMap((entity) => asNew(entity, store.all(kinds[entity])));
-      return view.apply(view.empty, everything, query, caller);
-    }),
+    route(view, (store, { query }, caller) => workOut(store, view, query, caller)),
   ),
   ...Object.values(kinds).flatMap((kind) => [
     listRoute(kind),

@@ -30,7 +30,12 @@ export class StandIn {
 
   send = async (request: Request): Promise<Answer> => {
     try {
-      return JSON.parse(JSON.stringify(await this.answer(request)));
+      const { body, ...answer } = await this.answer(request);
+      const given = await body;
+      return {
+        ...answer,
+        body: Buffer.isBuffer(given) ? given : given && JSON.parse(JSON.stringify(given)),
+      };
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       return { status: error.status, headers: {}, body: JSON.parse(JSON.stringify(error)) };
@@ -44,7 +49,7 @@ export class StandIn {
     addUser: this.accounts.addUser.bind(this.accounts),
     deactivate: this.accounts.deactivate.bind(this.accounts),
     setNow: (instant: string | null) => {
-      this.now = instant;
+      this.now = instant && new Date(instant).toISOString();
     },
   };
 
@@ -77,7 +82,11 @@ export class StandIn {
     const now = this.now ?? new Date().toISOString();
     const savedAt = savedAtOf((input.body as { saved_at?: string } | undefined)?.saved_at, now);
     const write = { ...caller, now, savedAt, touched: [] };
-    const answer: Answer = ok(found.answer(store, input, write), found.endpoint.status);
+    store.viewerId = caller.profile.id;
+    const answer: Answer = ok(
+      found.answer(store, { ...input, form: body }, write),
+      found.endpoint.status,
+    );
     if (method !== "GET") answer.headers[TOUCHED_HEADER] = JSON.stringify(write.touched);
     if (key) this.firstAnswers.set(key, answer);
     return answer;

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import {
   alreadyExists,
+  attachments,
   type BaseRecord,
   type CreateBody,
   createRecord,
@@ -10,6 +11,7 @@ import {
   type FollowUp,
   followUpKind,
   followUps,
+  inOrder,
   kinds,
   type ListedKind,
   type Lookup,
@@ -19,6 +21,7 @@ import {
   profiles,
   type RecordKind,
   requireAssignable,
+  requireRoomToAttach,
   type Touch,
   type TrackedRecord,
   type Values,
@@ -26,18 +29,39 @@ import {
   type WriteContext,
 } from "@placecard/domain";
 
+import { Feed } from "./feed";
+
 export type Write = WriteContext & { now: string; touched: Touch[] };
 
 /** One organization's records, in memory. Every rule comes from the domain. */
 export class Store {
-  private readonly tables = new Map<Entity, Map<string, BaseRecord>>();
+  private tables = new Map<Entity, Map<string, BaseRecord>>();
   readonly organization: Organization;
+  readonly feed = new Feed();
+  readonly files = new Map<string, Blob>();
+  /** Whose request is being answered, for the feed is theirs alone. */
+  viewerId = "";
 
   constructor(organization: Organization) {
     this.organization = organization;
   }
 
+  /** Undoes all of `work` when a part of it is refused. */
+  atomically<T>(work: () => T) {
+    const tables = [...this.tables].map(([entity, rows]) => [entity, new Map(rows)] as const);
+    const { entries } = this.feed;
+    try {
+      return work();
+    } catch (error) {
+      this.tables = new Map(tables);
+      this.feed.entries = entries;
+      throw error;
+    }
+  }
+
   table(entity: Entity) {
+    if (entity === "notification")
+      return new Map(this.feed.of(this.viewerId).map((entry) => [entry.id, entry]));
     if (!this.tables.has(entity)) this.tables.set(entity, new Map());
     return this.tables.get(entity)!;
   }
@@ -45,7 +69,19 @@ export class Store {
   private readonly lookup = ((kind, id) => this.table(kind.entity).get(id ?? "")) as Lookup;
 
   private shown<R extends BaseRecord>(kind: ListedKind<R>, record: BaseRecord) {
-    return ("labels" in kind ? withLabels(kind, record, this.lookup) : record) as R;
+    const labelled = "labels" in kind ? withLabels(kind, record, this.lookup) : record;
+    return (
+      kind.entity === "task" ? { ...labelled, attachments: this.attachedTo(record.id) } : labelled
+    ) as R;
+  }
+
+  private attachedTo(taskId: string) {
+    return inOrder(
+      attachments,
+      [...this.table("attachment").values()].filter(
+        (each) => each.task_id === taskId && !each.archived,
+      ),
+    );
   }
 
   all<R extends BaseRecord>(kind: ListedKind<R>) {
@@ -58,7 +94,12 @@ export class Store {
     return this.shown(kind, record);
   }
 
-  create<R extends TrackedRecord>(write: Write, kind: RecordKind<R>, body: CreateBody) {
+  create<R extends TrackedRecord>(
+    write: Write,
+    kind: RecordKind<R>,
+    body: CreateBody,
+    decided = {},
+  ) {
     const record = createRecord(
       kind,
       { id: body.id ?? randomUUID(), created_at: write.now },
@@ -67,7 +108,7 @@ export class Store {
     );
     if (this.lookup(kind, record.id)) throw alreadyExists(this.get(kind, record.id));
     if (kind.entity === "follow_up") this.decideKind(record as unknown as FollowUp);
-    return this.put(write, kind, record, null);
+    return this.put(write, kind, { ...record, ...decided }, null);
   }
 
   change<R extends TrackedRecord>(write: Write, kind: RecordKind<R>, previous: R, values: Values) {
@@ -90,10 +131,18 @@ export class Store {
     record: R,
     previous: R | null,
   ) {
-    requireAssignable(write, newAssignees(kind, previous, record, write), this.all(profiles));
+    requireAssignable(
+      write,
+      kind.entity,
+      newAssignees(kind, previous, record, write),
+      this.all(profiles),
+    );
     for (const [field, entity] of Object.entries(kind.links ?? {})) {
       const linked = (record as Values)[field];
       if (typeof linked === "string") this.get(kinds[entity], linked);
+    }
+    if (kind.entity === "attachment" && !record.archived && (previous?.archived ?? true)) {
+      requireRoomToAttach(this.attachedTo(record.task_id).length);
     }
     this.table(kind.entity).set(record.id, record);
     write.touched.push({
@@ -101,6 +150,8 @@ export class Store {
       before: previous?.updated_at ?? null,
       after: record.updated_at,
     });
-    return this.shown(kind, record);
+    const shown = this.shown(kind, record);
+    this.feed.notify(write, kind, shown, previous);
+    return shown;
   }
 }

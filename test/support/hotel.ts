@@ -54,6 +54,11 @@ export function clientOf(send: Send, accessToken?: string) {
   };
 }
 
+export async function signIn({ send }: { send: Send }, { id, email, name }) {
+  const session = await clientOf(send).create("/auth/login", { email, password: PASSWORD });
+  return { id, email, name, session, ...clientOf(send, session.access_token) };
+}
+
 /** A new, empty organization. */
 export async function openHotel(backend: Backend, settings = {}) {
   const id = await backend.addOrganization({
@@ -75,12 +80,7 @@ export async function openHotel(backend: Backend, settings = {}) {
 
   /** Adds a person and signs them in. */
   async function hire(name: string, role: "staff" | "manager" = "staff") {
-    const account = await addAccount(name, role);
-    const session = await clientOf(backend.send).create("/auth/login", {
-      email: account.email,
-      password: PASSWORD,
-    });
-    return { ...account, session, ...clientOf(backend.send, session.access_token) };
+    return signIn(backend, await addAccount(name, role));
   }
 
   return { id, addAccount, hire };

@@ -6,7 +6,7 @@ import { execa } from "execa";
 import { generate } from "selfsigned";
 
 import { freePort } from "../../dev/ports";
-import { AUTH_SECRET } from "./real-server";
+import { AUTH_SECRET, filesOf } from "./real-server";
 
 /** Resolves when a process has printed `text`, and fails if it ends first. */
 export function printed(child, text: string) {
@@ -22,7 +22,12 @@ export function printed(child, text: string) {
 
 /** Runs what `npm start` runs. It needs `npm run build` first. */
 export async function runBuiltServer(settings: Record<string, string>) {
-  const env = { AUTH_SECRET, PUBLIC_URL: "https://crm.example.com", ...settings };
+  const env = {
+    AUTH_SECRET,
+    PUBLIC_URL: "https://crm.example.com",
+    FILES_DIR: filesOf(settings.DATABASE_URL),
+    ...settings,
+  };
   const child = execa("node", ["dist/server/main.js"], {
     env,
     all: true,

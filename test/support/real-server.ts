@@ -10,10 +10,12 @@ import {
 } from "@placecard/api";
 import { type Database, sql } from "@placecard/database";
 
-import { dropDatabase, ensureDatabase } from "../../dev/local-postgres";
+import { dropDatabase, ensureDatabase, filesFolder } from "../../dev/local-postgres";
 import { sendTo } from "./exchange";
 
 export const AUTH_SECRET = "a secret for tests that is long enough to pass";
+
+export const filesOf = (databaseUrl: string) => filesFolder(new URL(databaseUrl).pathname.slice(1));
 
 export async function scratchDatabase() {
   const name = `placecard_test_${randomBytes(6).toString("hex")}`;
@@ -43,6 +45,7 @@ export async function serveDatabase(databaseUrl: string, settings = {}) {
         port: 0,
         authSecret: AUTH_SECRET,
         trustProxy: true,
+        filesDir: filesOf(databaseUrl),
         ...settings,
       },
       createLogger("info", { write: (line) => log.push(line) }),

@@ -3,10 +3,12 @@ export { createLogger } from "./lib/logger";
 export { runCommand } from "./lib/run-command";
 export { openServices, type Services } from "./lib/services";
 export { loadEnvironment, readVariables, type Settings, settingSchemas } from "./lib/settings";
+export { remindOfDueWork } from "./modules/notifications/reminders.service";
 export {
   addOrganization,
   addUser,
   type NewOrganization,
   type NewUser,
 } from "./modules/people/people.service";
+export { setTeamPhoto } from "./modules/people/team-photos";
 export { type RunningServer, startServer, stopSignal } from "./server";

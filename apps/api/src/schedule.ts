@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import type { Services } from "./lib/services";
 import { deleteExpiredSessions } from "./modules/auth/auth.queries";
+import { remindOfDueWork } from "./modules/notifications/reminders.service";
 import { forgetOldKeys } from "./modules/records/write";
 
 /** Every server runs every job, so a job claims its work in the database or is safe to repeat. */
@@ -10,6 +11,7 @@ type Job = { name: string; everyMs: number; run(services: Services): Promise<voi
 const HOUR_MS = 60 * 60_000;
 
 const jobs: Job[] = [
+  { name: "remind of due work", everyMs: 15_000, run: remindOfDueWork },
   {
     name: "forget old idempotency keys",
     everyMs: HOUR_MS,

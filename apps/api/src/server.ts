@@ -11,6 +11,9 @@ import type { Services } from "./lib/services";
 import type { Settings } from "./lib/settings";
 import { startSchedule } from "./schedule";
 
+/** By then the app has given up on its request, and will send it again. */
+const STOP_WITHIN_MS = 20_000;
+
 export type RunningServer = {
   port: number;
   /** Finishes the requests in flight, then closes the database. */
@@ -48,8 +51,10 @@ export async function startServer(app: Hono, services: Services): Promise<Runnin
     async stop() {
       // A connection that is busy now would stay open after its answer.
       const sweep = setInterval(() => server.closeIdleConnections(), 50);
-      await Promise.all([once(server.close(), "close"), stopSchedule()]);
+      const deadline = setTimeout(() => server.closeAllConnections(), STOP_WITHIN_MS);
+      await Promise.all([once(server.close(), "close"), stopSchedule(), services.signals.close()]);
       clearInterval(sweep);
+      clearTimeout(deadline);
       await database.close();
     },
   };

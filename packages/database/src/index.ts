@@ -2,4 +2,5 @@ export type { Queries } from "./connection";
 export { type Database, openDatabase, type UserDatabase } from "./database";
 export { isUnavailable, SetupError, sqlStateOf, sqlStates } from "./errors";
 export { connect, migrationsFolder } from "./prepare";
+export { listenForSignals, type Signals } from "./signals";
 export { empty, join, raw, type Sql, default as sql } from "sql-template-tag";

@@ -10,7 +10,12 @@ import { ensureTenantRole } from "./tenant-role";
 export const migrationsFolder = fileURLToPath(new URL("../migrations", import.meta.url));
 
 export async function connect(url: string): Promise<pg.Client> {
-  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
+  const client = new pg.Client({
+    connectionString: url,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    connectionTimeoutMillis: 10_000,
+  });
   try {
     await client.connect();
     return client;

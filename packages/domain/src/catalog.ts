@@ -1,14 +1,29 @@
+import { accounts } from "./accounts/account";
+import { contacts } from "./accounts/contact";
 import type { View } from "./contract/view";
+import { dashboard } from "./dashboard/dashboard";
+import { deals } from "./deals/deal";
+import { dealSummary } from "./deals/summary";
 import { followUps } from "./follow-ups/follow-up";
 import { followUpSummary } from "./follow-ups/summary";
 import { leads } from "./leads/lead";
+import { notifications, unreadCount } from "./notifications/notification";
 import { profiles } from "./people/profile";
 import type { Entity, ListedKind, RecordKind } from "./records/kind";
+import { attachments } from "./tasks/attachment";
+import { taskSummary } from "./tasks/summary";
+import { tasks } from "./tasks/task";
 
 export const kinds: Record<Entity, ListedKind> = {
   profile: profiles,
   lead: leads,
   follow_up: followUps,
+  task: tasks,
+  attachment: attachments,
+  deal: deals,
+  account: accounts,
+  contact: contacts,
+  notification: notifications,
 };
 
 /** The kinds that staff create and edit. */
@@ -16,4 +31,4 @@ export const recordKinds = Object.values(kinds).filter(
   (kind): kind is RecordKind => "fields" in kind,
 );
 
-export const views: View[] = [followUpSummary];
+export const views: View[] = [followUpSummary, taskSummary, dealSummary, dashboard, unreadCount];

@@ -8,6 +8,10 @@ export const problemTexts = {
   invalid_email: "is not an email address",
   invalid_phone: "is not a possible phone number",
   not_in_future: "must be in the future",
+  before_start: "is before the start date",
+  empty_file: "is empty",
+  file_too_large: "is larger than 10 MB",
+  too_many_files: "would be one more than the 10 that a task may have",
   locked: "cannot be changed",
   unknown_field: "is not a known field",
 } as const;
@@ -24,6 +28,7 @@ export const refusalStatuses = {
   not_found: 404,
   conflict: 409,
   already_exists: 409,
+  already_converted: 409,
   too_large: 413,
   unsupported_type: 415,
   invalid: 422,

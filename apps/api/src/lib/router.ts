@@ -39,6 +39,13 @@ export type Router = {
     route: Endpoint<unknown, Query, Body>,
     respond: (c: Context<SessionEnv>, input: Input<Query, Body>) => Promise<Response>,
   ): void;
+  /** What `write` does, for a handler that has work to do first. */
+  perform(
+    c: Context<SessionEnv>,
+    route: Endpoint,
+    change: (write: Write) => Promise<unknown>,
+    savedAt?: string,
+  ): Promise<Response>;
 };
 
 const idempotencyKey = requiredText(limits.shortText).optional();
@@ -76,23 +83,23 @@ export function createRouter(
     api.openAPIRegistry.registerPath(describeEndpoint(route));
   };
 
+  const perform: Router["perform"] = async (c, route, change, savedAt) => {
+    const key = parseOrRefuse(idempotencyKey, c.req.header(IDEMPOTENCY_HEADER), IDEMPOTENCY_HEADER);
+    const request = { key, now: clock().toISOString(), savedAt, status: route.status ?? 200 };
+    const outcome = await performWrite(c.var.database, request, change);
+    c.header(TOUCHED_HEADER, outcome.touched);
+    return jsonText(c, outcome.answer, outcome.status);
+  };
+
   return {
     handle,
+    perform,
     read: (route, answer) =>
       handle(route, async (c, input) => jsonText(c, await answer(c.var.database, input), 200)),
     write: (route, change) =>
-      handle(route, async (c, input) => {
-        const request = {
-          key: parseOrRefuse(idempotencyKey, c.req.header(IDEMPOTENCY_HEADER), IDEMPOTENCY_HEADER),
-          now: clock().toISOString(),
-          savedAt: (input.body as { saved_at?: string } | undefined)?.saved_at,
-          status: route.status ?? 200,
-        };
-        const outcome = await performWrite(c.var.database, request, (write) =>
-          change(write, input),
-        );
-        c.header(TOUCHED_HEADER, outcome.touched);
-        return jsonText(c, outcome.answer, outcome.status);
+      handle(route, (c, input) => {
+        const savedAt = (input.body as { saved_at?: string } | undefined)?.saved_at;
+        return perform(c, route, (write) => change(write, input), savedAt);
       }),
   };
 }

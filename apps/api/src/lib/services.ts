@@ -1,5 +1,6 @@
-import { type Database, openDatabase } from "@placecard/database";
+import { type Database, listenForSignals, openDatabase, type Signals } from "@placecard/database";
 
+import { type FileStore, openFileStore } from "./file-store";
 import type { Logger } from "./logger";
 import type { Settings } from "./settings";
 
@@ -7,15 +8,21 @@ import type { Settings } from "./settings";
 export type Services = {
   settings: Settings;
   database: Database;
+  signals: Signals;
+  files: FileStore;
   logger: Logger;
   clock: () => Date;
 };
 
 /** Opens the real services that the settings name. */
 export async function openServices(settings: Settings, logger: Logger): Promise<Services> {
+  const files = await openFileStore(settings.filesDir);
   const database = await openDatabase({
     url: settings.databaseUrl,
     onError: (err) => logger.warn({ err }, "lost an idle database connection"),
   });
-  return { settings, database, logger, clock: () => new Date() };
+  const signals = listenForSignals(settings.databaseUrl, (err) =>
+    logger.warn({ err }, "cannot listen to the database"),
+  );
+  return { settings, database, signals, files, logger, clock: () => new Date() };
 }

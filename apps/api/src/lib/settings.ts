@@ -41,6 +41,7 @@ export const settingSchemas = {
     .min(32),
   TLS_CERT_FILE: fileContents.optional(),
   TLS_KEY_FILE: fileContents.optional(),
+  FILES_DIR: z.string().default("data/files"),
   TRUST_PROXY: z.stringbool({ error: "must be true or false" }).default(false),
 };
 
@@ -71,6 +72,7 @@ export type Settings = {
   authSecret: string;
   tls?: { cert: string; key: string };
   trustProxy: boolean;
+  filesDir: string;
 };
 
 function readCertificate(cert?: string, key?: string): Settings["tls"] {
@@ -102,5 +104,6 @@ export function readSettings(environment: Environment): Settings {
     authSecret: values.AUTH_SECRET,
     tls,
     trustProxy: values.TRUST_PROXY,
+    filesDir: values.FILES_DIR,
   };
 }

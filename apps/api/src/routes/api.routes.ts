@@ -5,13 +5,18 @@ import { API_HEADER, health, notFound } from "@placecard/domain";
 import { createRouter } from "../lib/router";
 import type { Services } from "../lib/services";
 import type { SessionEnv } from "../middleware/signed-in";
+import { accountTable, contactTable } from "../modules/accounts/accounts.queries";
 import { createAccessTokens } from "../modules/auth/access-tokens";
 import { createAuthService } from "../modules/auth/auth.service";
-import { leadTable } from "../modules/leads/leads.queries";
-import { profileTable } from "../modules/people/people.queries";
+import { leadTable } from "../modules/leads/leads.service";
+import { serveAttachments } from "./attachments.routes";
 import { serveAuth } from "./auth.routes";
+import { serveDeals } from "./deals.routes";
 import { serveFollowUps } from "./follow-ups.routes";
-import { serveList, serveRecords } from "./records.routes";
+import { serveNotifications } from "./notifications.routes";
+import { servePeople } from "./people.routes";
+import { serveRecords } from "./records.routes";
+import { serveTasks } from "./tasks.routes";
 
 export function apiRoutes(services: Services): OpenAPIHono<SessionEnv> {
   const api = new OpenAPIHono<SessionEnv>();
@@ -31,9 +36,15 @@ export function apiRoutes(services: Services): OpenAPIHono<SessionEnv> {
     return c.json({ status: "ok" });
   });
   serveAuth(router, createAuthService(services, tokens), services.settings);
-  serveList(router, profileTable);
+  servePeople(router, services);
   serveRecords(router, leadTable);
   serveFollowUps(router);
+  serveTasks(router, services);
+  serveAttachments(router, services);
+  serveDeals(router);
+  serveRecords(router, accountTable);
+  serveRecords(router, contactTable);
+  serveNotifications(router, services);
 
   api.openAPIRegistry.registerComponent("securitySchemes", "bearer", {
     type: "http",

@@ -9,9 +9,13 @@ export function serveList(router: Router, table: Table): void {
   router.read(getEndpoint(table.kind), (database, { id }) => readRecord(database, table, id));
 }
 
+export function serveEdit(router: Router, table: RecordTable): void {
+  router.write(editEndpoint(table.kind), (write, { id, body }) => edit(write, table, id, body));
+}
+
 /** List, get, create and edit. Serve a kind's fixed paths first, or `{id}` takes them. */
 export function serveRecords(router: Router, table: RecordTable): void {
   serveList(router, table);
   router.write(createEndpoint(table.kind), (write, { body }) => create(write, table, body));
-  router.write(editEndpoint(table.kind), (write, { id, body }) => edit(write, table, id, body));
+  serveEdit(router, table);
 }

@@ -14,6 +14,8 @@ export type Endpoint<Answer = unknown, Query = unknown, Body = unknown> = {
   summary: string;
   /** Answers without an access token. */
   open?: true;
+  /** Takes multipart/form-data with a field named `file`. */
+  upload?: true;
   status?: 201 | 204;
   query?: z.ZodType<Query>;
   body?: z.ZodType<Body>;

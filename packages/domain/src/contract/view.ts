@@ -12,6 +12,8 @@ export type Change<R = BaseRecord> = { entity: Entity; before: R | null; after: 
 export type View<Answer = unknown, Query = unknown> = Endpoint<Answer, Query, undefined> & {
   reads: Entity[];
   empty: NoInfer<Answer>;
+  /** The records of a kind that it reads, where the answer holds any. */
+  holds?(answer: NoInfer<Answer>, entity: Entity): BaseRecord[];
   apply(
     answer: NoInfer<Answer>,
     changes: Change[],

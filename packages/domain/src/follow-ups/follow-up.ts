@@ -9,6 +9,7 @@ import {
   trackedColumns,
   type ValuesOf,
 } from "../records/kind";
+import { matchesExactly } from "../records/list";
 import { latestFirst } from "../records/order";
 import type { FieldProblems } from "../refusal";
 import { flag, id, instant, limits, optionalInstant, optionalText } from "../values/schemas";
@@ -118,12 +119,13 @@ export const followUps: RecordKind<FollowUp, FollowUpFields, FollowUpFilters> = 
     };
   },
   assignees: (followUp) => [followUp.assigned_to],
+  due: (followUp) => (isToDo(followUp) ? followUp.next_at : null),
   title: (followUp) => followUp.parent_name,
   searchText: (followUp) => searchText([followUp.notes]),
   sortKey: (followUp) =>
     isToDo(followUp) ? `0${followUp.next_at}` : `1${latestFirst(followUp.next_at)}`,
   matches: (followUp, wanted) =>
-    exactFollowUpFilters.every((name) => !wanted[name] || wanted[name] === followUp[name]) &&
+    matchesExactly(exactFollowUpFilters, followUp, wanted) &&
     (wanted.open === undefined || wanted.open === isToDo(followUp)) &&
     (!wanted.from || followUp.next_at >= wanted.from) &&
     (!wanted.before || followUp.next_at < wanted.before) &&

@@ -8,9 +8,11 @@ import {
   trackedColumns,
   type ValuesOf,
 } from "../records/kind";
+import { matchesExactly } from "../records/list";
 import { latestFirst } from "../records/order";
 import {
   email,
+  flag,
   id,
   limits,
   optionalPhone,
@@ -55,6 +57,8 @@ const record = z
 const filters = z.object({
   ...baseFilters,
   status: fields.status.optional(),
+  /** Neither converted nor lost. */
+  open: flag.optional(),
   rating: fields.rating.optional(),
   source: fields.source.optional(),
   category: fields.category.optional(),
@@ -67,7 +71,10 @@ export type Lead = z.infer<typeof record>;
 export type LeadFields = ValuesOf<typeof fields>;
 export type LeadFilters = z.infer<typeof filters>;
 
-/** The filters that ask for one value of the column of their name. */
+export function isOpenLead({ status }: Lead): boolean {
+  return status !== "converted" && status !== "lost";
+}
+
 export const exactLeadFilters = ["status", "rating", "source", "category", "assigned_to"] as const;
 
 export const leads: RecordKind<Lead, LeadFields, LeadFilters> = {
@@ -87,7 +94,8 @@ export const leads: RecordKind<Lead, LeadFields, LeadFilters> = {
     searchText([lead.first_name, lead.last_name, lead.company_name], [lead.phone]),
   sortKey: (lead) => latestFirst(lead.created_at),
   matches: (lead, wanted) =>
-    exactLeadFilters.every((name) => !wanted[name] || wanted[name] === lead[name]) &&
+    matchesExactly(exactLeadFilters, lead, wanted) &&
+    (wanted.open === undefined || wanted.open === isOpenLead(lead)) &&
     (!wanted.classification ||
       [lead.rating, lead.source, lead.category].includes(wanted.classification)),
 };

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { endpoint } from "../contract/endpoint";
 import { baseColumns, baseFilters, type ListedKind } from "../records/kind";
 import { email, flag, limits, requiredText } from "../values/schemas";
 import { fold, searchText } from "../values/search";
@@ -33,3 +34,9 @@ export const profiles: ListedKind<Profile, ProfileFilters> = {
   sortKey: (profile) => fold(profile.full_name),
   matches: (profile, { active }) => active === undefined || profile.active === active,
 };
+
+export const teamPhoto = endpoint({
+  method: "GET",
+  path: "/profiles/{id}/photo",
+  summary: "Get a colleague's team photo, as JPEG",
+});

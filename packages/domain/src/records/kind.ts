@@ -4,7 +4,16 @@ import type { Caller } from "../people/caller";
 import type { FieldProblems } from "../refusal";
 import { flag, id, instant, limits, text } from "../values/schemas";
 
-export type Entity = "profile" | "lead" | "follow_up";
+export type Entity =
+  | "profile"
+  | "lead"
+  | "follow_up"
+  | "task"
+  | "attachment"
+  | "deal"
+  | "account"
+  | "contact"
+  | "notification";
 
 export const baseColumns = { id, org_id: id, created_at: instant, updated_at: instant };
 
@@ -17,7 +26,15 @@ export const trackedColumns = {
 
 export const baseFields = { archived: z.boolean() };
 
-export const baseFilters = { q: text(limits.shortText).optional(), archived: flag.optional() };
+export const baseFilters = {
+  q: text(limits.shortText).optional(),
+  archived: flag.optional(),
+  /** Ids with commas between them. */
+  ids: text(4000)
+    .toLowerCase()
+    .refine((ids) => ids.split(",").every((each) => id.safeParse(each).success))
+    .optional(),
+};
 
 export type ValuesOf<S extends z.ZodRawShape> = z.infer<z.ZodObject<S>>;
 export type Shape<T> = { [Name in keyof T]: z.ZodType<T[Name]> };
@@ -69,7 +86,7 @@ export type RecordKind<
   /** Fields that hold another record's id. */
   links?: Record<string, Entity>;
   /** A new record's values. A field that may be blank starts blank without being named. */
-  defaults(context: WriteContext): Partial<Fields>;
+  defaults(context: WriteContext, given: Record<string, unknown>): Partial<Fields>;
   /** Rules across fields. A field with a problem of its own is missing from `draft`. */
   check?(draft: Partial<Fields>, previous: R | null, context: WriteContext): FieldProblems;
   /** Values that follow from the others. `given` is what this write named. */
@@ -77,4 +94,8 @@ export type RecordKind<
   /** The names that the record shows of the records that it links to. */
   labels(record: R, lookup: Lookup): Partial<R>;
   assignees(record: R): string[];
+  /** The day or instant by which it is still to be done, for kinds that people are reminded of. */
+  due?(record: R): string | null;
+  /** Without this, everyone in the organization may. */
+  mayEdit?(record: R, caller: Caller): boolean;
 };

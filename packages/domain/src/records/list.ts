@@ -25,8 +25,18 @@ export function listFilter<R extends BaseRecord, Filters extends BaseFilters>(
   };
   return (record) =>
     ("archived" in record && record.archived) === (filters.archived ?? false) &&
+    (!filters.ids || filters.ids.includes(record.id)) &&
     kind.matches(record, filters) &&
     words.every((word) => textOf(record).includes(word));
+}
+
+/** For filters that ask for one value of the column of their name. */
+export function matchesExactly<Name extends string>(
+  names: readonly Name[],
+  record: Record<Name, unknown>,
+  wanted: Partial<Record<Name, unknown>>,
+): boolean {
+  return names.every((name) => wanted[name] === undefined || wanted[name] === record[name]);
 }
 
 /** The list after the changes: each changed record joins it, moves within it or leaves it. */

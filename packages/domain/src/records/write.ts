@@ -32,7 +32,7 @@ export function checkWrite<R extends TrackedRecord, Fields extends BaseFields>(
   values: Values,
   context: WriteContext,
 ): { fields: Partial<Fields>; problems: FieldProblems } {
-  const defaults: Values = previous ? {} : { archived: false, ...kind.defaults(context) };
+  const defaults: Values = previous ? {} : { archived: false, ...kind.defaults(context, values) };
   const fields: Values = {};
   const problems: FieldProblems = {};
 
@@ -87,6 +87,9 @@ export function editRecord<R extends TrackedRecord, Fields extends BaseFields>(
   values: Values,
   context: WriteContext,
 ): R {
+  if (kind.mayEdit?.(previous, context) === false) {
+    throw new Refusal("forbidden", "Only its author or a manager may change this");
+  }
   return finish(kind, previous, previous, values, context);
 }
 

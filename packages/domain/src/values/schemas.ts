@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import type { Problem } from "../refusal";
+import { toMoney } from "./money";
 
 export const limits = {
   name: 80,
@@ -50,6 +51,19 @@ export const instant = z.iso
   .refine(withinYears, problem("out_of_range"));
 export const optionalInstant = instant.nullable();
 
+export const day = z.iso.date({ abort: true }).refine(withinYears, problem("out_of_range"));
+export const optionalDay = orBlank(day);
+
+/** A string with two decimals. Requests may send a number. */
+export const money = z.preprocess(
+  (value) => (typeof value === "number" && Number.isFinite(value) ? toMoney(value) : value),
+  z
+    .string()
+    .regex(/^-?\d{1,30}(\.\d{1,30})?$/, { abort: true })
+    .overwrite(toMoney)
+    .refine((amount) => /^\d{1,12}\./.test(amount), problem("out_of_range")),
+);
+
 export const email = requiredText(limits.shortText).regex(
   /^[^\s@<>(),;:"]+@[\p{L}\p{M}\d-]+(\.[\p{L}\p{M}\d-]+)+$/u,
   problem("invalid_email"),
@@ -62,13 +76,16 @@ export const optionalPhone = orBlank(phone);
 /** A yes or no in a query string. */
 export const flag = z.stringbool({ truthy: ["true"], falsy: ["false"] });
 
-export type ValueType = "phone" | "instant";
+export type ValueType = "phone" | "instant" | "day" | "money";
 
 const valueTypes = new Map<z.ZodType, ValueType>([
   [phone, "phone"],
   [optionalPhone, "phone"],
   [instant, "instant"],
   [optionalInstant, "instant"],
+  [day, "day"],
+  [optionalDay, "day"],
+  [money, "money"],
 ]);
 
 /** Tells apart the strings that are read, stored or shown in a way of their own. */

@@ -7,7 +7,7 @@ import {
   followUps,
 } from "@placecard/domain";
 
-import { equalities, profileName, type RecordTable } from "../records/table";
+import { equalities, profileName, type RecordTable, whether } from "../records/table";
 
 const toDo = sql`r.status in ('pending', 'rescheduled')`;
 const parentIsLive = sql`not exists (select from leads l where l.id = r.lead_id and l.archived)`;
@@ -24,7 +24,7 @@ export const followUpRows: RecordTable<FollowUp, FollowUpFilters> = {
     l.archived as parent_archived`,
   where: (filters) => [
     ...equalities(exactFollowUpFilters, filters),
-    filters.open !== undefined && (filters.open ? toDo : sql`not ${toDo}`),
+    whether(filters.open, toDo),
     filters.from && sql`r.next_at >= ${filters.from}`,
     filters.before && sql`r.next_at < ${filters.before}`,
     !filters.lead_id && parentIsLive,

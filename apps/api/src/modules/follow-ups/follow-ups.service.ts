@@ -1,6 +1,6 @@
 import { followUpKind } from "@placecard/domain";
 
-import { leadTable } from "../leads/leads.queries";
+import { leadTable } from "../leads/leads.service";
 import { hold } from "../records/records.service";
 import { followUpRows, leadHasFollowUp } from "./follow-ups.queries";
 

@@ -1,13 +1,19 @@
 import { join, raw, type Sql, sql } from "@placecard/database";
-import { type BaseFilters, id, invalid, PAGE_SIZE, type Paging } from "@placecard/domain";
+import {
+  type BaseFilters,
+  type BaseRecord,
+  id,
+  invalid,
+  PAGE_SIZE,
+  type Paging,
+} from "@placecard/domain";
 
-import type { Condition, Table } from "./table";
-import { recordJson } from "./table";
+import { type Condition, recordJson, type Table, whether } from "./table";
 
 /** A search reads this many rows in list order before it turns to the trigram index. */
 const SCAN_WINDOW = 1000;
 
-export function allOf(conditions: Condition[]): Sql {
+function allOf(conditions: Condition[]): Sql {
   return join([sql`true`, ...conditions.filter(Boolean)], " and ");
 }
 
@@ -19,15 +25,28 @@ function pastCursor(cursor: string): Sql {
   return sql`(r.sort_key, r.id) > (${text.slice(36)}, ${lastId})`;
 }
 
-export function filterConditions<Filters extends BaseFilters>(
-  table: Pick<Table<never, Filters>, "where"> & { kind: Pick<Table["kind"], "columns"> },
-  filters: Filters,
-): Condition[] {
-  const archived = "archived" in table.kind.columns ? raw("r.archived") : raw("false");
-  return [sql`${archived} = ${filters.archived ?? false}`, ...table.where(filters)];
+function filterConditions(table: Table, filters: BaseFilters): Condition[] {
+  const archived = "archived" in table.kind.columns ? sql`r.archived` : sql`false`;
+  return [
+    whether(filters.archived ?? false, archived),
+    filters.ids && sql`r.id = any (${filters.ids.split(",")})`,
+    ...table.where(filters),
+  ];
 }
 
-export function likePatterns(words: string[]): string[] {
+/** Every row `r` that a list with these filters has, to stand after `from`. */
+export function matchingRows<R extends BaseRecord, Filters extends BaseFilters>(
+  table: Table<R, Filters>,
+  filters: NoInfer<Filters>,
+  words: string[] = [],
+): Sql {
+  const found =
+    words.length > 0 &&
+    sql`r.id in (select id from search_index(${table.name}, ${likePatterns(words)}))`;
+  return sql`${raw(table.name)} r where ${allOf([...filterConditions(table, filters), found])}`;
+}
+
+function likePatterns(words: string[]): string[] {
   return words.map((word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`);
 }
 
@@ -59,9 +78,13 @@ function searchedRows(table: Table, wanted: Sql, words: string[]): Sql {
 /** One page of a list as JSON text, in a column named `json`. */
 export function pageQuery(table: Table, query: BaseFilters & Paging, words: string[]): Sql {
   const { cursor, page = 1 } = query;
-  const wanted = allOf([...filterConditions(table, query), cursor && pastCursor(cursor)]);
+  const wanted = allOf([
+    ...filterConditions(table, query),
+    cursor && pastCursor(cursor),
+    table.personal && sql`r.search like all (${likePatterns(words)})`,
+  ]);
   const rows =
-    words.length > 0
+    words.length > 0 && !table.personal
       ? searchedRows(table, wanted, words)
       : sql`select r.* from ${raw(table.name)} r where ${wanted} order by r.sort_key, r.id`;
   const size = raw(String(PAGE_SIZE));

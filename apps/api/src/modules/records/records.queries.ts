@@ -74,3 +74,22 @@ export async function updateRecord<R extends BaseRecord>(
   if (!stored) throw new Error(`A locked row of ${table.name} is gone`);
   return stored;
 }
+
+const BATCH_SIZE = 2000;
+
+/** Stores many new records, a few thousand to a statement. */
+export async function insertRecords<R extends BaseRecord>(
+  queries: Queries,
+  table: Table<R>,
+  records: R[],
+): Promise<void> {
+  for (let start = 0; start < records.length; start += BATCH_SIZE) {
+    const rows = records
+      .slice(start, start + BATCH_SIZE)
+      .map((record) => storedValues(table, record));
+    const columns = raw(Object.keys(rows[0] ?? {}).join(", "));
+    await queries.rows(sql`
+      insert into ${raw(table.name)} (${columns})
+      select ${columns} from json_populate_recordset(null::${raw(table.name)}, ${JSON.stringify(rows)})`);
+  }
+}

@@ -17,6 +17,7 @@ import {
   type Values,
 } from "@placecard/domain";
 
+import { notify } from "../notifications/notify";
 import { findColleagues } from "../people/people.queries";
 import { pageQuery } from "./list.queries";
 import { insertRecord, lockRecord, recordQuery, updateRecord } from "./records.queries";
@@ -58,6 +59,14 @@ export function readRecord(database: UserDatabase, table: Table, id: string): Pr
   return readJson(database, recordQuery(table, id), table.kind.entity);
 }
 
+export async function findRecord<R extends BaseRecord>(
+  database: UserDatabase,
+  table: Table<R>,
+  id: string,
+): Promise<R> {
+  return JSON.parse(await readRecord(database, table, id)) as R;
+}
+
 /** The record, held against other writers for the rest of the write. */
 export async function hold<R extends BaseRecord>(
   write: Write,
@@ -78,7 +87,12 @@ async function store<R extends TrackedRecord>(
   const { queries, now } = write;
   const assignees = newAssignees(table.kind, previous, record, write);
   if (assignees.length > 0)
-    requireAssignable(write, assignees, await findColleagues(queries, assignees));
+    requireAssignable(
+      write,
+      table.kind.entity,
+      assignees,
+      await findColleagues(queries, assignees),
+    );
 
   const complete = (await table.complete?.(write, record, previous)) ?? record;
   const stored = previous
@@ -91,6 +105,8 @@ async function store<R extends TrackedRecord>(
     before: previous?.updated_at ?? null,
     after: stored.updated_at,
   });
+  await notify(write, table.kind, stored, previous);
+  await table.stored?.(write, stored, previous);
   return stored;
 }
 
@@ -98,9 +114,16 @@ export function create<R extends TrackedRecord>(
   write: Write,
   table: RecordTable<R>,
   body: CreateBody,
+  /** Columns that are not the user's to set. */
+  decided?: Partial<NoInfer<R>>,
 ): Promise<R> {
   const identity = { id: body.id ?? crypto.randomUUID(), created_at: write.now };
-  return store(write, table, createRecord(table.kind, identity, body, write), null);
+  return store(
+    write,
+    table,
+    { ...createRecord(table.kind, identity, body, write), ...decided },
+    null,
+  );
 }
 
 /** Changes a record that the write holds. */

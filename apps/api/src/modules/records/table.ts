@@ -8,6 +8,7 @@ import {
   type TrackedRecord,
   valueTypeOf,
 } from "@placecard/domain";
+import type * as z from "zod";
 
 import type { Write } from "./write";
 
@@ -15,6 +16,8 @@ import type { Write } from "./write";
 export type Table<R extends BaseRecord = BaseRecord, Filters extends BaseFilters = BaseFilters> = {
   kind: ListedKind<R, Filters>;
   name: string;
+  /** Each user sees only their own rows, which the organization-wide search index cannot tell. */
+  personal?: true;
   /** What the record shows beyond its columns, as a select list. */
   labels?: Sql;
   /** Joins that the labels need. They must keep each row exactly once. */
@@ -30,6 +33,8 @@ export type RecordTable<
   kind: RecordKind<R, BaseFields, Filters>;
   /** Adds what only the server can decide, just before the row is stored. */
   complete?(write: Write, record: R, previous: R | null): Promise<R>;
+  /** What else must happen in the same transaction, once the row is stored. */
+  stored?(write: Write, record: R, previous: R | null): Promise<void>;
 };
 
 /** A filter that was not given leaves a falsy value, which is skipped. */
@@ -42,26 +47,44 @@ export function equalities<Name extends string>(
   return names.map((name) => filters[name] !== undefined && sql`r.${raw(name)} = ${filters[name]}`);
 }
 
+/** For a filter that is true, false or not given. */
+export function whether(wanted: boolean | undefined, condition: Sql): Condition {
+  return wanted !== undefined && (wanted ? condition : sql`not (${condition})`);
+}
+
 export function profileName(column: string): Sql {
   return sql`(select full_name from profiles p where (p.org_id, p.id) = (r.org_id, r.${raw(column)}))`;
 }
 
+function columnAsShown(name: string, schema: z.ZodType): string {
+  const type = valueTypeOf(schema);
+  if (type === "instant") return `iso(r.${name}) as ${name}`;
+  return type === "money" ? `r.${name}::text` : `r.${name}`;
+}
+
 const projections = new WeakMap<Table, Sql>();
 
-/** The row `r` as the API's JSON. */
-export function recordJson(table: Table): Sql {
+function shown(table: Table): Sql {
   let projection = projections.get(table);
   if (!projection) {
     const columns = Object.entries(table.kind.columns).map(([name, schema]) =>
-      valueTypeOf(schema) === "instant" ? `iso(r.${name}) as ${name}` : `r.${name}`,
+      columnAsShown(name, schema),
     );
     projection = sql`(
-      select row_to_json(shown) from (
-        select ${raw(columns.join(", "))} ${table.labels ? sql`, ${table.labels}` : empty}
-        from (select) one ${table.joins ?? empty}
-      ) shown
-    )`;
+      select ${raw(columns.join(", "))} ${table.labels ? sql`, ${table.labels}` : empty}
+      from (select) one ${table.joins ?? empty}
+    ) shown`;
     projections.set(table, projection);
   }
   return projection;
+}
+
+/** The row `r` as the API's JSON. */
+export function recordJson(table: Table): Sql {
+  return sql`(select row_to_json(shown) from ${shown(table)})`;
+}
+
+/** One label of the row `r`. */
+export function labelOf(table: Table, name: string): Sql {
+  return sql`(select ${raw(name)} from ${shown(table)})`;
 }

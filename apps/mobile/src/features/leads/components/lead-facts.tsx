@@ -49,6 +49,7 @@ export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
       <AssigneeSheet
         {...sheet}
         title={t("lead.fields.assigned_to")}
+        entity="lead"
         chosen={assignees}
         kept={assignees}
         onChoose={(id) =>

@@ -29,6 +29,7 @@ export function FormAssignee<Fields extends BaseFields>(field: FieldOf<Fields>):
       <AssigneeSheet
         {...sheet}
         title={label}
+        entity={kind.entity}
         chosen={value ? [value] : []}
         kept={seen ? kind.assignees(seen) : []}
         onChoose={onChange}

@@ -90,7 +90,7 @@ export function useRecordForm<R extends TrackedRecord, Fields extends BaseFields
   const [{ seen, redoing, start }] = useState(() => {
     const source: Values = record ?? {
       archived: false,
-      ...kind.defaults(writes.context()),
+      ...kind.defaults(writes.context(), initial ?? {}),
       ...initial,
     };
     return {

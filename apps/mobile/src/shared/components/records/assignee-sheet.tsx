@@ -1,4 +1,4 @@
-import { mayAssign } from "@placecard/domain";
+import { type Entity, mayAssign } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -12,6 +12,7 @@ import { ColleagueAvatar } from "./colleague";
 
 type AssigneeSheetProps = SheetState & {
   title: string;
+  entity: Entity;
   chosen: string[];
   /** Who has the record now. Anyone may leave it with them. */
   kept: string[];
@@ -19,10 +20,16 @@ type AssigneeSheetProps = SheetState & {
 };
 
 /** Offers the colleagues whom the user may assign to. */
-export function AssigneeSheet({ chosen, kept, onChoose, ...sheet }: AssigneeSheetProps): ReactNode {
+export function AssigneeSheet({
+  entity,
+  chosen,
+  kept,
+  onChoose,
+  ...sheet
+}: AssigneeSheetProps): ReactNode {
   const identity = useIdentity();
   const offered = useTeam().filter(
-    (colleague) => kept.includes(colleague.id) || mayAssign(identity, colleague),
+    (colleague) => kept.includes(colleague.id) || mayAssign(identity, entity, colleague),
   );
   return (
     <Sheet {...sheet}>

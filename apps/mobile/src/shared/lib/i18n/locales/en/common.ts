@@ -89,6 +89,10 @@ export const problem: Record<Problem, string> = {
   invalid_email: "Enter an address like name@example.com",
   invalid_phone: "Check the number – start with + for another country",
   not_in_future: "Choose a time in the future",
+  before_start: "The due date must be on or after the start date",
+  empty_file: "This file is empty",
+  file_too_large: "This file is larger than 10 MB",
+  too_many_files: "A task can have 10 attachments at most",
   locked: "This can no longer be changed",
   unknown_field: "The server does not know this field – ask your administrator to update it",
 };
@@ -102,6 +106,7 @@ export const refusal: Record<RefusalCode, string> = {
   not_found: "This could not be found on the server",
   conflict: "Changed by someone else",
   already_exists: "The server already has this",
+  already_converted: "This lead has already been converted to a deal",
   too_large: "This is too large",
   unsupported_type: "This type of file is not allowed",
   invalid: "This breaks a rule",

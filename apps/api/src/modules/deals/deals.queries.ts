@@ -1,0 +1,44 @@
+import { type Sql, sql } from "@placecard/database";
+import {
+  type Deal,
+  type DealFilters,
+  deals,
+  dealStages,
+  exactDealFilters,
+} from "@placecard/domain";
+
+import { accountName } from "../accounts/accounts.queries";
+import { matchingRows } from "../records/list.queries";
+import { equalities, profileName, type RecordTable, whether } from "../records/table";
+
+const isOpen = sql`stage not in ('won', 'lost')`;
+
+export const dealTable: RecordTable<Deal, DealFilters> = {
+  kind: deals,
+  name: "deals",
+  labels: sql`
+    ${accountName} as account_name,
+    (select concat_ws(' ', first_name, last_name) from leads l where l.id = r.lead_id) as lead_name,
+    ${profileName("owner_id")} as owner_name`,
+  where: (filters) => [...equalities(exactDealFilters, filters), whether(filters.open, isOpen)],
+};
+
+export function summaryQuery(filters: DealFilters, words: string[]): Sql {
+  return sql`
+    select json_build_object(
+      'count', sum(count) filter (where ${isOpen}),
+      'amount', (sum(amount) filter (where ${isOpen}))::text,
+      'expected_value', (sum(expected) filter (where ${isOpen}))::text,
+      'stages', json_agg(json_build_object(
+        'stage', stage, 'count', count, 'amount', amount::text, 'expected_value', expected::text
+      ) order by place)
+    )::text as json
+    from (
+      select stage, place, coalesce(count, 0) as count, coalesce(amount, 0.00) as amount, coalesce(expected, 0.00) as expected
+      from unnest(${dealStages}::text[]) with ordinality stages (stage, place)
+      left join (
+        select r.stage, count(*), sum(r.amount) as amount, sum(r.expected_value) as expected
+        from ${matchingRows(dealTable, filters, words)} group by r.stage
+      ) summed using (stage)
+    ) totals`;
+}

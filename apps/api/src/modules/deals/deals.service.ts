@@ -1,0 +1,24 @@
+import { clientsFromLead, type CreateBody, type Deal, dealFromLead } from "@placecard/domain";
+
+import { accountTable, claimAccountName, contactTable } from "../accounts/accounts.queries";
+import { leadTable } from "../leads/leads.service";
+import { change, create, hold } from "../records/records.service";
+import type { Write } from "../records/write";
+import { dealTable } from "./deals.queries";
+
+type Conversion = CreateBody & { contact_id?: string; new_account_id?: string };
+
+export async function convert(write: Write, leadId: string, body: Conversion): Promise<Deal> {
+  const lead = await hold(write, leadTable, leadId);
+  const { contact, account } = clientsFromLead(lead);
+
+  const account_id =
+    body.account_id ??
+    (account &&
+      ((await claimAccountName(write.queries, account.name)) ??
+        (await create(write, accountTable, { ...account, id: body.new_account_id })).id));
+
+  await create(write, contactTable, { ...contact, account_id, id: body.contact_id });
+  await change(write, leadTable, lead, { status: "converted" });
+  return create(write, dealTable, { ...dealFromLead(lead), ...body, account_id, lead_id: lead.id });
+}

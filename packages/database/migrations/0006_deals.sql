@@ -1,0 +1,45 @@
+-- Up Migration
+
+create table accounts (
+  like record_template including all,
+  name text not null,
+  phone text,
+  email text,
+  whatsapp text,
+  address text
+);
+call complete_record_table('accounts');
+
+create table contacts (
+  like record_template including all,
+  full_name text not null,
+  designation text,
+  account_id uuid,
+  phone text,
+  email text,
+  whatsapp text,
+  foreign key (org_id, account_id) references accounts
+);
+call complete_record_table('contacts');
+create index on contacts (org_id, account_id);
+
+create table deals (
+  like record_template including all,
+  name text not null,
+  account_id uuid,
+  lead_id uuid,
+  stage text not null check (stage in ('prospect', 'proposal', 'negotiation', 'won', 'lost')),
+  amount numeric(14, 2) not null check (amount >= 0 and amount <> 'NaN'),
+  probability integer not null check (probability between 0 and 100),
+  expected_value numeric(14, 2) not null check (expected_value = round(amount * probability * 0.01, 2)),
+  expected_close date,
+  closed_at timestamptz(3),
+  owner_id uuid not null,
+  foreign key (org_id, account_id) references accounts,
+  foreign key (org_id, lead_id) references leads,
+  foreign key (org_id, owner_id) references profiles
+);
+call complete_record_table('deals');
+create index on deals (org_id, archived, stage, sort_key, id);
+create index on deals (org_id, account_id);
+create index on deals (org_id, lead_id);
