@@ -1,5 +1,7 @@
 import { type Database, listenForSignals, openDatabase, type Signals } from "@placecard/database";
 
+import type { Mailer } from "../modules/mail/mailer";
+import { createSmtpMailer } from "../modules/mail/smtp-mailer";
 import { type FileStore, openFileStore } from "./file-store";
 import type { Logger } from "./logger";
 import type { Settings } from "./settings";
@@ -10,6 +12,8 @@ export type Services = {
   database: Database;
   signals: Signals;
   files: FileStore;
+  /** Null where no mail server is set. */
+  mailer: Mailer | null;
   logger: Logger;
   clock: () => Date;
 };
@@ -24,5 +28,6 @@ export async function openServices(settings: Settings, logger: Logger): Promise<
   const signals = listenForSignals(settings.databaseUrl, (err) =>
     logger.warn({ err }, "cannot listen to the database"),
   );
-  return { settings, database, signals, files, logger, clock: () => new Date() };
+  const mailer = createSmtpMailer(settings);
+  return { settings, database, signals, files, mailer, logger, clock: () => new Date() };
 }

@@ -3,6 +3,7 @@ import { createSecureContext } from "node:tls";
 
 import { SetupError } from "@placecard/database";
 import { config } from "dotenv";
+import addressparser from "nodemailer/lib/addressparser";
 import * as z from "zod";
 
 type Environment = Record<string, string | undefined>;
@@ -15,6 +16,11 @@ const fileContents = z.string().transform((path, context) => {
     return z.NEVER;
   }
 });
+
+function isOneMailbox(text: string): boolean {
+  const [first, ...others] = addressparser(text);
+  return others.length === 0 && Boolean(first?.address?.includes("@"));
+}
 
 /** Each setting with its cure, which follows its name in the message. */
 export const settingSchemas = {
@@ -43,6 +49,18 @@ export const settingSchemas = {
   TLS_KEY_FILE: fileContents.optional(),
   FILES_DIR: z.string().default("data/files"),
   TRUST_PROXY: z.stringbool({ error: "must be true or false" }).default(false),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      hostname: /./,
+      error:
+        "must be the mail server's address, such as smtps://user:password@smtp.example.com, with the user and password percent-encoded",
+    })
+    .optional(),
+  MAIL_FROM: z
+    .string()
+    .refine(isOneMailbox, "must be one sender, such as Placecard <crm@example.com>")
+    .optional(),
 };
 
 /** The process's variables, over those of `.env`. */
@@ -73,7 +91,17 @@ export type Settings = {
   tls?: { cert: string; key: string };
   trustProxy: boolean;
   filesDir: string;
+  smtp?: { url: string; from: string };
 };
+
+export function readSmtp(url?: string, from?: string): Settings["smtp"] {
+  if (url === undefined) return undefined;
+  if (from === undefined)
+    throw new SetupError(
+      "MAIL_FROM must be set with SMTP_URL, such as Placecard <crm@example.com>.",
+    );
+  return { url, from };
+}
 
 function readCertificate(cert?: string, key?: string): Settings["tls"] {
   if (cert === undefined && key === undefined) return undefined;
@@ -105,5 +133,6 @@ export function readSettings(environment: Environment): Settings {
     tls,
     trustProxy: values.TRUST_PROXY,
     filesDir: values.FILES_DIR,
+    smtp: readSmtp(values.SMTP_URL, values.MAIL_FROM),
   };
 }

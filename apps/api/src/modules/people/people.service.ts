@@ -1,4 +1,4 @@
-import type { Database } from "@placecard/database";
+import type { Database, Queries } from "@placecard/database";
 import {
   id,
   limits,
@@ -38,54 +38,54 @@ export async function addOrganization(database: Database, input: NewOrganization
   return organization.id;
 }
 
-const newUser = z.object({
+export const newcomer = z.object({
   organization: id,
   // Better Auth signs in only addresses that pass this same check.
   email: requiredText(limits.shortText)
     .toLowerCase()
     .pipe(z.email(problem("invalid_email"))),
   name: requiredText(limits.name),
-  password: newPassword,
   /** Without a role the account has no profile, and cannot use the app. */
   role: z.enum(roles).optional(),
   admin: z.boolean().default(false),
 });
 
+const newUser = newcomer.extend({ password: newPassword });
+
 export type NewUser = z.input<typeof newUser>;
 
-/** Written in one transaction rather than through Better Auth's sign-up, so no account is left half made. */
+/** Call it in a transaction. It stands in for Better Auth's sign-up, which could leave an account half made. */
+export async function createAccount(
+  system: Queries,
+  userId: string,
+  { organization: orgId, email, name, role, admin }: z.output<typeof newcomer>,
+  passwordHash: string,
+): Promise<void> {
+  if (!(await findOrganization(system, orgId))) throw notFound("organization");
+  const account = { id: userId, orgId, email, name, passwordHash, isAdmin: admin };
+  if (!(await insertAccount(system, account)))
+    throw new Refusal("already_exists", `${email} already has an account`);
+  if (!role) return;
+  const now = new Date().toISOString();
+  await insertRecord(system, profileTable, {
+    id: userId,
+    org_id: orgId,
+    full_name: name,
+    email,
+    role,
+    team_photo_url: null,
+    active: true,
+    created_at: now,
+    updated_at: now,
+  });
+}
+
 export async function addUser(database: Database, input: NewUser): Promise<string> {
-  const { organization: orgId, email, name, password, role, admin } = parseOrRefuse(newUser, input);
+  const { password, ...person } = parseOrRefuse(newUser, input);
   const userId = crypto.randomUUID();
   const passwordHash = await hashPassword(password);
-  const now = new Date().toISOString();
-
-  await database.system.transaction(async (system) => {
-    if (!(await findOrganization(system, orgId))) throw notFound("organization");
-    if (
-      !(await insertAccount(system, {
-        id: userId,
-        orgId,
-        email,
-        name,
-        passwordHash,
-        isAdmin: admin,
-      }))
-    ) {
-      throw new Refusal("already_exists", `${email} already has an account`);
-    }
-    if (!role) return;
-    await insertRecord(system, profileTable, {
-      id: userId,
-      org_id: orgId,
-      full_name: name,
-      email,
-      role,
-      team_photo_url: null,
-      active: true,
-      created_at: now,
-      updated_at: now,
-    });
-  });
+  await database.system.transaction((system) =>
+    createAccount(system, userId, person, passwordHash),
+  );
   return userId;
 }
