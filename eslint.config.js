@@ -82,5 +82,10 @@ export default defineConfig(
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
+  {
+    // hono/jsx writes HTML once, with HTML's own attribute names.
+    files: ["apps/api/**/*.tsx"],
+    rules: { "react/jsx-key": "off", "react/no-unknown-property": "off" },
+  },
   boundaries,
 );

@@ -1,5 +1,6 @@
 import { Hono } from "hono";
 
+import { consoleRoutes } from "./admin/console";
 import type { Services } from "./lib/services";
 import { sendRefusal } from "./middleware/refusals";
 import { requestLog } from "./middleware/request-log";
@@ -11,5 +12,6 @@ export function createApp(services: Services): Hono {
   app.use(requestLog(services.logger));
   app.onError(sendRefusal(services.logger));
   app.route("/api", apiRoutes(services));
+  app.route("/admin", consoleRoutes(services));
   return app;
 }

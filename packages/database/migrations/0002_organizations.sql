@@ -45,6 +45,8 @@ create table members (
   org_id uuid not null references organizations,
   id uuid not null unique references auth_users,
   is_admin boolean not null,
+  -- A profile repeats this for the app.
+  active boolean not null default true,
   primary key (org_id, id)
 );
 call isolate_by_organization('members');

@@ -1,6 +1,6 @@
 import { isUnavailable, sqlStateOf, sqlStates } from "@placecard/database";
 import { notFound, Refusal } from "@placecard/domain";
-import type { ErrorHandler } from "hono";
+import type { Context, ErrorHandler } from "hono";
 
 import type { Logger } from "../lib/logger";
 
@@ -18,13 +18,19 @@ export function refusalFor(error: unknown, logger: Logger): Refusal {
   return new Refusal("internal", "Something went wrong on the server");
 }
 
+/** Gives the answer the refusal's status and headers. */
+export function markRefused(c: Context, refusal: Refusal): void {
+  c.status(refusal.status);
+  c.header("retry-after", refusal.details.retryAfterSeconds?.toString());
+  // The rest of the body is never read, so the connection cannot carry another request.
+  if (refusal.code === "too_large") c.header("connection", "close");
+}
+
 /** Puts whatever was thrown into the API's error envelope. */
 export function sendRefusal(logger: Logger): ErrorHandler {
   return (error, c) => {
     const refusal = refusalFor(error, logger);
-    c.header("retry-after", refusal.details.retryAfterSeconds?.toString());
-    // The rest of the body is never read, so the connection cannot carry another request.
-    if (refusal.code === "too_large") c.header("connection", "close");
-    return c.json(refusal.toJSON(), refusal.status);
+    markRefused(c, refusal);
+    return c.json(refusal.toJSON());
   };
 }
