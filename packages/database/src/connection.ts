@@ -34,6 +34,28 @@ export type PoolOptions = {
   onError(error: Error): void;
 };
 
+/** A database that is silent for this long counts as away. The app waits twice as long for us. */
+export const PATIENCE_MS = 10_000;
+
+const SESSION_SETTINGS = [
+  // Compiling a statement costs more than any of ours takes to run.
+  "set jit = off",
+  // PostgreSQL may never hear that we gave up on a transaction, whose locks would block the retry.
+  `set statement_timeout = ${PATIENCE_MS}`,
+  `set idle_in_transaction_session_timeout = ${3 * PATIENCE_MS}`,
+].join(";");
+
+/** Connections die together, as in a failover. Left in the pool, each would fail one more request. */
+function dropIdleConnectionsOnLoss(pool: pg.Pool): void {
+  const idle = new Set<pg.PoolClient>();
+  pool.on("release", (_error, client) => idle.add(client));
+  pool.on("acquire", (client) => idle.delete(client));
+  pool.on("remove", (client) => idle.delete(client));
+  pool.on("connect", (client) =>
+    client.once("error", () => idle.forEach(({ connection }) => connection.stream.destroy())),
+  );
+}
+
 export function openPool({ url, size, role, onError }: PoolOptions): pg.Pool {
   const types = new pg.TypeOverrides();
   // A calendar date is the same in every zone; as a Date it would become the server's midnight.
@@ -46,17 +68,21 @@ export function openPool({ url, size, role, onError }: PoolOptions): pg.Pool {
     types,
     pipeline: true,
     keepAlive: true,
-    connectionTimeoutMillis: 10_000,
+    keepAliveInitialDelayMillis: PATIENCE_MS,
+    connectionTimeoutMillis: PATIENCE_MS,
+    query_timeout: PATIENCE_MS,
+    // A goodbye that a silent database never answers must not keep the process from ending.
+    allowExitOnIdle: true,
     idleTimeoutMillis: 10 * 60_000,
     async onConnect(client) {
       // A connection lost while in use fails its query. Without a listener it also ends the process.
       client.on("error", () => undefined);
-      // Compiling a statement costs more than any of ours takes to run.
-      await client.query("set jit = off");
+      await client.query(SESSION_SETTINGS);
       if (role) await client.query(`set role ${pg.escapeIdentifier(role)}`);
     },
   });
   pool.on("error", onError);
+  dropIdleConnectionsOnLoss(pool);
   return pool;
 }
 

@@ -10,12 +10,20 @@ export function sqlStateOf(error: unknown): string | undefined {
 export const sqlStates = { foreignKeyViolation: "23503", uniqueViolation: "23505" } as const;
 
 // Connection faults, deadlocks, exhausted resources, a database closed to connections, shutdowns,
-// and a standby that is not yet promoted.
-const PASSING_STATES = /^(08|40|53|55000|57|25006)/;
+// timeouts, and a standby that is not yet promoted.
+const PASSING_STATES = /^(08|40|53|55000|57|25006|25P03)/;
 const SOCKET_CALLS = new Set(["connect", "getaddrinfo"]);
-const SOCKET_CODES = new Set(["ECONNREFUSED", "ECONNRESET", "EPIPE", "ETIMEDOUT"]);
+const SOCKET_CODES = new Set([
+  "ECONNREFUSED",
+  "ECONNRESET",
+  "EHOSTUNREACH",
+  "ENETUNREACH",
+  "EPIPE",
+  "ETIMEDOUT",
+]);
 // pg gives these no code.
-const LOST_CONNECTION = /^Connection terminated|is not queryable|^timeout exceeded when trying/;
+const LOST_CONNECTION =
+  /^Connection terminated|is not queryable|^timeout (exceeded when trying|expired)|^Query read timeout|^Cannot use a pool after/;
 
 /** Whether the database is away or busy, so that the same request may succeed later. */
 export function isUnavailable(error: unknown): boolean {

@@ -3,6 +3,7 @@ import { fileURLToPath } from "node:url";
 import { runner } from "node-pg-migrate";
 import pg from "pg";
 
+import { PATIENCE_MS } from "./connection";
 import { isUnavailable, SetupError } from "./errors";
 import { ensureTenantRole } from "./tenant-role";
 
@@ -13,8 +14,8 @@ export async function connect(url: string): Promise<pg.Client> {
   const client = new pg.Client({
     connectionString: url,
     keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-    connectionTimeoutMillis: 10_000,
+    keepAliveInitialDelayMillis: PATIENCE_MS,
+    connectionTimeoutMillis: PATIENCE_MS,
   });
   try {
     await client.connect();

@@ -1,9 +1,15 @@
 import { EventEmitter } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import type pg from "pg";
+
+import { PATIENCE_MS } from "./connection";
 import { connect } from "./prepare";
 
 const RECONNECT_AFTER_MS = 500;
+const CHECK_EVERY_MS = 5000;
+
+const LISTEN = { text: "listen signals", query_timeout: PATIENCE_MS };
 
 /** Hears `pg_notify('signals', key)` from every server, on one connection however many wait. */
 export type Signals = {
@@ -19,17 +25,27 @@ export function listenForSignals(url: string, onError: (error: Error) => void): 
   const closed = new Promise((resolve) => closing.signal.addEventListener("abort", resolve));
   const wakeAll = (): void => waiters.eventNames().forEach((key) => waiters.emit(key));
 
+  /** Fails once the connection is silent or closed. */
+  async function keepListening(client: pg.Client): Promise<never> {
+    await client.query(LISTEN);
+    // Whatever was signalled while nobody listened, the waiters now look for themselves.
+    wakeAll();
+    for (;;) {
+      // A dead connection is as quiet as one without news. Asking again tells them apart.
+      await sleep(CHECK_EVERY_MS, undefined, { ref: false });
+      await client.query(LISTEN);
+    }
+  }
+
   async function listenOnce(): Promise<void> {
     const client = await connect(url);
     try {
-      const lost = new Promise<Error>((resolve) => client.on("error", resolve));
+      const lost = new Promise((_resolve, reject) => client.on("error", reject));
       client.on("notification", ({ payload = "" }) => waiters.emit(payload));
-      await client.query("listen signals");
-      // Whatever was signalled while nobody listened, the waiters now look for themselves.
-      wakeAll();
-      await Promise.race([lost.then(onError), closed]);
+      await Promise.race([keepListening(client), lost, closed]);
     } finally {
-      await client.end();
+      // `end` would wait for an answer that a silent database never gives.
+      client.connection.stream.destroy();
     }
   }
 
