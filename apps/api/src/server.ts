@@ -7,12 +7,10 @@ import { getRequestListener } from "@hono/node-server";
 import { SetupError } from "@placecard/database";
 import type { Hono } from "hono";
 
+import { gracefulClose } from "./lib/graceful-close";
 import type { Services } from "./lib/services";
 import type { Settings } from "./lib/settings";
 import { startSchedule } from "./schedule";
-
-/** By then the app has given up on its request, and will send it again. */
-const STOP_WITHIN_MS = 20_000;
 
 export type RunningServer = {
   port: number;
@@ -38,6 +36,7 @@ export async function startServer(app: Hono, services: Services): Promise<Runnin
     : createHttpServer(listener);
   // Longer than proxies keep an idle connection, so they never write to one that we have closed.
   server.keepAliveTimeout = 75_000;
+  const close = gracefulClose(server);
 
   await once(server.listen(settings.port, settings.host), "listening").catch(
     (error: NodeJS.ErrnoException) => {
@@ -49,12 +48,7 @@ export async function startServer(app: Hono, services: Services): Promise<Runnin
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
-      // A connection that is busy now would stay open after its answer.
-      const sweep = setInterval(() => server.closeIdleConnections(), 50);
-      const deadline = setTimeout(() => server.closeAllConnections(), STOP_WITHIN_MS);
-      await Promise.all([once(server.close(), "close"), stopSchedule(), services.signals.close()]);
-      clearInterval(sweep);
-      clearTimeout(deadline);
+      await Promise.all([close(), stopSchedule(), services.signals.close()]);
       await database.close();
     },
   };

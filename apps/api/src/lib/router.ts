@@ -7,12 +7,10 @@ import {
   limits,
   parseInput,
   parseOrRefuse,
-  Refusal,
   requiredText,
   TOUCHED_HEADER,
 } from "@placecard/domain";
-import type { Context, Handler, MiddlewareHandler } from "hono";
-import { bodyLimit } from "hono/body-limit";
+import type { Context, Handler } from "hono";
 import type { ContentfulStatusCode } from "hono/utils/http-status";
 
 import { type SessionEnv, signedInOnly } from "../middleware/signed-in";
@@ -50,13 +48,6 @@ export type Router = {
 
 const idempotencyKey = requiredText(limits.shortText).optional();
 
-const limitBody = bodyLimit({
-  maxSize: limits.jsonBytes,
-  onError() {
-    throw new Refusal("too_large", `A JSON body may have ${limits.jsonBytes / 1024} KB at most`);
-  },
-});
-
 function jsonText(c: Context, text: string, status: number): Response {
   if (status === 204) return c.body(null, 204);
   return c.body(text, status as ContentfulStatusCode, { "content-type": "application/json" });
@@ -75,11 +66,8 @@ export function createRouter(
       return respond(c, parseInput(route, { id: c.req.param("id"), query: c.req.query(), body }));
     };
     const path = route.path.replace("{id}", ":id");
-    const checks: MiddlewareHandler[] = [
-      ...(route.open ? [] : [guard]),
-      ...(route.body ? [limitBody] : []),
-    ];
-    for (const step of [...checks, handler]) api.on(route.method, path, step);
+    if (!route.open) api.on(route.method, path, guard);
+    api.on(route.method, path, handler);
     api.openAPIRegistry.registerPath(describeEndpoint(route));
   };
 

@@ -4,28 +4,17 @@ import { Busboy, type BusboyFileStream } from "@fastify/busboy";
 import { invalid, Refusal } from "@placecard/domain";
 
 import type { FileStore } from "./file-store";
+import { limitedBody } from "./limited-body";
 
 /** Room for a form's other fields and its boundaries. */
 const ENVELOPE_BYTES = 64 * 1024;
 
 export type Upload = { fileName: string; bytes: number; fields: Map<string, string> };
 
-type Destination = { files: FileStore; name: string; maxBytes: number; tooLarge(): Refusal };
-
-/** Also stops a body that announced no length, at the first chunk too many. */
-async function* limitedBody(
-  request: Request,
-  { maxBytes, tooLarge }: Destination,
-): AsyncIterable<Buffer> {
-  let total = 0;
-  for await (const chunk of (request.body ?? []) as AsyncIterable<Uint8Array>) {
-    if ((total += chunk.length) > maxBytes + ENVELOPE_BYTES) throw tooLarge();
-    yield Buffer.from(chunk);
-  }
-}
+type Destination = { files: FileStore; name: string; maxBytes: number; tooLarge: () => Refusal };
 
 async function receive(
-  request: Request,
+  body: Readable,
   contentType: string,
   destination: Destination,
 ): Promise<Upload> {
@@ -44,13 +33,14 @@ async function receive(
     parser.on("file", (field, stream, fileName) => {
       stream.on("error", settle);
       if (parts.push({ field, fileName, stream }) === 1) stream.pipe(content, { end: false });
-      else stream.resume();
+      else settle(invalid({ file: "invalid" }));
     });
     parser.on("error", settle).on("finish", () => settle(null));
-    Readable.from(limitedBody(request, destination)).on("error", settle).pipe(parser);
+    body.on("error", settle).pipe(parser);
   }).catch((error: unknown) => error);
 
   const [file] = parts;
+  body.unpipe();
   file?.stream.unpipe();
   content.end();
   await stored;
@@ -59,8 +49,7 @@ async function receive(
     throw failure instanceof Refusal
       ? failure
       : new Refusal("unreadable", "The upload is broken or cut short");
-  if (file?.field !== "file" || parts.length > 1)
-    throw invalid({ file: parts.length > 1 ? "invalid" : "required" });
+  if (file?.field !== "file") throw invalid({ file: "required" });
   if (file.stream.bytesRead > destination.maxBytes) throw destination.tooLarge();
   return { fileName: file.fileName, bytes: file.stream.bytesRead, fields };
 }
@@ -74,10 +63,9 @@ export async function receiveUpload(request: Request, destination: Destination):
       "Send the file as multipart/form-data, in a field named file",
     );
   }
-  if (Number(request.headers.get("content-length")) > destination.maxBytes + ENVELOPE_BYTES)
-    throw destination.tooLarge();
+  const body = limitedBody(request, destination.maxBytes + ENVELOPE_BYTES, destination.tooLarge);
   try {
-    return await receive(request, contentType, destination);
+    return await receive(Readable.from(body), contentType, destination);
   } catch (error) {
     await destination.files.remove(destination.name);
     throw error;

@@ -3,6 +3,7 @@ import { notFound, Refusal } from "@placecard/domain";
 import type { Context, ErrorHandler } from "hono";
 
 import type { Logger } from "../lib/logger";
+import { outlastingRequest } from "./unread-body";
 
 export function refusalFor(error: unknown, logger: Logger): Refusal {
   if (error instanceof Refusal) return error;
@@ -22,8 +23,6 @@ export function refusalFor(error: unknown, logger: Logger): Refusal {
 export function markRefused(c: Context, refusal: Refusal): void {
   c.status(refusal.status);
   c.header("retry-after", refusal.details.retryAfterSeconds?.toString());
-  // The rest of the body is never read, so the connection cannot carry another request.
-  if (refusal.code === "too_large") c.header("connection", "close");
 }
 
 /** Puts whatever was thrown into the API's error envelope. */
@@ -31,6 +30,10 @@ export function sendRefusal(logger: Logger): ErrorHandler {
   return (error, c) => {
     const refusal = refusalFor(error, logger);
     markRefused(c, refusal);
-    return c.json(refusal.toJSON());
+    const text = JSON.stringify(refusal);
+    return c.body(outlastingRequest(c, text), refusal.status, {
+      "content-type": "application/json",
+      "content-length": String(Buffer.byteLength(text)),
+    });
   };
 }
