@@ -4,6 +4,7 @@ import { text } from "node:stream/consumers";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 
+import { API_HEADER } from "@placecard/domain";
 import { beforeAll, expect, test, vi } from "vitest";
 
 import { realServerForSuite } from "../support/backends";
@@ -39,7 +40,11 @@ test.each([
 ])("fetch gets its %i for 12 MB ten times running", async (status, path, headers) => {
   const form = upload("plan.pdf", pdf(12 * MB));
   for (let round = 0; round < 10; round++) {
-    expect((await mei.post(urlOf(path), form, headers)).status).toBe(status);
+    expect(await mei.post(urlOf(path), form, headers)).toMatchObject({
+      status,
+      headers: { [API_HEADER]: "1" },
+      body: { error: { message: expect.any(String) } },
+    });
     expect((await mei.post("/leads", aLead())).status).toBe(201);
   }
   expect(await storedFiles()).toEqual([]);

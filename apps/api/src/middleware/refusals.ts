@@ -3,7 +3,6 @@ import { notFound, Refusal } from "@placecard/domain";
 import type { Context, ErrorHandler } from "hono";
 
 import type { Logger } from "../lib/logger";
-import { outlastingRequest } from "./unread-body";
 
 export function refusalFor(error: unknown, logger: Logger): Refusal {
   if (error instanceof Refusal) return error;
@@ -30,10 +29,6 @@ export function sendRefusal(logger: Logger): ErrorHandler {
   return (error, c) => {
     const refusal = refusalFor(error, logger);
     markRefused(c, refusal);
-    const text = JSON.stringify(refusal);
-    return c.body(outlastingRequest(c, text), refusal.status, {
-      "content-type": "application/json",
-      "content-length": String(Buffer.byteLength(text)),
-    });
+    return c.json(refusal.toJSON());
   };
 }

@@ -2,7 +2,7 @@ import type { IncomingMessage } from "node:http";
 import { finished } from "node:stream/promises";
 
 import type { HttpBindings } from "@hono/node-server";
-import type { Context } from "hono";
+import type { MiddlewareHandler } from "hono";
 
 /** Well past the largest body that is allowed. Whoever sends still more is hung up on. */
 const MAX_DISCARDED_BYTES = 128 * 1024 * 1024;
@@ -18,19 +18,24 @@ async function discardRest(incoming: IncomingMessage): Promise<void> {
 }
 
 /**
- * An answer's body that is sent at once, but ends only when the request has. Closing on a client
+ * Sends an early refusal at once, but ends it only when the request has ended. Closing on a client
  * that is still sending resets the connection, and it sees a network fault instead of the answer.
  */
-export function outlastingRequest(c: Context, text: string): string | ReadableStream {
+export const outlastUnreadBody: MiddlewareHandler = async (c, next) => {
+  await next();
   // A request made inside the process has no connection.
   const incoming = (c.env as HttpBindings | undefined)?.incoming;
-  const hasBody = c.req.header("content-length") ?? c.req.header("transfer-encoding");
-  if (!incoming || incoming.complete || !hasBody) return text;
-  return new ReadableStream({
+  if (!incoming || incoming.complete || c.res.status < 300) return;
+  if (!c.req.header("content-length") && !c.req.header("transfer-encoding")) return;
+
+  const answer = new Uint8Array(await c.res.arrayBuffer());
+  const lingering = new ReadableStream({
     async start(controller) {
-      controller.enqueue(Buffer.from(text));
+      controller.enqueue(answer);
       await discardRest(incoming);
     },
     pull: (controller) => controller.close(),
   });
-}
+  c.res = new Response(lingering, { status: c.res.status, headers: c.res.headers });
+  c.res.headers.set("content-length", String(answer.length));
+};
