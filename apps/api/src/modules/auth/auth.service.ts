@@ -28,6 +28,12 @@ export type AuthService = {
 // Anything else is no token of Better Auth's, and could not stand in a header.
 const TOKEN = /^[!-~]{1,500}$/;
 
+/** Better Auth's "no" becomes null. Its faults, such as the database being away, stay faults. */
+function nullIfRefused(error: unknown): null {
+  if (isAPIError(error) && error.statusCode < 500) return null;
+  throw error;
+}
+
 export function createAuthService(services: Services, tokens: AccessTokens): AuthService {
   const { system } = services.database;
   const auth = createBetterAuth(services);
@@ -42,8 +48,10 @@ export function createAuthService(services: Services, tokens: AccessTokens): Aut
     // would prolong it too. Its lifetime of one day tells it apart.
     const { createdAt, expiresAt } = found.session;
     const remembered = expiresAt.getTime() - createdAt.getTime() > 2 * DAY_SECONDS * 1000;
-    if (remembered) await auth.api.getSession({ headers });
-    return found.session;
+    if (!remembered) return found.session;
+    // It refuses when a sign-out ends the session just as it is being prolonged.
+    const prolonged = await auth.api.getSession({ headers }).catch(nullIfRefused);
+    return prolonged && found.session;
   }
 
   async function open(refreshToken: string, withoutProfile: () => Refusal): Promise<OpenSession> {
@@ -68,8 +76,7 @@ export function createAuthService(services: Services, tokens: AccessTokens): Aut
       const { headers } = await auth.api.signInEmail({ body, returnHeaders: true });
       return headers.get("set-auth-token");
     } catch (error) {
-      if (isAPIError(error) && error.statusCode < 500) return null;
-      throw error;
+      return nullIfRefused(error);
     }
   }
 
