@@ -20,15 +20,14 @@ export function printed(child, text: string) {
   });
 }
 
-/** Runs what `npm start` runs. It needs `npm run build` first. */
-export async function runBuiltServer(settings: Record<string, string>) {
+async function runServer(nodeArguments: string[], settings: Record<string, string>) {
   const env = {
     AUTH_SECRET,
     PUBLIC_URL: "https://crm.example.com",
     FILES_DIR: filesOf(settings.DATABASE_URL),
     ...settings,
   };
-  const child = execa("node", ["dist/server/main.js"], {
+  const child = execa("node", nodeArguments, {
     env,
     all: true,
     buffer: false,
@@ -43,6 +42,14 @@ export async function runBuiltServer(settings: Record<string, string>) {
     },
   };
 }
+
+/** Runs what `npm start` runs. It needs `npm run build` first. */
+export const runBuiltServer = (settings: Record<string, string>) =>
+  runServer(["dist/server/main.js"], settings);
+
+/** Runs the same entry point from its source, which needs no build. */
+export const runSourceServer = (settings: Record<string, string>) =>
+  runServer(["--import", "tsx", "apps/api/src/main.ts"], settings);
 
 /** The production build over HTTPS, with a certificate made for it. */
 export async function startProductionServer(databaseUrl: string, settings = {}) {
