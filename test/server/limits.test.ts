@@ -4,7 +4,7 @@ import { text } from "node:stream/consumers";
 import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
 
-import { API_HEADER } from "@placecard/domain";
+import { API_HEADER, PAGE_SIZE } from "@placecard/domain";
 import { beforeAll, expect, test, vi } from "vitest";
 
 import { realServerForSuite } from "../support/backends";
@@ -106,4 +106,13 @@ test("an upload that its sender abandons leaves no file", async () => {
   sending.destroy();
   await filesBecome(0);
   expect(server.log.join("")).not.toMatch(/"status":5/);
+});
+
+test("names that grow under normalisation give a cursor that fits a proxy's 8 KB", async () => {
+  for (let index = 0; index <= PAGE_SIZE; index++)
+    await mei.create("/accounts", { name: String(index).padStart(200, "ﷺ") });
+
+  const { next_cursor } = await mei.read("/accounts");
+  expect(next_cursor.length).toBeLessThan(8000);
+  expect(await mei.list("/accounts", { cursor: next_cursor })).toHaveLength(1);
 });

@@ -3,6 +3,9 @@ import type { BaseRecord } from "@placecard/domain";
 
 import { recordJson, type Table } from "./table";
 
+/** Folding can turn one letter into 18, and a sort key must fit an index row and, as a cursor, a URL. */
+const SORT_KEY_CHARACTERS = 500;
+
 /** The record's columns, with the two that the domain works out for lists. */
 function storedValues<R extends BaseRecord>(
   { kind }: Table<R>,
@@ -11,7 +14,7 @@ function storedValues<R extends BaseRecord>(
   return {
     ...Object.fromEntries(Object.keys(kind.columns).map((name) => [name, record[name as keyof R]])),
     search: kind.searchText(record),
-    sort_key: kind.sortKey(record),
+    sort_key: [...kind.sortKey(record)].slice(0, SORT_KEY_CHARACTERS).join(""),
   };
 }
 
