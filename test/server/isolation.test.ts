@@ -13,6 +13,9 @@ const OPEN_ROUTES = [
   "GET /health",
   "GET /openapi.json",
   "POST /auth/login",
+  "POST /auth/code",
+  "POST /auth/login-with-code",
+  "POST /auth/reset-password",
   "POST /auth/refresh",
   "POST /auth/logout",
 ];

@@ -3,6 +3,15 @@ export { createLogger } from "./lib/logger";
 export { runCommand } from "./lib/run-command";
 export { openServices, type Services } from "./lib/services";
 export { loadEnvironment, readVariables, type Settings, settingSchemas } from "./lib/settings";
+export {
+  invite,
+  issueResetLink,
+  listInvitations,
+  revokeInvitation,
+} from "./modules/invitations/invitations.service";
+export { deliverMail } from "./modules/mail/mail.service";
+export type { Mail, Mailer } from "./modules/mail/mailer";
+export { mailUnreadEntries } from "./modules/mail/unread-mail.service";
 export { remindOfDueWork } from "./modules/notifications/reminders.service";
 export {
   addOrganization,

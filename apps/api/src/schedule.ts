@@ -6,6 +6,7 @@ import { deleteExpiredCodes, deleteExpiredSessions } from "./modules/auth/auth.q
 import { deleteExpiredLinks } from "./modules/invitations/invitations.queries";
 import { MAIL_SIGNAL } from "./modules/mail/mail.queries";
 import { deliverMail } from "./modules/mail/mail.service";
+import { mailUnreadEntries } from "./modules/mail/unread-mail.service";
 import { remindOfDueWork } from "./modules/notifications/reminders.service";
 import { forgetOldKeys } from "./modules/records/write";
 
@@ -22,6 +23,7 @@ const HOUR_MS = 60 * 60_000;
 
 const jobs: Job[] = [
   { name: "remind of due work", everyMs: 15_000, run: remindOfDueWork },
+  { name: "mail unread entries", everyMs: 15_000, run: mailUnreadEntries },
   { name: "deliver mail", everyMs: 5_000, wakesOn: MAIL_SIGNAL, run: deliverMail },
   {
     name: "forget old idempotency keys",

@@ -11,6 +11,8 @@ create table notifications (
   actor_id uuid,
   due text,
   read boolean not null,
+  -- It went into an e-mail, or its user wanted none.
+  mail_settled boolean not null default false,
   search text not null,
   sort_key text collate "C" not null,
   created_at timestamptz(3) not null,
@@ -21,6 +23,7 @@ create table notifications (
 create index on notifications (org_id, user_id, sort_key, id);
 create index on notifications (org_id, user_id, created_at) where not read;
 create index on notifications (org_id, entity_id);
+create index on notifications (created_at) where not read and not mail_settled and kind <> 'updated';
 call isolate_by_organization('notifications');
 -- A colleague's write adds entries, but only their user can see them.
 create policy own_entries on notifications as restrictive for select
@@ -51,7 +54,7 @@ begin
   perform pg_notify('signals', coalesce(new.user_id, old.user_id)::text);
   return null;
 end $$;
-create trigger signal_feed after insert or update or delete on notifications
+create trigger signal_feed after insert or update of read or delete on notifications
   for each row execute function signal_feed();
 
 -- The last local day for which each organization's 08:00 entries were made.

@@ -17,6 +17,7 @@ export * from "./people/assignment";
 export * from "./people/caller";
 export * from "./people/organization";
 export * from "./people/profile";
+export * from "./people/recovery";
 export * from "./people/session";
 export * from "./records/endpoints";
 export * from "./records/kind";

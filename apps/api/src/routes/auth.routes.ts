@@ -1,4 +1,13 @@
-import { login, logout, refresh } from "@placecard/domain";
+import {
+  changePassword,
+  type Endpoint,
+  login,
+  loginWithCode,
+  logout,
+  refresh,
+  requestCode,
+  resetPassword,
+} from "@placecard/domain";
 import type { Context } from "hono";
 import { deleteCookie, getCookie, setCookie } from "hono/cookie";
 
@@ -6,7 +15,7 @@ import { clientAddress } from "../lib/client-address";
 import type { Router } from "../lib/router";
 import type { Settings } from "../lib/settings";
 import { bearerToken } from "../middleware/signed-in";
-import type { AuthService } from "../modules/auth/auth.service";
+import type { AuthService, OpenSession } from "../modules/auth/auth.service";
 import { DAY_SECONDS } from "../modules/auth/better-auth";
 
 /** A browser has no secure store, so there the refresh token is remembered in this cookie. */
@@ -29,10 +38,31 @@ export function serveAuth(router: Router, auth: AuthService, settings: Settings)
     else deleteCookie(c, COOKIE, cookieOptions);
   }
 
-  router.handle(login, async (c, { body }) => {
-    const session = await auth.signIn(body, clientAddress(c, settings.trustProxy));
-    remember(c, body.remember_me ? session.refresh_token : null);
-    return c.json(session);
+  const addressOf = (c: Context): string => clientAddress(c, settings.trustProxy);
+
+  function serveSignIn<Body extends { remember_me: boolean }>(
+    route: Endpoint<unknown, unknown, Body>,
+    signIn: (body: Body, address: string) => Promise<OpenSession>,
+  ): void {
+    router.handle(route, async (c, { body }) => {
+      const session = await signIn(body, addressOf(c));
+      remember(c, body.remember_me ? session.refresh_token : null);
+      return c.json(session);
+    });
+  }
+
+  serveSignIn(login, auth.signIn);
+  serveSignIn(loginWithCode, auth.signInWithCode);
+  serveSignIn(resetPassword, auth.resetPassword);
+
+  router.handle(requestCode, async (c, { body }) => {
+    await auth.sendCode(body, addressOf(c));
+    return c.body(null, 204);
+  });
+
+  router.handle(changePassword, async (c, { body }) => {
+    await auth.changePassword(bearerToken(c), body, addressOf(c));
+    return c.body(null, 204);
   });
 
   router.handle(refresh, async (c, { body }) => {

@@ -4,8 +4,10 @@ import { roles } from "@placecard/domain";
 import { type Command, Option } from "commander";
 
 import { addOrganization, addUser, type NewUser } from "../../modules/people/people.service";
+import { inviteFromCommandLine } from "./invite";
 import { withDatabase } from "./with-database";
 
+type UserOptions = Omit<NewUser, "password"> & { passwordStdin?: true };
 type OrganizationOptions = { name: string; timeZone: string; currency: string; region: string };
 
 /** `echo` and a terminal end the line; that is not part of the password. */
@@ -34,7 +36,7 @@ export function addPeopleCommands(program: Command): void {
 
   program
     .command("add-user")
-    .description("add an account and print its id")
+    .description("add an account, or invite its owner, and print its id")
     .requiredOption("--organization <id>")
     .requiredOption("--email <address>")
     .requiredOption("--name <name>")
@@ -42,9 +44,13 @@ export function addPeopleCommands(program: Command): void {
       new Option("--role <role>", "without one, the account cannot use the app").choices(roles),
     )
     .option("--admin", "give the admin right")
-    .requiredOption("--password-stdin", "read the password from standard input")
-    .action(async (options: Omit<NewUser, "password">) => {
-      const password = await passwordFromStdin();
-      console.log(await withDatabase((database) => addUser(database, { ...options, password })));
+    .option("--password-stdin", "read the password from standard input, instead of inviting")
+    .action(async ({ passwordStdin, ...person }: UserOptions) => {
+      const id = await withDatabase(async (database) =>
+        passwordStdin
+          ? addUser(database, { ...person, password: await passwordFromStdin() })
+          : inviteFromCommandLine(database, person),
+      );
+      console.log(id);
     });
 }

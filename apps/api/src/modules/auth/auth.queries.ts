@@ -15,7 +15,7 @@ export type Account = {
 /** Every organization's accounts, to select from. */
 export const accounts: Sql = sql`(
   select u.id, m.org_id as "orgId", o.name as organization, u.email, coalesce(p.full_name, u.name) as name,
-    coalesce(p.active, true) as "inUse", p.id is not null as "hasProfile", m.is_admin as admin
+    m.active and p.active is not false as "inUse", p.id is not null as "hasProfile", m.is_admin as admin
   from auth_users u
   join members m on m.id = u.id
   join organizations o on o.id = m.org_id
@@ -28,6 +28,25 @@ export function findAccount(system: Queries, email: string): Promise<Account | u
 
 export function findAccountById(system: Queries, id: string): Promise<Account | undefined> {
   return system.first(sql`select * from ${accounts} a where id = ${id}`);
+}
+
+export function findSignedInAccount(
+  system: Queries,
+  sessionId: string,
+): Promise<(Account & { passwordHash: string }) | undefined> {
+  return system.first(sql`
+    select a.*, c.password as "passwordHash"
+    from auth_sessions s
+    join ${accounts} a on a.id = s."userId"
+    join auth_credentials c on c."userId" = a.id and c."providerId" = 'credential'
+    where s.id = ${sessionId} and s."expiresAt" > now() and a."inUse"`);
+}
+
+/** Gives a session the one day that Better Auth gives those that are not remembered. */
+export async function shortenSession(system: Queries, token: string): Promise<void> {
+  await system.rows(
+    sql`update auth_sessions set "expiresAt" = "createdAt" + interval '24 hours' where token = ${token}`,
+  );
 }
 
 /** Also clears the user's push token, so that the phone's next user gets none of their alerts. */
@@ -47,6 +66,12 @@ export function deleteSessionsOf(
   keptSessionId: string | null = null,
 ): Promise<void> {
   return deleteSessions(system, sql`"userId" = ${userId} and id is distinct from ${keptSessionId}`);
+}
+
+export async function clearPushToken(system: Queries, userId: string): Promise<void> {
+  await system.rows(
+    sql`update preferences set chosen = chosen - 'push_token' where user_id = ${userId}`,
+  );
 }
 
 export async function deleteExpiredSessions(system: Queries): Promise<void> {

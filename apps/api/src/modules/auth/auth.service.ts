@@ -1,7 +1,10 @@
 import {
+  type CodeCredentials,
   type Credentials,
   invalidCredentials,
   notAuthorized,
+  type PasswordChange,
+  type PasswordReset,
   type Refusal,
   type Session,
   unauthenticated,
@@ -9,16 +12,24 @@ import {
 import { isAPIError } from "better-auth/api";
 
 import type { Services } from "../../lib/services";
+import { writeLog } from "../log/log.queries";
 import { findActiveIdentity } from "../people/people.queries";
 import type { AccessTokens } from "./access-tokens";
-import { deleteSession } from "./auth.queries";
+import { deleteSession, shortenSession } from "./auth.queries";
 import { createBetterAuth, DAY_SECONDS } from "./better-auth";
-import { createGuessLimiter } from "./guess-limiter";
+import { changeOwnPassword } from "./change-password.service";
+import { type CodeSender, createCodeSender } from "./codes.service";
+import { createGuessLimiter, type Guesser } from "./guess-limiter";
 
-type OpenSession = Session & { refresh_token: string };
+export type OpenSession = Session & { refresh_token: string };
 
 export type AuthService = {
   signIn(credentials: Credentials, address: string): Promise<OpenSession>;
+  sendCode: CodeSender;
+  signInWithCode(credentials: CodeCredentials, address: string): Promise<OpenSession>;
+  /** Also signs in, because whoever forgot a password may have used up their tries at it. */
+  resetPassword(reset: PasswordReset, address: string): Promise<OpenSession>;
+  changePassword(accessToken: string, change: PasswordChange, address: string): Promise<void>;
   renew(refreshToken: string): Promise<OpenSession>;
   isOpen(refreshToken: string): Promise<boolean>;
   /** Takes either token, expired or not. */
@@ -32,6 +43,11 @@ const TOKEN = /^[!-~]{1,500}$/;
 function nullIfRefused(error: unknown): null {
   if (isAPIError(error) && error.statusCode < 500) return null;
   throw error;
+}
+
+/** Wrong codes are counted apart from wrong passwords, so that a code still lets in whoever forgot theirs. */
+function codeGuesser(email: string, address: string): Guesser {
+  return { email: `code ${email}`, address };
 }
 
 export function createAuthService(services: Services, tokens: AccessTokens): AuthService {
@@ -80,13 +96,62 @@ export function createAuthService(services: Services, tokens: AccessTokens): Aut
     }
   }
 
+  async function tryCode({ email, code, remember_me }: CodeCredentials): Promise<string | null> {
+    const signedIn = await auth.api
+      .signInEmailOTP({ body: { email, otp: code }, returnHeaders: true })
+      .catch(nullIfRefused);
+    if (!signedIn) return null;
+    if (!remember_me) await shortenSession(system, signedIn.response.token);
+    return signedIn.headers.get("set-auth-token");
+  }
+
+  async function tryReset({
+    code,
+    new_password: password,
+    ...rest
+  }: PasswordReset): Promise<string | null> {
+    const body = { email: rest.email, otp: code, password };
+    const reset = await auth.api.resetPasswordEmailOTP({ body }).catch(nullIfRefused);
+    return reset && tryPassword({ ...rest, password });
+  }
+
+  async function admit(
+    guesser: Guesser,
+    guess: () => Promise<string | null>,
+    logText: string,
+  ): Promise<OpenSession> {
+    const refreshToken = await limitGuesses(guesser, guess);
+    if (!refreshToken) throw invalidCredentials();
+    const session = await open(refreshToken, notAuthorized);
+    const { org_id: orgId, id: userId } = session.profile;
+    await writeLog(system, { orgId, userId, address: guesser.address }, "sign_in", logText);
+    return session;
+  }
+
   return {
-    async signIn(credentials, address) {
-      const refreshToken = await limitGuesses({ email: credentials.email, address }, () =>
-        tryPassword(credentials),
-      );
-      if (!refreshToken) throw invalidCredentials();
-      return open(refreshToken, notAuthorized);
+    signIn: (credentials, address) =>
+      admit(
+        { email: credentials.email, address },
+        () => tryPassword(credentials),
+        "Signed in to the app",
+      ),
+    sendCode: createCodeSender(services, auth),
+    signInWithCode: (credentials, address) =>
+      admit(
+        codeGuesser(credentials.email, address),
+        () => tryCode(credentials),
+        "Signed in to the app with an e-mailed code",
+      ),
+    resetPassword: (reset, address) =>
+      admit(
+        codeGuesser(reset.email, address),
+        () => tryReset(reset),
+        "Set a new password with an e-mailed code, and signed in",
+      ),
+    async changePassword(accessToken, change, address) {
+      const claims = tokens.read(accessToken);
+      if (!claims) throw unauthenticated();
+      await changeOwnPassword(services, limitGuesses, { ...claims, address }, change);
     },
     renew: (refreshToken) => open(refreshToken, unauthenticated),
     isOpen: async (refreshToken) => (await findSession(refreshToken)) !== null,

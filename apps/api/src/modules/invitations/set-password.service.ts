@@ -4,6 +4,7 @@ import { hashPassword } from "better-auth/crypto";
 
 import type { Services } from "../../lib/services";
 import { type Account, replacePassword } from "../auth/auth.queries";
+import { writeLog } from "../log/log.queries";
 import { createAccount } from "../people/people.service";
 import { deleteInvitation, findAccountToReset, findInvitation } from "./invitations.queries";
 import { hashToken } from "./link-tokens";
@@ -13,7 +14,12 @@ export type LinkHolder = Omit<Account, "inUse"> & { purpose: "invitation" | "res
 
 type Link = { holder: LinkHolder; redeem(passwordHash: string): Promise<void> };
 
-async function findLink(system: Queries, token: string, now: Date): Promise<Link> {
+const logTexts = {
+  invitation: "Accepted their invitation",
+  reset: "Set a new password with a reset link",
+};
+
+async function findLink(system: Queries, token: string, now: Date): Promise<Link | undefined> {
   const invitation = await findInvitation(system, hashToken(token), now);
   if (invitation) {
     const { id, orgId, role } = invitation;
@@ -27,16 +33,20 @@ async function findLink(system: Queries, token: string, now: Date): Promise<Link
     };
   }
   const account = await findAccountToReset(system, hashToken(token), now);
-  if (!account) throw notFound("link");
-  return {
-    holder: { ...account, purpose: "reset" },
-    redeem: (passwordHash) => replacePassword(system, account.id, passwordHash),
-  };
+  return (
+    account && {
+      holder: { ...account, purpose: "reset" },
+      redeem: (passwordHash) => replacePassword(system, account.id, passwordHash),
+    }
+  );
 }
 
 /** Looking does not use a link up, since mail filters open every link before the person does. */
-export async function readLink({ database, clock }: Services, token: string): Promise<LinkHolder> {
-  return (await findLink(database.system, token, clock())).holder;
+export async function readLink(
+  { database, clock }: Services,
+  token: string,
+): Promise<LinkHolder | undefined> {
+  return (await findLink(database.system, token, clock()))?.holder;
 }
 
 /** An invitation only ever creates an account: it is refused when its address has one by now. */
@@ -44,13 +54,15 @@ export async function setPasswordByLink(
   services: Services,
   token: string,
   password: unknown,
+  address: string,
 ): Promise<LinkHolder> {
-  // Hashing is slow by design, so it is not done for just anyone who asks.
-  await readLink(services, token);
   const passwordHash = await hashPassword(parseOrRefuse(newPassword, password, "password"));
   return services.database.system.transaction(async (system) => {
     const link = await findLink(system, token, services.clock());
+    if (!link) throw notFound("link");
     await link.redeem(passwordHash);
+    const { id: userId, orgId, purpose } = link.holder;
+    await writeLog(system, { orgId, userId, address }, "change", logTexts[purpose]);
     return link.holder;
   });
 }

@@ -1,12 +1,12 @@
 import type { Database, Queries } from "@placecard/database";
 import {
+  accountEmail,
   id,
   limits,
   newPassword,
   notFound,
   organizationSchema,
   parseOrRefuse,
-  problem,
   Refusal,
   requiredText,
   roles,
@@ -40,10 +40,7 @@ export async function addOrganization(database: Database, input: NewOrganization
 
 export const newcomer = z.object({
   organization: id,
-  // Better Auth signs in only addresses that pass this same check.
-  email: requiredText(limits.shortText)
-    .toLowerCase()
-    .pipe(z.email(problem("invalid_email"))),
+  email: accountEmail,
   name: requiredText(limits.name),
   /** Without a role the account has no profile, and cannot use the app. */
   role: z.enum(roles).optional(),
