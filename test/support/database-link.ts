@@ -8,6 +8,7 @@ export async function linkTo(databaseUrl: string) {
   const { host, port } = await onServer(async (client) => client);
   const postgres = host.startsWith("/") ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
   const sockets = new Set<Socket>();
+  const unanswered: Socket[] = [];
   let state: "up" | "cut" | "silent" = "up";
 
   function track(socket: Socket) {
@@ -18,7 +19,7 @@ export async function linkTo(databaseUrl: string) {
   const proxy = createServer({ allowHalfOpen: true, noDelay: true }, (near) => {
     track(near);
     if (state === "cut") near.resetAndDestroy();
-    if (state !== "up") return;
+    if (state !== "up") return void unanswered.push(near);
     const far = track(connect({ ...postgres, noDelay: true }));
     near.pipe(far).pipe(near);
     near.on("error", () => far.destroy());
@@ -44,7 +45,10 @@ export async function linkTo(databaseUrl: string) {
       state = "silent";
       sockets.forEach((socket) => socket.unpipe());
     },
-    mend: () => void (state = "up"),
+    mend() {
+      state = "up";
+      unanswered.splice(0).forEach((socket) => socket.destroy());
+    },
     async close() {
       cut();
       await once(proxy.close(), "close");
