@@ -13,6 +13,7 @@ import * as z from "zod";
 
 import { expo } from "../scripts/expo";
 import { DEMO_PASSWORD, demoLogins } from "./demo/logins";
+import { INBOX_PATH } from "./inbox";
 import { freePort } from "./ports";
 import { type DevOptions, startDevServer } from "./server";
 
@@ -63,6 +64,7 @@ Placecard is running. Ctrl-C stops it.
 
   App    http://localhost:${appPort}
   API    http://localhost:${apiPort}/api/openapi.json
+  Mail   http://localhost:${apiPort}${INBOX_PATH}
   Phone  ${phone}
 
 Demo logins, all with the password ${DEMO_PASSWORD}:

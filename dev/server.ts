@@ -12,6 +12,7 @@ import { Hono } from "hono";
 import { cors } from "hono/cors";
 
 import { hasDemo, loadDemo } from "./demo/hotel";
+import { createInbox } from "./inbox";
 import { dropDatabase, ensureDatabase, filesFolder } from "./local-postgres";
 
 export type DevOptions = {
@@ -56,7 +57,8 @@ async function openDemoServices({
 
 /** The real server over plain HTTP, open to the app that Expo serves from another port. */
 export async function startDevServer(options: DevOptions): Promise<RunningServer> {
-  const services = await openDemoServices(options);
+  const inbox = createInbox();
+  const services = { ...(await openDemoServices(options)), mailer: inbox.mailer };
   const app = new Hono()
     .use(
       "/api/*",
@@ -67,6 +69,7 @@ export async function startDevServer(options: DevOptions): Promise<RunningServer
         maxAge: 600,
       }),
     )
+    .route("/", inbox.routes)
     .route("/", createApp(services));
   return startServer(app, services);
 }
