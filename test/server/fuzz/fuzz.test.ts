@@ -1,7 +1,6 @@
 import { inspect } from "node:util";
 
 import { sql } from "@placecard/database";
-import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { loadDemo } from "../../../dev/demo/hotel";
@@ -13,7 +12,7 @@ import { requestsFor, type Route, routesOf } from "./requests";
 type User = Omit<Person, "email" | "name">;
 
 const seed = Number(process.env.FUZZ_SEED ?? 1);
-const requestsPerField = Number(process.env.FUZZ_DEPTH ?? 4);
+const perField = Number(process.env.FUZZ_DEPTH ?? 4);
 
 const server = realServerForSuite();
 
@@ -56,16 +55,14 @@ test(
 
     const failures: string[] = [];
     const succeeded = new Set<Route>();
-    for (const route of routes) {
-      const requests = requestsFor(route, lists.get(route.path.split("/{id}")[0]) ?? [], known);
-      const numRuns = requestsPerField * (Object.keys(route.schema.properties ?? {}).length + 3);
+    for (const [index, route] of routes.entries()) {
+      const requests = requestsFor(route, lists.get(route.path.split("/{id}")[0]) ?? [], known, {
+        seed: seed + index,
+        perField,
+      });
       const token = !route.open && { authorization: `Bearer ${user.session.access_token}` };
 
-      for (const { record, build } of fc.sample(requests, {
-        seed: seed + routes.indexOf(route),
-        numRuns,
-        unbiased: true,
-      })) {
+      for (const { record, build } of requests) {
         const request = build();
         server.log.length = 0;
         const response = await fetch(`${server.origin}/api${request.url}`, {

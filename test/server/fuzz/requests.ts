@@ -48,8 +48,14 @@ const fieldsOf = (record: object, names: string[]) =>
  * Requests for a route, valid or with one thing wrong. `records` are what its `{id}` may name, and
  * `known` gives the values that real records have in a field, which get past rules no schema shows.
  */
-export function requestsFor(route: Route, records, known: (field: string) => unknown[]) {
+export function requestsFor(
+  route: Route,
+  records,
+  known: (field: string) => unknown[],
+  { seed, perField },
+) {
   const properties = route.schema.properties ?? {};
+  const names = Object.keys(properties);
   // A new record starts as a copy of a real one, whose fields agree with each other.
   const creates = route.method === "POST" && !route.path.includes("{id}");
   const fields = validObject(route.schema, (name, schema) =>
@@ -58,7 +64,7 @@ export function requestsFor(route: Route, records, known: (field: string) => unk
       : validValue(schema),
   );
   const oddField = fc
-    .constantFrom(...Object.keys(properties), "__proto__")
+    .constantFrom(...names, "__proto__")
     .chain((name) => fc.tuple(fc.constant(name), oddValue(name)));
   const fault = fc.oneof(
     { arbitrary: fc.constant({}), weight: 6 },
@@ -68,7 +74,15 @@ export function requestsFor(route: Route, records, known: (field: string) => unk
     fc.record({ body: oddValue("").map(toJson) }),
   );
 
-  return fc.tuple(fields, fault, fc.nat()).map(([valid, { field, header, id, body }, pick]) => {
+  const sample = (faults, numRuns: number, offset = 0) =>
+    fc.sample(fc.tuple(fields, faults, fc.nat()), { seed: seed + offset, numRuns, unbiased: true });
+  const cases = [
+    ...sample(fault, perField * (names.length + 3)),
+    // Any text that a schema forgets to check trips over NUL, so that is not left to chance.
+    ...names.flatMap((name, index) => sample(fc.constant({ field: [name, "a\0b"] }), 1, index)),
+  ];
+
+  return cases.map(([valid, { field, header, id, body }, pick]) => {
     const record = records[pick % records.length] ?? { id: crypto.randomUUID() };
     // Built when it is sent, since earlier requests change the record.
     function build() {
@@ -76,7 +90,7 @@ export function requestsFor(route: Route, records, known: (field: string) => unk
         ...(creates &&
           fieldsOf(
             record,
-            Object.keys(properties).filter((name) => name !== "id"),
+            names.filter((name) => name !== "id"),
           )),
         ...valid,
         ...(properties.updated_at && fieldsOf(record, ["updated_at"])),
