@@ -1,0 +1,75 @@
+import type { Database, Queries } from "@placecard/database";
+import {
+  type BaseRecord,
+  type Entity,
+  kinds,
+  type ListedKind,
+  type Lookup,
+  notFound,
+  recordKinds,
+  type TrackedRecord,
+  type Values,
+  withLabels,
+} from "@placecard/domain";
+
+import { type Actor, writeLog } from "../log/log.queries";
+import { findOrganization } from "../people/people.queries";
+import { csvHeader, csvLines } from "./csv";
+import { exportCell, exportColumns } from "./export-columns";
+import { findIdPages, findRecords } from "./exports.queries";
+
+/** Labels the records twice: first to learn which others the kind asks for, then with those. */
+async function readLabelled(queries: Queries, kind: ListedKind, ids: string[]): Promise<Values[]> {
+  const records = await findRecords(queries, kind, ids);
+  const labelled = recordKinds.find((each) => each === kind);
+  if (!labelled) return records;
+
+  const wanted = new Map<Entity, Set<string>>();
+  const found = new Map<string, BaseRecord>();
+  const lookup = (({ entity }, id) => {
+    if (id) wanted.set(entity, (wanted.get(entity) ?? new Set<string>()).add(id));
+    return found.get(`${entity} ${id}`);
+  }) as Lookup;
+  const label = (record: BaseRecord): Values =>
+    withLabels(labelled, record as TrackedRecord, lookup);
+
+  records.forEach(label);
+  for (const [entity, linkedIds] of wanted) {
+    for (const linked of await findRecords(queries, kinds[entity], [...linkedIds]))
+      found.set(`${entity} ${linked.id}`, linked);
+  }
+  return records.map(label);
+}
+
+/** Each page has a transaction of its own, so a slow download holds no connection. */
+async function* csvOf(
+  database: Database,
+  orgId: string,
+  kind: ListedKind,
+  pages: string[],
+): AsyncGenerator<string> {
+  const columns = exportColumns(kind);
+  yield csvHeader(columns);
+  for (const page of pages) {
+    const records = await database.inOrganization(orgId, (queries) =>
+      readLabelled(queries, kind, page.split(",")),
+    );
+    yield csvLines(
+      records.map((record) => columns.map((name) => exportCell(kind, name, record[name]))),
+    );
+  }
+}
+
+/** Logs the export, and gives every record of the kind as CSV, archived ones too. */
+export async function exportCsv(
+  database: Database,
+  actor: Actor,
+  kind: ListedKind,
+): Promise<AsyncIterable<string>> {
+  const pages = await database.inOrganization(actor.orgId, async (queries) => {
+    if (!(await findOrganization(queries, actor.orgId))) throw notFound("organization");
+    await writeLog(queries, actor, "export", `Exported ${kind.path.slice(1)}`);
+    return findIdPages(queries, kind);
+  });
+  return csvOf(database, actor.orgId, kind, pages);
+}

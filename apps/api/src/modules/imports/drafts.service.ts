@@ -1,0 +1,150 @@
+import { invalid, limits, parseOrRefuse, Refusal } from "@placecard/domain";
+import * as z from "zod";
+
+import type { Services } from "../../lib/services";
+import { receiveUpload } from "../../lib/upload";
+import { refusalFor } from "../../middleware/refusals";
+import type { Actor } from "../log/log.queries";
+import { findColleagues } from "../people/people.queries";
+import { importKinds } from "./import-kinds";
+import {
+  deleteDraft,
+  deleteOldDrafts,
+  findCutShort,
+  holdRunning,
+  type Import,
+  insertImport,
+  markFailed,
+  markRunning,
+  saveProgress,
+} from "./imports.queries";
+import { type Run, runAndLog } from "./imports.service";
+import { type Layout, readLayout } from "./layout";
+import { importKindNames, importOptions } from "./options";
+import { planImport } from "./plan";
+import { importLimits, tooLarge } from "./sheets/sheet";
+
+/** Each holds one of the server's few connections for as long as it runs. */
+const MOST_AT_ONCE = 2;
+
+const running = new WeakMap<Services, number>();
+
+const storedName = (id: string): string => `imports/${id}`;
+
+/** Keeps the form's file where every server finds it, and gives the draft's id. */
+export async function receiveDraft(
+  { database, files }: Services,
+  actor: Actor,
+  request: Request,
+): Promise<string> {
+  const id = crypto.randomUUID();
+  const name = storedName(id);
+  const upload = await receiveUpload(request, {
+    files,
+    name,
+    maxBytes: importLimits.bytes,
+    tooLarge,
+  });
+  try {
+    if (upload.bytes === 0) throw invalid({ file: upload.fileName ? "empty_file" : "required" });
+    const kind = parseOrRefuse(z.enum(importKindNames), upload.fields.get("kind"), "kind");
+    const file_name = upload.fileName
+      .replace(/\p{Cc}/gu, "")
+      .slice(-limits.shortText)
+      .toWellFormed();
+    await database.inOrganization(actor.orgId, async (queries) => {
+      const [self] =
+        kind === "deals" && actor.userId ? await findColleagues(queries, [actor.userId]) : [];
+      const options = importOptions.parse({ owner: self?.active ? self.id : undefined });
+      await insertImport(queries, { id, kind, file_name: file_name || kind, options });
+    });
+    return id;
+  } catch (error) {
+    await files.remove(name);
+    throw error;
+  }
+}
+
+export function draftLayout({ files }: Services, draft: Import): Promise<Layout> {
+  return readLayout(importKinds[draft.kind], files.pathOf(storedName(draft.id)), draft.options);
+}
+
+async function runDraft({ database, files, logger }: Services, run: Run): Promise<void> {
+  const [{ orgId }, { id }] = [run.actor, run.added];
+  let reporting: Promise<unknown> | undefined;
+  try {
+    const counts = await database.inOrganization(orgId, async (queries) => {
+      if (!(await holdRunning(queries, id))) return undefined;
+      return runAndLog(queries, run, (_, soFar) => {
+        // From another connection, to be seen before the end. The import never waits for it.
+        reporting ??= database
+          .inOrganization(orgId, (other) => saveProgress(other, id, soFar))
+          .catch(() => undefined)
+          .finally(() => (reporting = undefined));
+      });
+    });
+    if (counts) await files.remove(storedName(id));
+  } catch (error) {
+    const { message } = refusalFor(error, logger);
+    await database.inOrganization(orgId, (queries) => markFailed(queries, id, message));
+  }
+}
+
+/** Checks the file, then resolves while the import goes on. Its row tells how it fares. */
+export async function startDraft(services: Services, actor: Actor, draft: Import): Promise<void> {
+  const count = (change: number): void =>
+    void running.set(services, (running.get(services) ?? 0) + change);
+  if (running.get(services) === MOST_AT_ONCE)
+    throw new Refusal(
+      "rate_limited",
+      "The server is busy with other imports. Try again in a minute.",
+      { retryAfterSeconds: 60 },
+    );
+
+  let finished: Promise<unknown> = Promise.resolve();
+  count(1);
+  try {
+    const plan = await planImport(
+      importKinds[draft.kind],
+      await draftLayout(services, draft),
+      draft.options,
+    );
+    const isOurs = await services.database.inOrganization(actor.orgId, (queries) =>
+      markRunning(queries, draft.id, plan.survey.rows),
+    );
+    if (isOurs)
+      finished = runDraft(services, {
+        actor,
+        added: draft,
+        plan,
+        now: services.clock().toISOString(),
+      });
+  } finally {
+    void finished
+      .catch((err: unknown) => services.logger.warn({ err }, "could not record a failed import"))
+      .finally(() => count(-1));
+  }
+}
+
+/** Makes drafts again of the imports whose server died. PostgreSQL has already dropped their rows. */
+export function recoverCutShort({ database }: Services, orgId: string): Promise<void> {
+  return database.inOrganization(orgId, async (queries) => {
+    for (const { id } of await findCutShort(queries))
+      await markFailed(queries, id, "The server stopped before the import was finished");
+  });
+}
+
+export async function discardDraft(
+  { database, files }: Services,
+  orgId: string,
+  id: string,
+): Promise<void> {
+  const draft = await database.inOrganization(orgId, (queries) => deleteDraft(queries, id));
+  if (!draft) throw new Refusal("conflict", "This import has already begun");
+  await files.remove(storedName(id));
+}
+
+export async function forgetOldDrafts({ database, files }: Services): Promise<void> {
+  const drafts = await deleteOldDrafts(database.system);
+  await files.remove(...drafts.map(({ id }) => storedName(id)));
+}

@@ -1,0 +1,109 @@
+import { setImmediate as breathe } from "node:timers/promises";
+
+import type { Database, Queries } from "@placecard/database";
+import { notFound } from "@placecard/domain";
+
+import { accountTable } from "../accounts/accounts.queries";
+import { plainTable } from "../exports/exports.queries";
+import { findOrganization } from "../people/people.queries";
+import { insertRecords } from "../records/records.queries";
+import { type Counts, finishImport, insertBatch, waitForOtherImports } from "./imports.queries";
+import { openJudge, type Verdict } from "./judge";
+import { filledRows } from "./layout";
+import type { Plan } from "./plan";
+import { refusedLines } from "./refused-file";
+import type { SheetRow } from "./sheets/sheet";
+
+/** `row` counts the records of the file from 1, whatever stands above and between them. */
+export type JudgedRow = SheetRow & Verdict & { row: number };
+
+/** Hears of each batch of rows, with the counts so far. */
+export type Listener = (rows: JudgedRow[], counts: Counts) => void | Promise<void>;
+
+const BATCH_ROWS = 1000;
+/** A few milliseconds of work, after which requests that are waiting get their turn. */
+const ROWS_PER_TURN = 50;
+
+async function judgeRows(
+  queries: Queries,
+  { orgId, plan, now, most = Infinity }: { orgId: string; plan: Plan; now: string; most?: number },
+  listener: Listener,
+): Promise<Counts> {
+  const organization = await findOrganization(queries, orgId);
+  if (!organization) throw notFound("organization");
+  const judge = await openJudge(queries, organization, plan, now);
+
+  const counts: Counts = { created: 0, duplicate: 0, refused: 0 };
+  const batch: JudgedRow[] = [];
+  let row = 0;
+  for await (const { line, cells } of filledRows(plan.layout.sheet)) {
+    if (line <= plan.layout.headerLine || plan.survey.leftOut.has(line)) continue;
+    if ((row += 1) > most) break;
+    const verdict = judge(cells);
+    counts[verdict.outcome] += 1;
+    if (batch.push({ row, line, cells, ...verdict }) === BATCH_ROWS)
+      await listener(batch.splice(0), { ...counts });
+    if (row % ROWS_PER_TURN === 0) await breathe();
+  }
+  await listener(batch, counts);
+  return counts;
+}
+
+/** What an import would do with the file, or with its first `most` rows. */
+export function tryImport(
+  database: Database,
+  trial: { orgId: string; plan: Plan; now: string; most?: number },
+  listener: Listener,
+): Promise<Counts> {
+  return database.inOrganization(trial.orgId, (queries) => judgeRows(queries, trial, listener));
+}
+
+async function storeBatch(
+  queries: Queries,
+  id: string,
+  plan: Plan,
+  rows: JudgedRow[],
+): Promise<void> {
+  const [first] = rows;
+  if (!first) return;
+  const created = rows.filter((row) => row.outcome === "created");
+  const records = created.map(({ record }) => record);
+  const accounts = created.flatMap(({ account }) => account ?? []);
+  await insertRecords(queries, accountTable, accounts);
+  await insertRecords(queries, plainTable(plan.kind.records), records);
+  await insertBatch(queries, id, {
+    firstRow: first.row,
+    recordIds: records.map((record) => record.id),
+    accountIds: accounts.map((account) => account.id),
+    refusedLines: refusedLines(plan.layout.headers, rows),
+  });
+}
+
+/**
+ * Stores the file's rows and marks import `id` as done, all in the caller's transaction, so that an
+ * import that is cut short leaves nothing. Nobody is notified.
+ */
+export async function runImport(
+  queries: Queries,
+  run: { id: string; orgId: string; plan: Plan; now: string },
+  listener: Listener,
+): Promise<Counts> {
+  await waitForOtherImports(queries);
+  // PostgreSQL stores one batch while the next is judged.
+  let storing = Promise.resolve();
+  let counts: Counts;
+  try {
+    counts = await judgeRows(queries, run, async (rows, soFar) => {
+      await storing;
+      storing = storeBatch(queries, run.id, run.plan, rows);
+      // Its failure is met at the next wait.
+      storing.catch(() => undefined);
+      await listener(rows, soFar);
+    });
+  } finally {
+    // Also after a failure, or a late statement would run once the transaction has ended.
+    await storing;
+  }
+  await finishImport(queries, run.id, { counts, headers: run.plan.layout.headers, now: run.now });
+  return counts;
+}
