@@ -10,6 +10,7 @@ import { Hono } from "hono";
 import { baseStyles } from "../styles/base";
 import { contentStyles } from "../styles/content";
 import { formStyles } from "../styles/forms";
+import { importStyles } from "../styles/import";
 import { layoutStyles } from "../styles/layout";
 
 const fontFaces = createRequire(import.meta.url).resolve("@fontsource-variable/inter/index.css");
@@ -19,6 +20,7 @@ const stylesheet = [
   layoutStyles,
   formStyles,
   contentStyles,
+  importStyles,
 ].join("");
 
 // The address changes with the content, so a browser may keep these for good.
