@@ -5,6 +5,7 @@ import { brotliCompress, gzip } from "node:zlib";
 
 import { migrationsFolder } from "@placecard/database";
 import { build } from "esbuild";
+import { generateSW } from "workbox-build";
 
 import { expo } from "./expo";
 
@@ -41,6 +42,20 @@ async function compress(path: string): Promise<void> {
 async function buildWebApp(): Promise<void> {
   const folder = resolve("dist/web");
   await expo("apps/mobile", ["export", "--platform", "web", "--output-dir", folder]);
+  await generateSW({
+    globDirectory: folder,
+    globPatterns: ["**/*.{html,js,css,ttf,png,ico}"],
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    navigateFallback: "/index.html",
+    navigateFallbackDenylist: [/^\/(api|admin|set-password)(\/|\?|$)/],
+    swDest: join(folder, "sw.js"),
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    clientsClaim: true,
+    skipWaiting: true,
+  });
   const files = await readdir(folder, { recursive: true });
   await Promise.all(
     files

@@ -16,6 +16,8 @@ export function webAppRoutes(root: string): Hono {
         // React Native for Web writes its styles as the page runs.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "data:", "blob:"],
+        // A picked file is read through its blob: address.
+        connectSrc: ["'self'", "blob:"],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         frameAncestors: ["'none'"],
