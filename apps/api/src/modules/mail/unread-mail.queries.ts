@@ -4,6 +4,9 @@ import type { Notification, Preferences } from "@placecard/domain";
 /** One mail names this many records, and counts the rest. */
 const MOST_ENTRIES = 30;
 
+/** Keeps each statement short, however many hotels have their morning at once. */
+const MOST_BATCHES = 10;
+
 export type MailedEntry = Pick<
   Notification,
   "kind" | "entity" | "entity_id" | "title" | "due" | "actor_name"
@@ -21,7 +24,7 @@ export type Batch = {
 };
 
 /**
- * Takes the unread entries whose time for e-mail has come. Once a person's oldest assignment is from
+ * Takes a few people's unread entries whose time for e-mail has come. Once a person's oldest assignment is from
  * `assignedBy` or before, their newer ones go with it. Call it in the transaction that queues the mail.
  */
 export async function takeBatches(system: Queries, assignedBy: Date): Promise<Batch[]> {
@@ -30,12 +33,14 @@ export async function takeBatches(system: Queries, assignedBy: Date): Promise<Ba
 
   const waiting = sql`not read and not mail_settled and kind <> 'updated'`;
   return system.rows(sql`
-    with ripe as (
-      select org_id, id from notifications
-      where ${waiting} and (kind <> 'assigned' or user_id in (
-        select user_id from notifications where ${waiting} and kind = 'assigned' and created_at <= ${assignedBy}
-      ))
-      for update skip locked
+    with people as (
+      select org_id, user_id, kind = 'assigned' as assigned from notifications
+      where ${waiting} and (kind <> 'assigned' or created_at <= ${assignedBy})
+      group by 1, 2, 3 limit ${MOST_BATCHES}
+    ), ripe as (
+      select org_id, id from notifications n join people using (org_id, user_id)
+      where ${waiting} and (kind = 'assigned') = assigned
+      for update of n skip locked
     ), taken as (
       update notifications n set mail_settled = true from ripe
       where (n.org_id, n.id) = (ripe.org_id, ripe.id)

@@ -1,3 +1,4 @@
+import type { Queries } from "@placecard/database";
 import { kinds, preferences, wantsAlert } from "@placecard/domain";
 
 import type { Services } from "../../lib/services";
@@ -54,17 +55,25 @@ function letterFor(batch: Batch, publicUrl: string): Letter {
   };
 }
 
+/** Gives false when nothing was left to take. */
+async function queueNextBatches(services: Services, system: Queries): Promise<boolean> {
+  const batches = await takeBatches(system, secondsFromNow(services, -UNREAD_SECONDS));
+  for (const batch of batches) {
+    if (!wantsAlert({ ...preferences.empty, ...batch.chosen }, batch.kind)) continue;
+    await queueMail(services, system, {
+      to: batch.email,
+      letter: letterFor(batch, services.settings.publicUrl),
+      lifeSeconds: lifeSeconds[batch.kind],
+    });
+  }
+  return batches.length > 0;
+}
+
 /** Reaches people whose app is closed: one mail for their unread assignments, and one for their 08:00 list. */
-export async function mailUnreadEntries(services: Services): Promise<void> {
-  if (!services.mailer) return;
-  await services.database.system.transaction(async (system) => {
-    for (const batch of await takeBatches(system, secondsFromNow(services, -UNREAD_SECONDS))) {
-      if (!wantsAlert({ ...preferences.empty, ...batch.chosen }, batch.kind)) continue;
-      await queueMail(services, system, {
-        to: batch.email,
-        letter: letterFor(batch, services.settings.publicUrl),
-        lifeSeconds: lifeSeconds[batch.kind],
-      });
-    }
-  });
+export async function mailUnreadEntries(services: Services, stopping?: AbortSignal): Promise<void> {
+  const { database, mailer } = services;
+  while (mailer && !stopping?.aborted) {
+    if (!(await database.system.transaction((system) => queueNextBatches(services, system))))
+      return;
+  }
 }
