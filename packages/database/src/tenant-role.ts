@@ -38,6 +38,16 @@ export async function ensureTenantRole(client: pg.Client): Promise<string> {
   const role = pg.escapeIdentifier(name);
   if (!(await canTake(client, role))) await acquire(client, name, owner);
 
+  // A backup restored without its privileges leaves every function open to every role.
+  const open = await client.query<{ signature: string }>(
+    `select oid::regprocedure as signature
+       from pg_proc
+      where prosecdef and pronamespace = 'public'::regnamespace
+        and has_function_privilege('public', oid, 'execute')`,
+  );
+  for (const { signature } of open.rows)
+    await client.query(`revoke execute on function ${signature} from public`);
+
   const missing = await client.query<{ privilege: string }>(
     `select 'select, insert, update, delete on ' || oid::regclass as privilege
        from pg_class
