@@ -1,98 +1,65 @@
-import { randomBytes } from "node:crypto";
+import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 
-import { execa } from "execa";
-import { afterAll, beforeAll, expect, test } from "vitest";
-
-import { databaseUrl, dropDatabase, onServer } from "../../dev/local-postgres";
 import { aLead, clientOf, PASSWORD } from "../support/hotel";
+import { adminCommandOn, ownedDatabase } from "../support/operator";
 import { serveDatabase } from "../support/real-server";
 
-// Everything here runs as a database owner who has CREATEROLE and is no superuser.
-const name = `placecard_test_${randomBytes(6).toString("hex")}`;
-const url = Object.assign(new URL(databaseUrl(name)), { username: name, password: name });
-url.searchParams.delete("host");
+let database: Awaited<ReturnType<typeof ownedDatabase>>;
+beforeAll(async () => void (database = await ownedDatabase()));
+afterAll(() => database.drop());
 
-beforeAll(() =>
-  onServer(async (client) => {
-    await client.query(
-      `create role ${name} login createrole password '${name}'; grant ${name} to current_user`,
-    );
-    await client.query(`create database ${name} owner ${name}`);
-  }),
-);
-afterAll(async () => {
-  await dropDatabase(name);
-  await onServer((client) => client.query(`drop role ${name}`));
-});
+const admin = (line: string, input?: string) => adminCommandOn(database.url)(line, input);
+const addUser = (organization: string, password: string) =>
+  admin(
+    `add-user --organization ${organization} --email Mei@example.com --name Mei --role staff --password-stdin`,
+    password,
+  );
+const refusal = (...lines: string[]) => ({ exitCode: 1, stdout: "", stderr: lines.join("\n") });
 
-const admin = (args: string[], input = "") =>
-  execa("npm", ["run", "-s", "admin", "--", ...args], {
-    env: { DATABASE_URL: url.href },
-    input,
-    reject: false,
-  });
-const addOrganization = (zone = "Asia/Kolkata") =>
-  admin([
-    "add-organization",
-    "--name",
-    "Lotus",
-    "--time-zone",
-    zone,
-    "--currency",
-    "INR",
-    "--region",
-    "IN",
+test("a user added on the command line can work, until set-password ends their sessions", async () => {
+  const { stdout: organization } = await admin(
+    "add-organization --name Lotus --time-zone Asia/Kolkata --currency INR --region IN",
+  );
+  const user = (await addUser(organization, `${PASSWORD}\n`)).stdout;
+  expect(await addUser(organization, "another password")).toMatchObject(
+    refusal(
+      "--email mei@example.com already has an account: give another address, or run set-password.",
+    ),
+  );
+
+  const server = await serveDatabase(database.url);
+  onTestFinished(() => server.stop());
+  const signIn = (password: string) =>
+    clientOf(server.send).post("/auth/login", { email: "mei@example.com", password });
+  const mei = clientOf(server.send, (await signIn(PASSWORD)).body.access_token);
+  await mei.create("/leads", aLead());
+  expect(await mei.list("/leads", { q: "priya" })).toMatchObject([
+    { org_id: organization, created_by: user },
   ]);
 
-test("an organization and a user added on the command line can work", async () => {
-  const organization = (await addOrganization()).stdout;
-  const addUser = (password) =>
-    admin(
-      [
-        "add-user",
-        "--organization",
-        organization,
-        "--email",
-        "Mei@example.com",
-        "--name",
-        "Mei",
-        "--role",
-        "staff",
-        "--password-stdin",
-      ],
-      password,
-    );
-
-  expect(await addUser("short")).toMatchObject({
-    exitCode: 1,
-    stderr: expect.stringContaining("password is too short"),
-  });
-  const user = (await addUser(`${PASSWORD}\n`)).stdout;
-  expect(await addUser("another password")).toMatchObject({
-    exitCode: 1,
-    stderr: "mei@example.com already has an account",
-  });
-
-  const server = await serveDatabase(url.href);
-  try {
-    const session = await clientOf(server.send).create("/auth/login", {
-      email: "mei@example.com",
-      password: PASSWORD,
-    });
-    const mei = clientOf(server.send, session.access_token);
-    await mei.create("/leads", aLead());
-    expect(await mei.list("/leads", { q: "priya" })).toMatchObject([
-      { org_id: organization, created_by: user },
-    ]);
-  } finally {
-    await server.stop();
-  }
+  await admin("set-password --email MEI@example.com --password-stdin", "a newer password\n");
+  expect((await mei.get("/leads")).status).toBe(401);
+  expect((await signIn(PASSWORD)).status).toBe(401);
+  expect((await signIn("a newer password")).status).toBe(200);
 });
 
-test("a wrong value is named, with no stack", async () => {
-  expect(await addOrganization("Asia/Atlantis")).toMatchObject({
-    exitCode: 1,
-    stdout: "",
-    stderr: "time_zone is not a valid value",
-  });
+test("a wrong value is told by its option, with the cure and no stack", async () => {
+  expect(
+    await admin(
+      "add-organization --name Lotus --time-zone Asia/Atlantis --currency rupee --region IN",
+    ),
+  ).toMatchObject(
+    refusal(
+      "--time-zone is not a valid value: give a zone's name, such as Asia/Kolkata.",
+      "--currency is not a valid value: give a three-letter currency code, such as INR.",
+    ),
+  );
+  expect(await addUser(crypto.randomUUID(), PASSWORD)).toMatchObject(
+    refusal("--organization names no organization: give an id that list-organizations prints."),
+  );
+  expect(
+    await admin("set-password --email mei@example.com --password-stdin", "short"),
+  ).toMatchObject(
+    refusal("--password-stdin is too short: send 8 to 128 characters on standard input."),
+  );
 });

@@ -1,11 +1,16 @@
 import { Command } from "commander";
 
 import { runCommand } from "../lib/run-command";
+import { inTermsOfOptions } from "./commands/option-errors";
 import { addPeopleCommands } from "./commands/people";
 import { addRecordCommands } from "./commands/records";
+import { addRecoveryCommands } from "./commands/recovery";
 
-const program = new Command("npm run -s admin --").description("Administers a Placecard server");
+const program = new Command("npm run -s admin --")
+  .description("Administers a Placecard server")
+  .showHelpAfterError("Add --help to see what it takes.");
 addPeopleCommands(program);
+addRecoveryCommands(program);
 addRecordCommands(program);
 
-await runCommand(() => program.parseAsync());
+await runCommand(() => program.parseAsync().catch(inTermsOfOptions));

@@ -11,7 +11,7 @@ type UserOptions = Omit<NewUser, "password"> & { passwordStdin?: true };
 type OrganizationOptions = { name: string; timeZone: string; currency: string; region: string };
 
 /** `echo` and a terminal end the line; that is not part of the password. */
-async function passwordFromStdin(): Promise<string> {
+export async function passwordFromStdin(): Promise<string> {
   return (await text(process.stdin)).replace(/\r?\n$/, "");
 }
 
