@@ -62,10 +62,11 @@ function printWelcome({ apiPort, appPort, lan }: DevOptions): void {
   console.log(`
 Placecard is running. Ctrl-C stops it.
 
-  App    http://localhost:${appPort}
-  API    http://localhost:${apiPort}/api/openapi.json
-  Mail   http://localhost:${apiPort}${INBOX_PATH}
-  Phone  ${phone}
+  App      http://localhost:${appPort}
+  Console  http://localhost:${apiPort}/admin
+  API      http://localhost:${apiPort}/api/openapi.json
+  Mail     http://localhost:${apiPort}${INBOX_PATH}
+  Phone    ${phone}
 
 Demo logins, all with the password ${DEMO_PASSWORD}:
 ${logins.join("\n")}

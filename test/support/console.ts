@@ -1,4 +1,8 @@
-import { PASSWORD } from "./hotel";
+import { sql } from "@placecard/database";
+import { expect } from "vitest";
+
+import { openHotel, PASSWORD } from "./hotel";
+import type { RealServer } from "./real-server";
 
 /** The console as one browser uses it. Paths are below /admin, and redirects are followed. */
 export function consoleAt(origin: string, extraHeaders = {}) {
@@ -45,4 +49,19 @@ export async function signInToConsole(
   const page = await browser.post("/sign-in", { email, password: PASSWORD });
   if (page.status !== 200) throw new Error(`The console refused ${email}: ${page.status}`);
   return browser;
+}
+
+/** A new hotel, with an administrator who has no profile and is signed in to the console. */
+export async function openConsole(server: RealServer) {
+  const hotel = await openHotel(server);
+  const arjun = await hotel.addAccount("Arjun Nair", undefined, true);
+  return { hotel, arjun, admin: await signInToConsole(server, arjun) };
+}
+
+/** Resolves once this many of the server's statements wait for a lock. */
+export function waitersOn({ services }: RealServer, count: number) {
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return expect
+    .poll(() => services.database.system.rows(waiting), { timeout: 15_000 })
+    .toHaveLength(count);
 }

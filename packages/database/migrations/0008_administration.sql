@@ -19,7 +19,7 @@ call isolate_by_organization('log_lines');
 create policy never_changed on log_lines as restrictive for update using (false);
 create policy never_deleted on log_lines as restrictive for delete using (false);
 
--- The tenant role has no right on the auth_ tables. These two reach its own organization's rows.
+-- The tenant role has no right on the auth_ tables. These reach its own organization's rows.
 create function member_accounts()
 returns table (id uuid, name text, email text, sessions integer)
 language sql stable security definer set search_path = public, pg_temp
@@ -39,4 +39,11 @@ begin atomic
   where org_id = current_org_id() and user_id = member_id;
 end;
 
-revoke execute on function member_accounts, end_sessions_of from public;
+create function rename_account(member_id uuid, new_name text) returns void
+language sql security definer set search_path = public, pg_temp
+begin atomic
+  update auth_users set name = new_name, "updatedAt" = now()
+  where id in (select id from members where org_id = current_org_id() and id = member_id);
+end;
+
+revoke execute on function member_accounts, end_sessions_of, rename_account from public;

@@ -17,8 +17,8 @@ export function consoleRoutes(services: Services): Hono<ConsoleEnv> {
   router.route("/assets", assetRoutes());
   router.route("/", signInPages(sessions));
 
-  router.use(sessions.administratorsOnly);
   router.use(carryConfirmation(services.settings));
+  router.use(sessions.administratorsOnly);
   router.use((c, next) => {
     c.set("sections", sections);
     return next();

@@ -35,6 +35,12 @@ export const profiles: ListedKind<Profile, ProfileFilters> = {
   matches: (profile, { active }) => active === undefined || profile.active === active,
 };
 
+/** What stands in for a missing team photo. */
+export function initialsOf(name: string): string {
+  const letters = name.split(/\s+/).flatMap((word) => /[\p{L}\d]/u.exec(word) ?? []);
+  return [letters[0], letters.length > 1 ? letters.at(-1) : ""].join("").toUpperCase();
+}
+
 export const teamPhoto = endpoint({
   method: "GET",
   path: "/profiles/{id}/photo",

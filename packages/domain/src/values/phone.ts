@@ -1,5 +1,6 @@
 import {
   type CountryCode,
+  getCountries,
   isSupportedCountry,
   parsePhoneNumberFromString,
   type PhoneNumber,
@@ -8,6 +9,10 @@ import {
 import { plainCharacters } from "./characters";
 
 export type Region = CountryCode;
+
+export function phoneRegions(): Region[] {
+  return getCountries();
+}
 
 export function isRegion(code: string): code is Region {
   return isSupportedCountry(code);

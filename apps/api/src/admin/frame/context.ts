@@ -3,7 +3,7 @@ import type { Organization } from "@placecard/domain";
 import type { Context, Hono } from "hono";
 
 import type { Services } from "../../lib/services";
-import type { Actor } from "../../modules/log/log.queries";
+import { type Actor, writeLog } from "../../modules/log/log.queries";
 
 export type Administrator = Actor & { userId: string; name: string };
 
@@ -28,3 +28,8 @@ export type ConsoleEnv = {
 };
 
 export type ConsoleContext = Context<ConsoleEnv>;
+
+/** Logs what the administrator did through a service that has a transaction of its own. */
+export function logChange(c: ConsoleContext, text: string): Promise<void> {
+  return c.var.inOrganization((queries) => writeLog(queries, c.var.administrator, "change", text));
+}

@@ -10,12 +10,9 @@ type Look = PropsWithChildren<{
 }>;
 
 /** Sends its form. `name` and `value` tell several such buttons apart. */
-export const Button: FC<Look & { name?: string; value?: string; formaction?: string }> = ({
-  kind = "quiet",
-  icon,
-  children,
-  ...attributes
-}) => (
+export const Button: FC<
+  Look & { name?: string; value?: string; form?: string; formaction?: string }
+> = ({ kind = "quiet", icon, children, ...attributes }) => (
   <button class={`button ${kind}`} {...attributes}>
     {icon && <Icon svg={icon} />}
     {children}

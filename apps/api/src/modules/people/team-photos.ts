@@ -13,17 +13,16 @@ export function teamPhotoFile({
   return `${org_id}/team/${team_photo_url?.split("=")[1]}`;
 }
 
-export async function setTeamPhoto(
+export function notAPhoto(): Refusal {
+  return new Refusal("unsupported_type", "The photo must be a JPEG or a PNG");
+}
+
+async function replaceTeamPhoto(
   { database, files, clock }: Services,
   org_id: string,
   userId: string,
-  picture: string | Buffer,
+  team_photo_url: string | null,
 ): Promise<void> {
-  const photo = await thumbnailOf(picture);
-  if (!photo) throw new Refusal("unsupported_type", "The photo must be a JPEG or a PNG");
-  const team_photo_url = `/api${pathTo(teamPhoto, userId)}?v=${crypto.randomUUID()}`;
-  await files.put(teamPhotoFile({ org_id, team_photo_url }), [photo]);
-
   const previous = await database.inOrganization(org_id, async (queries) => {
     const profile = await lockRecord(queries, profileTable, userId);
     if (profile)
@@ -37,4 +36,21 @@ export async function setTeamPhoto(
   });
   await files.remove(teamPhotoFile(previous ?? { org_id, team_photo_url }));
   if (!previous) throw notFound("profile");
+}
+
+export async function setTeamPhoto(
+  services: Services,
+  org_id: string,
+  userId: string,
+  picture: string | Buffer,
+): Promise<void> {
+  const photo = await thumbnailOf(picture);
+  if (!photo) throw notAPhoto();
+  const team_photo_url = `/api${pathTo(teamPhoto, userId)}?v=${crypto.randomUUID()}`;
+  await services.files.put(teamPhotoFile({ org_id, team_photo_url }), [photo]);
+  await replaceTeamPhoto(services, org_id, userId, team_photo_url);
+}
+
+export function removeTeamPhoto(services: Services, org_id: string, userId: string): Promise<void> {
+  return replaceTeamPhoto(services, org_id, userId, null);
 }

@@ -1,0 +1,84 @@
+import { type Queries, raw, type Sql, sql } from "@placecard/database";
+import type { NotificationFacts } from "@placecard/domain";
+
+import { dealTable } from "../deals/deals.queries";
+import { followUpRows } from "../follow-ups/follow-ups.queries";
+import { leadRows } from "../leads/leads.queries";
+import { matchingRows } from "../records/list.queries";
+import type { Table } from "../records/table";
+import { taskTable } from "../tasks/tasks.queries";
+
+/** One kind of record that a leaver may hold. No kind's `search` or `sort_key` has its assignee in it. */
+export type Work = {
+  entity: NotificationFacts["entity"];
+  table: Table;
+  openRowsOf(userId: string): Sql;
+  reassignment(from: string, to: string): Sql;
+};
+
+export const kindsOfWork: Work[] = [
+  {
+    entity: "lead",
+    table: leadRows,
+    openRowsOf: (assigned_to) => matchingRows(leadRows, { open: true, assigned_to }),
+    reassignment: (_from, to) => sql`assigned_to = ${to}`,
+  },
+  {
+    entity: "follow_up",
+    table: followUpRows,
+    openRowsOf: (assigned_to) => matchingRows(followUpRows, { open: true, assigned_to }),
+    reassignment: (_from, to) => sql`assigned_to = ${to}`,
+  },
+  {
+    entity: "task",
+    table: taskTable,
+    openRowsOf: (assigned_to) => matchingRows(taskTable, { open: true, assigned_to }),
+    reassignment: (from, to) => sql`assignee_ids = case
+      when ${to} = any (assignee_ids) then array_remove(assignee_ids, ${from})
+      else array_replace(assignee_ids, ${from}, ${to}) end`,
+  },
+  {
+    entity: "deal",
+    table: dealTable,
+    openRowsOf: (owner_id) => matchingRows(dealTable, { open: true, owner_id }),
+    reassignment: (_from, to) => sql`owner_id = ${to}`,
+  },
+];
+
+export type Tally = { entity: Work["entity"]; count: number };
+
+export function countOpenWork(queries: Queries, userId: string): Promise<Tally[]> {
+  return Promise.all(
+    kindsOfWork.map(async ({ entity, openRowsOf }) => {
+      const row = await queries.first<{ count: number }>(
+        sql`select count(*)::integer from ${openRowsOf(userId)}`,
+      );
+      return { entity, count: row?.count ?? 0 };
+    }),
+  );
+}
+
+export type Handover = { from: string; to: string; by: string | null; now: string };
+
+/** Gives the ids in list order. The leaver's feed loses its assignments and reminders of them. */
+export async function reassign(
+  queries: Queries,
+  work: Work,
+  { from, to, by, now }: Handover,
+): Promise<string[]> {
+  // `updated_at` moves on, so that an edit made on the old row conflicts and cannot undo this unseen.
+  const moved = await queries.rows<{ id: string }>(sql`
+    with moved as (
+      update ${raw(work.table.name)}
+      set ${work.reassignment(from, to)}, updated_by = ${by},
+        updated_at = greatest(${now}, updated_at + interval '1 ms')
+      where id = any (array(select r.id from ${work.openRowsOf(from)} for no key update of r))
+      returning id, sort_key
+    )
+    select id from moved order by sort_key, id`);
+  const ids = moved.map(({ id }) => id);
+  await queries.rows(
+    sql`select withdraw_notifications(${ids}, ${[from]}, '{assigned,due,overdue}', true)`,
+  );
+  return ids;
+}
