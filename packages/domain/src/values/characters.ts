@@ -8,13 +8,19 @@ function asciiDigit(digit: string): string {
   return String((point - zero) % 10);
 }
 
+/** Most text is, and then needs none of the slow Unicode passes. */
+export function isAscii(text: string): boolean {
+  return !/[^ -~]/.test(text);
+}
+
 /** Undoes what keyboards and chat apps add: wide forms, invisible marks, dashes and local digits. */
 export function plainCharacters(text: string): string {
-  return text
-    .normalize("NFKC")
-    .replace(/\p{Cf}/gu, "")
-    .replace(/[\p{Pd}\u2212]/gu, "-")
-    .replace(/(?![0-9])\p{Nd}/gu, asciiDigit)
-    .replace(/\s+/g, " ")
-    .trim();
+  const plain = isAscii(text)
+    ? text
+    : text
+        .normalize("NFKC")
+        .replace(/\p{Cf}/gu, "")
+        .replace(/[\p{Pd}\u2212]/gu, "-")
+        .replace(/(?![0-9])\p{Nd}/gu, asciiDigit);
+  return plain.replace(/\s+/g, " ").trim();
 }

@@ -14,7 +14,9 @@ export type Parsed<T> = { value: T; problems?: undefined } | { problems: FieldPr
 
 /** Gives each field's first problem. One with the value as a whole is filed under `whole`. */
 export function tryParse<T>(schema: z.ZodType<T>, input: unknown, whole = "body"): Parsed<T> {
-  const result = schema.safeParse(input, { reportInput: true });
+  // Options make zod several times slower, so only a value that fails is parsed with them.
+  const quick = schema.safeParse(input);
+  const result = quick.success ? quick : schema.safeParse(input, { reportInput: true });
   if (result.success) return { value: result.data };
 
   const found = result.error.issues.flatMap((issue): [string, Problem][] => {

@@ -1,4 +1,4 @@
-import { plainCharacters } from "./characters";
+import { isAscii, plainCharacters } from "./characters";
 import { digitsOf, phoneSpellings, readPhone, type Region } from "./phone";
 
 /** Letters that Unicode does not take apart into a base and an accent. */
@@ -27,8 +27,9 @@ const PHONE_PART = /^[(+]*\d[\d()./-]*$/;
 
 /** Text as search compares it: no case, accents or apostrophes. */
 export function fold(text: string): string {
-  return plainCharacters(text.replace(APOSTROPHES, ""))
-    .toLowerCase()
+  const lower = plainCharacters(text.replace(APOSTROPHES, "")).toLowerCase();
+  if (isAscii(lower)) return lower;
+  return lower
     .normalize("NFD")
     .replace(ACCENTS, "")
     .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)

@@ -11,11 +11,12 @@ function storedValues<R extends BaseRecord>(
   { kind }: Table<R>,
   record: R,
 ): Record<string, unknown> {
-  return {
-    ...Object.fromEntries(Object.keys(kind.columns).map((name) => [name, record[name as keyof R]])),
+  const values: Record<string, unknown> = {
     search: kind.searchText(record),
     sort_key: [...kind.sortKey(record)].slice(0, SORT_KEY_CHARACTERS).join(""),
   };
+  for (const name in kind.columns) values[name] = record[name as keyof R];
+  return values;
 }
 
 export function recordQuery(table: Table, id: string): Sql {
