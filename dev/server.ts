@@ -70,6 +70,10 @@ export async function startDevServer(options: DevOptions): Promise<RunningServer
       }),
     )
     .route("/", inbox.routes)
-    .route("/", createApp(services));
+    .route("/", createApp(services))
+    // Links in mail and on pages expect the app beside the API, as it is in production.
+    .get("*", (c) =>
+      c.redirect(Object.assign(new URL(c.req.url), { port: String(options.appPort) }).href),
+    );
   return startServer(app, services);
 }
