@@ -60,25 +60,30 @@ export function countOpenWork(queries: Queries, userId: string): Promise<Tally[]
 
 export type Handover = { from: string; to: string; by: string | null; now: string };
 
+/** Keeps each statement far inside the database's time limit. */
+const BATCH_SIZE = 5000;
+
 /** Gives the ids in list order. The leaver's feed loses its assignments and reminders of them. */
 export async function reassign(
   queries: Queries,
   work: Work,
   { from, to, by, now }: Handover,
 ): Promise<string[]> {
-  // `updated_at` moves on, so that an edit made on the old row conflicts and cannot undo this unseen.
-  const moved = await queries.rows<{ id: string }>(sql`
-    with moved as (
+  const held = await queries.rows<{ id: string }>(
+    sql`select r.id from ${work.openRowsOf(from)} order by r.sort_key, r.id for no key update of r`,
+  );
+  const ids = held.map(({ id }) => id);
+  for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+    const batch = ids.slice(start, start + BATCH_SIZE);
+    // `updated_at` moves on, so that an edit made on the old row conflicts and cannot undo this unseen.
+    await queries.rows(sql`
       update ${raw(work.table.name)}
       set ${work.reassignment(from, to)}, updated_by = ${by},
         updated_at = greatest(${now}, updated_at + interval '1 ms')
-      where id = any (array(select r.id from ${work.openRowsOf(from)} for no key update of r))
-      returning id, sort_key
-    )
-    select id from moved order by sort_key, id`);
-  const ids = moved.map(({ id }) => id);
-  await queries.rows(
-    sql`select withdraw_notifications(${ids}, ${[from]}, '{assigned,due,overdue}', true)`,
-  );
+      where id = any (${batch})`);
+    await queries.rows(
+      sql`select withdraw_notifications(${batch}, ${[from]}, '{assigned,due,overdue}', true)`,
+    );
+  }
   return ids;
 }
