@@ -1,11 +1,10 @@
 import { sql } from "@placecard/database";
 import { invalidCredentials, type Organization, Refusal } from "@placecard/domain";
-import { isAPIError } from "better-auth/api";
 import type { Context, MiddlewareHandler } from "hono";
 
 import { clientAddress } from "../../lib/client-address";
 import type { Services } from "../../lib/services";
-import { createBetterAuth } from "../../modules/auth/better-auth";
+import { createBetterAuth, nullIfRefused } from "../../modules/auth/better-auth";
 import { createGuessLimiter } from "../../modules/auth/guess-limiter";
 import { writeLog } from "../../modules/log/log.queries";
 import type { Administrator, ConsoleEnv } from "./context";
@@ -47,13 +46,9 @@ export function createConsoleSessions(services: Services): ConsoleSessions {
     await database.system.rows(sql`delete from auth_sessions where token = ${token}`);
   }
 
-  async function tryPassword(email: string, password: string): Promise<string | null> {
-    try {
-      return (await auth.api.signInEmail({ body: { email, password, rememberMe: false } })).token;
-    } catch (error) {
-      if (isAPIError(error) && error.statusCode < 500) return null;
-      throw error;
-    }
+  function tryPassword(email: string, password: string): Promise<string | null> {
+    const body = { email, password, rememberMe: false };
+    return auth.api.signInEmail({ body }).then(({ token }) => token, nullIfRefused);
   }
 
   return {

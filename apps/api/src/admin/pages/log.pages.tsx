@@ -22,7 +22,8 @@ const kindLabels: Record<LogKind, string> = {
 const columns: Column<LogLine>[] = [
   { heading: "What", cell: (line) => <strong>{line.text}</strong> },
   { heading: "Who", cell: (line) => line.actor_name ?? "Command line" },
-  { heading: "From", cell: (line) => line.address },
+  // A server that listens on every address sees IPv4 ones in their IPv6 form.
+  { heading: "From", cell: (line) => line.address?.replace(/^::ffff:/, "") },
   { heading: "When", cell: (line) => <Time instant={line.at} />, end: true },
 ];
 

@@ -9,14 +9,13 @@ import {
   type Session,
   unauthenticated,
 } from "@placecard/domain";
-import { isAPIError } from "better-auth/api";
 
 import type { Services } from "../../lib/services";
 import { writeLog } from "../log/log.queries";
 import { findActiveIdentity } from "../people/people.queries";
 import type { AccessTokens } from "./access-tokens";
 import { deleteSession, shortenSession } from "./auth.queries";
-import { createBetterAuth, DAY_SECONDS } from "./better-auth";
+import { createBetterAuth, DAY_SECONDS, nullIfRefused } from "./better-auth";
 import { changeOwnPassword } from "./change-password.service";
 import { type CodeSender, createCodeSender } from "./codes.service";
 import { createGuessLimiter, type Guesser } from "./guess-limiter";
@@ -38,12 +37,6 @@ export type AuthService = {
 
 // Anything else is no token of Better Auth's, and could not stand in a header.
 const TOKEN = /^[!-~]{1,500}$/;
-
-/** Better Auth's "no" becomes null. Its faults, such as the database being away, stay faults. */
-function nullIfRefused(error: unknown): null {
-  if (isAPIError(error) && error.statusCode < 500) return null;
-  throw error;
-}
 
 /** Wrong codes are counted apart from wrong passwords, so that a code still lets in whoever forgot theirs. */
 function codeGuesser(email: string, address: string): Guesser {

@@ -2,6 +2,7 @@ import { createHmac } from "node:crypto";
 
 import { codeRules } from "@placecard/domain";
 import { type Auth, betterAuth, type BetterAuthOptions } from "better-auth";
+import { isAPIError } from "better-auth/api";
 import { bearer } from "better-auth/plugins/bearer";
 import { emailOTP } from "better-auth/plugins/email-otp";
 
@@ -58,4 +59,10 @@ export function createBetterAuth({ settings, database, logger }: Services): Bett
     telemetry: { enabled: false },
     logger: { level: "error", log: (_level, message) => logger.warn(`Better Auth: ${message}`) },
   });
+}
+
+/** Better Auth's "no" becomes null. Its faults, such as the database being away, stay faults. */
+export function nullIfRefused(error: unknown): null {
+  if (isAPIError(error) && error.statusCode < 500) return null;
+  throw error;
 }
