@@ -44,7 +44,7 @@ export function checkWrite<R extends TrackedRecord, Fields extends BaseFields>(
     Object.assign(problems, parsed.problems);
   }
 
-  const draft = { ...previous, ...fields } as Partial<Fields>;
+  const draft = (previous ? { ...previous, ...fields } : fields) as Partial<Fields>;
   return {
     fields: fields as Partial<Fields>,
     problems: { ...kind.check?.(draft, previous, context), ...problems },
@@ -60,8 +60,10 @@ function finish<R extends TrackedRecord, Fields extends BaseFields>(
 ): R {
   const { fields, problems } = checkWrite(kind, previous, values, context);
   if (Object.keys(problems).length > 0) throw invalid(problems);
-  const record = { ...start, ...fields, updated_by: context.profile.id } as R;
-  return { ...record, ...kind.derive?.(record, previous, context, values as Partial<Fields>) };
+  const record = Object.assign({}, start, fields, {
+    updated_by: context.profile.id,
+  }) as unknown as R;
+  return Object.assign(record, kind.derive?.(record, previous, context, values as Partial<Fields>));
 }
 
 /** The record that these values make, still without its labels. Throws when they break a rule. */
@@ -72,7 +74,8 @@ export function createRecord<R extends TrackedRecord, Fields extends BaseFields>
   context: WriteContext,
 ): R {
   const start = {
-    ...identity,
+    id: identity.id,
+    created_at: identity.created_at,
     org_id: context.organization.id,
     created_by: context.profile.id,
     updated_at: identity.created_at,
