@@ -24,3 +24,11 @@ body {
 :root :is(input, textarea, [tabindex="-1"]):focus-visible {
   outline: none;
 }
+
+select {
+  appearance: none;
+  cursor: pointer;
+}
+option {
+  background: var(--card);
+}

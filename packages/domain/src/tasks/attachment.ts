@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { endpoint } from "../contract/endpoint";
+import type { Change } from "../contract/view";
 import {
   type BaseFields,
   baseFields,
@@ -8,6 +9,7 @@ import {
   type RecordKind,
   trackedColumns,
 } from "../records/kind";
+import { applyToList } from "../records/list";
 import { invalid, Refusal } from "../refusal";
 import { id, limits, requiredText } from "../values/schemas";
 import { searchText } from "../values/search";
@@ -111,6 +113,19 @@ export const attachments: RecordKind<Attachment, BaseFields, AttachmentFilters> 
   sortKey: (attachment) => attachment.created_at,
   matches: (attachment, { task_id }) => !task_id || attachment.task_id === task_id,
 };
+
+/** A task's attachments after these changes. */
+export function attachedAfter(
+  task: { id: string; attachments: Attachment[] },
+  changes: Change<Attachment>[],
+): Attachment[] {
+  return applyToList(
+    attachments,
+    task.attachments,
+    changes,
+    ({ task_id, archived }) => task_id === task.id && !archived,
+  );
+}
 
 export const attach = endpoint({
   method: "POST",

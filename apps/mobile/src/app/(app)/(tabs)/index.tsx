@@ -1,6 +1,1 @@
-import { Redirect } from "expo-router";
-import type { ReactNode } from "react";
-
-export default function Start(): ReactNode {
-  return <Redirect href="/leads" />;
-}
+export { DashboardScreen as default } from "@/features/dashboard/screens/dashboard-screen";

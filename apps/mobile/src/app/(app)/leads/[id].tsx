@@ -1,1 +1,4 @@
-export { LeadScreen as default } from "@/features/leads/screens/lead-screen";
+import { LeadDetail } from "@/features/leads/components/lead-detail";
+import { detailRoute } from "@/shared/components/records/detail-route";
+
+export default detailRoute(LeadDetail);

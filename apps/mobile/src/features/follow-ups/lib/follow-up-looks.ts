@@ -33,7 +33,7 @@ type Timing = {
 };
 
 /** When a follow-up is, as people say it, and how pressing that is. */
-export function timingOf(followUp: FollowUp, today: Date): Timing {
+export function timingOf(followUp: Pick<FollowUp, "status" | "next_at">, today: Date): Timing {
   const moment = new Date(followUp.next_at);
   const label = momentText(moment, today);
   if (!isToDo(followUp)) return { group: "finished", label, tone: "quiet" };

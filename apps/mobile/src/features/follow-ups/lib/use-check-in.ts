@@ -57,6 +57,8 @@ export function useCheckIn(form: RecordForm<FollowUpFields>): CheckIn {
     start: () => void start(),
     clear() {
       end("idle");
+      const [checkedIn, planned] = form.getValues(["checkin_at", "next_at"]);
+      if (checkedIn && checkedIn === planned) form.change({ status: "pending", next_at: "" });
       record(null);
     },
     saveWithout() {

@@ -13,6 +13,7 @@ export function useFollowUpForm(record: FollowUp | undefined): RecordForm<Follow
 
   return useRecordForm({
     kind: followUps,
+    title: t(record ? "follow_up.one" : "follow_up.new"),
     record,
     initial: { lead_id: lead },
     create(values) {

@@ -47,7 +47,6 @@ function FollowUpForm({ record }: { record?: FollowUp }): ReactNode {
 
   return (
     <FormScreen
-      title={t(record ? "follow_up.one" : "follow_up.new")}
       form={form}
       buttons={
         <Button
@@ -82,7 +81,7 @@ function FollowUpForm({ record }: { record?: FollowUp }): ReactNode {
       <NextTimeField form={form} />
       <FormAssignee form={form} name="assigned_to" />
       <FormText form={form} name="notes" as="paragraph" />
-      {record && !form.formState.isDirty && (
+      {record && !form.touched && (
         <View className="items-center pt-2">
           <ArchiveButton kind={followUps} record={record} />
         </View>

@@ -13,6 +13,7 @@ import { Segments } from "@/shared/components/ui/segments";
 import { useList } from "@/shared/lib/data/use-list";
 import { useView } from "@/shared/lib/data/use-view";
 import { dayBounds } from "@/shared/lib/format/dates";
+import { counted } from "@/shared/lib/format/text";
 import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useIdentity } from "@/shared/lib/session/use-session";
@@ -54,7 +55,7 @@ export function FollowUpsScreen(): ReactNode {
         choices={[
           ...segmentNames.map((value) => ({
             value,
-            label: `${t(`follow_up.segments.${value}`)} ${counts?.[value] ?? ""}`.trim(),
+            label: counted(t(`follow_up.segments.${value}`), counts?.[value]),
           })),
           ...(hasArchive ? [{ value: "archived" as const, label: t("record.archived") }] : []),
         ]}

@@ -1,8 +1,11 @@
-import { followUps, isToDo, type Lead, leads } from "@placecard/domain";
+import { deals, followUps, isToDo, type Lead, leads } from "@placecard/domain";
+import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
+import Handshake from "lucide-react-native/icons/handshake";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { DealRow } from "@/features/deals/components/deal-row";
 import { FollowUpHistory } from "@/features/follow-ups/components/follow-up-history";
 import { NextFollowUp } from "@/features/follow-ups/components/next-follow-up";
 import { planFollowUp } from "@/features/follow-ups/lib/plan-follow-up";
@@ -16,6 +19,14 @@ import { useIsRoomy } from "@/shared/lib/theme/layout";
 
 import { ratingOf, statusOf } from "../lib/lead-looks";
 import { LeadFacts } from "./lead-facts";
+
+function DealsOfLead({ leadId }: { leadId: string }): ReactNode {
+  return useList(deals, { lead_id: leadId }).items.map((deal) => (
+    <View key={deal.id} className="border-b border-rule">
+      <DealRow record={deal} last />
+    </View>
+  ));
+}
 
 function LeadBody({ lead }: { lead: Lead }): ReactNode {
   const roomy = useIsRoomy();
@@ -44,8 +55,19 @@ function LeadBody({ lead }: { lead: Lead }): ReactNode {
             icon: CalendarPlus,
             onPress: () => planFollowUp(lead.id),
           },
+          ...(lead.status === "converted"
+            ? []
+            : [
+                {
+                  label: t("deal.convert"),
+                  short: t("deal.convertShort"),
+                  icon: Handshake,
+                  onPress: () => router.navigate(`/leads/convert/${lead.id}`),
+                },
+              ]),
         ]}
       />
+      {lead.status === "converted" && <DealsOfLead leadId={lead.id} />}
       {next && <NextFollowUp followUp={next} />}
       <View className={roomy ? "flex-row gap-8" : undefined}>
         <View className={column}>

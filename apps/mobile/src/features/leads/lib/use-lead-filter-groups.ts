@@ -1,19 +1,14 @@
 import { type LeadFilters, leadRatings, leadSources, leadStatuses } from "@placecard/domain";
 
 import type { FilterGroup } from "@/shared/components/records/search-and-filter";
-import { useTeam } from "@/shared/lib/data/use-team";
+import { useAssigneeChoices } from "@/shared/lib/data/use-team";
 import { t } from "@/shared/lib/i18n/i18n";
 import { choicesOf } from "@/shared/lib/i18n/record-words";
 import { useIdentity } from "@/shared/lib/session/use-session";
 
 export function useLeadFilterGroups(): FilterGroup<LeadFilters>[] {
-  const { profile, organization } = useIdentity();
-  const assignees = useTeam()
-    .filter(({ active }) => active)
-    .map(({ id, full_name }) => ({
-      value: id,
-      label: id === profile.id ? t("common.mine") : full_name,
-    }));
+  const { organization } = useIdentity();
+  const assignees = useAssigneeChoices();
 
   return [
     {

@@ -15,7 +15,12 @@ type LeadForm = {
 
 export function useLeadForm(record: Lead | undefined): LeadForm {
   const [step, setStep] = useState(0);
-  const form = useRecordForm({ kind: leads, record, savedMessage: t("lead.saved") });
+  const form = useRecordForm({
+    kind: leads,
+    title: t(record ? "lead.edit" : "lead.new"),
+    record,
+    savedMessage: t("lead.saved"),
+  });
 
   /** Stops at the first of these steps that is not valid, and shows why. */
   async function passesSteps(from: number, to: number): Promise<boolean> {

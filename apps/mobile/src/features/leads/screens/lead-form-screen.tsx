@@ -21,7 +21,6 @@ function LeadForm({ record }: { record?: Lead }): ReactNode {
 
   return (
     <FormScreen
-      title={t(record ? "lead.edit" : "lead.new")}
       form={form}
       step={step}
       buttons={

@@ -38,10 +38,10 @@ function LeadList(): ReactNode {
 export function LeadsScreen(): ReactNode {
   return (
     <ListDetail
-      detail={(id) => <LeadDetail id={id} />}
-      invitation={{ icon: Users, message: t("lead.invitation") }}
-    >
-      <LeadList />
-    </ListDetail>
+      list={LeadList}
+      detail={LeadDetail}
+      icon={Users}
+      invitation={t("lead.invitation")}
+    />
   );
 }

@@ -1,28 +1,32 @@
-import LogOut from "lucide-react-native/icons/log-out";
+import { themes } from "@placecard/domain";
 import Moon from "lucide-react-native/icons/moon";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Sun from "lucide-react-native/icons/sun";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { AlertSettings } from "@/features/notifications/components/alert-settings";
 import { ColleagueAvatar } from "@/shared/components/records/colleague";
 import { Page, Screen } from "@/shared/components/shell/screen";
-import { Button } from "@/shared/components/ui/button";
 import { Chips } from "@/shared/components/ui/chips";
 import { Fact } from "@/shared/components/ui/fact";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Text } from "@/shared/components/ui/text";
 import { showFailure } from "@/shared/components/ui/toasts";
 import { hostOf } from "@/shared/lib/api/server-address";
+import { choosePreferences } from "@/shared/lib/data/use-preferences";
 import { t } from "@/shared/lib/i18n/i18n";
-import { useIdentity, useSessionControl } from "@/shared/lib/session/use-session";
-import { chooseTheme, themes, useAppearance } from "@/shared/lib/theme/theme";
+import { useIdentity, useSessionControl, useWorkspace } from "@/shared/lib/session/use-session";
+import { chooseTheme, useAppearance } from "@/shared/lib/theme/theme";
+
+import { SignOutButton } from "../components/sign-out-button";
 
 const themeIcons = { light: Sun, dark: Moon, system: Smartphone };
 
 export function SettingsScreen(): ReactNode {
   const session = useSessionControl();
   const { profile, organization } = useIdentity();
+  const workspace = useWorkspace();
   const theme = useAppearance((state) => state.theme);
 
   return (
@@ -46,20 +50,21 @@ export function SettingsScreen(): ReactNode {
             icon: themeIcons[value],
           }))}
           value={theme}
-          onChange={(value) => void chooseTheme(value).catch(showFailure)}
+          onChange={(value) =>
+            void Promise.all([
+              chooseTheme(value),
+              choosePreferences(workspace, { theme: value }),
+            ]).catch(showFailure)
+          }
         />
+
+        <AlertSettings />
 
         <SectionTitle title={t("settings.account")} />
         <Fact label={t("auth.email")}>{profile.email}</Fact>
         <Fact label={t("settings.organization")}>{organization.name}</Fact>
         <Fact label={t("settings.server")}>{hostOf(session.store.getState().address ?? "")}</Fact>
-        <Button
-          look="danger"
-          icon={LogOut}
-          label={t("settings.signOut")}
-          className="mt-6"
-          onPress={() => void session.signOut().catch(showFailure)}
-        />
+        <SignOutButton />
       </Page>
     </Screen>
   );

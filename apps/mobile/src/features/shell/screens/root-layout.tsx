@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
+import { alerts } from "@/features/notifications/lib/alerts";
 import { ToastHost } from "@/shared/components/ui/toasts";
 import type { SessionControl } from "@/shared/lib/session/session";
 import { useRunningSession } from "@/shared/lib/session/use-running-session";
@@ -19,6 +20,9 @@ import { useNavigationTheme } from "../lib/use-navigation-theme";
 function GuardedRoutes({ session }: { session: SessionControl }): ReactNode {
   const signedIn = useStore(session.store, ({ workspace }) => workspace !== null);
   useEffect(hideSplash, []);
+  useEffect(() => {
+    if (!signedIn) void alerts.clear();
+  }, [signedIn]);
   return (
     <SessionContext value={session}>
       <Stack screenOptions={{ headerShown: false, animation: "fade" }}>

@@ -9,6 +9,7 @@ import { useStore } from "zustand";
 import { useSessionControl, WorkspaceContext } from "@/shared/lib/session/use-session";
 import { useIsWide } from "@/shared/lib/theme/layout";
 
+import { BackgroundWork } from "../components/background-work";
 import { RefusalPrompt } from "../components/refusal-prompt";
 import { presentation, sceneLayout } from "../components/scene";
 import { SideRail } from "../components/side-rail";
@@ -36,6 +37,7 @@ export function SignedInLayout(): ReactNode {
           </View>
         </View>
         <RefusalPrompt />
+        <BackgroundWork />
       </QueryClientProvider>
     </WorkspaceContext>
   );

@@ -1,22 +1,19 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
+import FilePen from "lucide-react-native/icons/file-pen";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { t } from "@/shared/lib/i18n/i18n";
-import { refusalReason } from "@/shared/lib/i18n/record-words";
 import { goBack } from "@/shared/lib/navigation/go-back";
-import { useBottomClearance } from "@/shared/lib/theme/layout";
 
+import { RefusalStrip } from "../records/refusal-strip";
+import { Footer } from "../shell/footer";
 import { Screen } from "../shell/screen";
-import { Remark } from "../ui/badge";
 import { Button, TextButton } from "../ui/button";
 import { ConfirmSheet } from "../ui/confirm-sheet";
+import { Strip } from "../ui/strip";
 import { FormScroll } from "./form-scroll";
 import type { FormFlow } from "./use-record-form";
 
 type FormScreenProps = {
-  title: string;
   form: FormFlow;
   /** For a form in steps: each starts at its top. */
   step?: number;
@@ -26,42 +23,32 @@ type FormScreenProps = {
 };
 
 /** The frame of every form: Cancel with its question, and the main button pinned above the keyboard. */
-export function FormScreen({ title, form, step, buttons, children }: FormScreenProps): ReactNode {
-  const { guard, redoing } = form;
-  const bottom = useBottomClearance();
+export function FormScreen({ form, step, buttons, children }: FormScreenProps): ReactNode {
+  const { guard, seen, startAgain } = form;
   return (
-    <Screen title={title} actions={<TextButton label={t("common.cancel")} onPress={goBack} />}>
-      {redoing && (
-        <View className="items-center bg-caution-fill px-5 py-2">
-          <Remark
-            icon={CircleAlert}
-            tone="caution"
-            strong
-            label={
-              redoing.refusal?.error.code === "conflict"
-                ? t("sync.reloaded")
-                : refusalReason(redoing)
-            }
-          />
-        </View>
+    <Screen title={form.title} actions={<TextButton label={t("common.cancel")} onPress={goBack} />}>
+      {seen && <RefusalStrip id={seen.id} conflictMessage={t("sync.reloaded")} />}
+      {startAgain && (
+        <Strip
+          icon={FilePen}
+          tone="ink"
+          message={t("form.draftRestored")}
+          action={{ label: t("form.startAgain"), onPress: startAgain }}
+        />
       )}
       <FormScroll key={step} stops={form.stops}>
         {children}
       </FormScroll>
-      <KeyboardStickyView offset={{ opened: bottom }}>
-        <View className="bg-page" style={{ paddingBottom: bottom + 16 }}>
-          <View className="w-full max-w-form flex-row gap-2 self-center px-5 pt-2">
-            {buttons ?? (
-              <Button
-                look="main"
-                label={t("common.save")}
-                onPress={() => void form.save()}
-                className="flex-1"
-              />
-            )}
-          </View>
-        </View>
-      </KeyboardStickyView>
+      <Footer>
+        {buttons ?? (
+          <Button
+            look="main"
+            label={t("common.save")}
+            onPress={() => void form.save()}
+            className="flex-1"
+          />
+        )}
+      </Footer>
       <ConfirmSheet
         open={guard.asking}
         onClose={guard.stay}

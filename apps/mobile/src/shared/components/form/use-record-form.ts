@@ -8,16 +8,11 @@ import {
   type Values,
   valueTypeOf,
 } from "@placecard/domain";
-import { useRef, useState } from "react";
-import {
-  type DefaultValues,
-  type Path,
-  type PathValue,
-  useForm,
-  type UseFormReturn,
-} from "react-hook-form";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { type Path, type PathValue, useForm, type UseFormReturn } from "react-hook-form";
 
 import { haptics } from "@/shared/lib/device/haptics";
+import { dotted } from "@/shared/lib/format/text";
 import { resolverFor } from "@/shared/lib/forms/resolver";
 import { type LeaveGuard, useLeaveGuard } from "@/shared/lib/forms/use-leave-guard";
 import { t } from "@/shared/lib/i18n/i18n";
@@ -25,27 +20,29 @@ import { problemText } from "@/shared/lib/i18n/record-words";
 import { goBack } from "@/shared/lib/navigation/go-back";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 import { useWorkspace } from "@/shared/lib/session/use-session";
-import type { OutboxEntry } from "@/shared/lib/sync/entry";
-import { redoable } from "@/shared/lib/sync/writes";
+import { useUnsentWrite } from "@/shared/lib/sync/use-outbox";
 
 import type { Action } from "../ui/button";
 import { showFailure, showSuccess } from "../ui/toasts";
+import { useDraft } from "./use-draft";
 
 /** What the form's frame needs, whatever the kind. */
 export type FormFlow = {
   guard: LeaveGuard;
   /** Goes up each time the form stops the user, so that the frame scrolls to the first error. */
   stops: number;
-  /** The refused write that this form will take the place of. */
-  redoing: OutboxEntry | undefined;
+  title: string;
+  /** The record as it was when the user began to type. Null for a new one. */
+  seen: TrackedRecord | null;
+  touched: boolean;
+  /** Given while the form shows a draft from earlier. */
+  startAgain?(): void;
   save(): Promise<void>;
 };
 
 export type RecordForm<Fields extends BaseFields> = UseFormReturn<Fields> &
   FormFlow & {
     kind: RecordKind;
-    /** The record as it was when the form opened. Null for a new one. */
-    seen: TrackedRecord | null;
     /** Sets fields as the user would. */
     change(values: Partial<Fields>): void;
     /** Shows the problems of these fields, or of all, and tells whether there were none. */
@@ -54,9 +51,12 @@ export type RecordForm<Fields extends BaseFields> = UseFormReturn<Fields> &
 
 type Options<R extends TrackedRecord, Fields extends BaseFields> = {
   kind: RecordKind<R, Fields>;
+  title: string;
   record?: R;
   /** Values that a new record starts with, over its kind's defaults. */
   initial?: Partial<Fields>;
+  /** Fields whose value on screen counts as chosen even when it is unchanged. */
+  alwaysNamed?: (keyof Fields)[];
   /** For a new record that is more than a plain create. */
   create?(values: Values): Promise<R>;
   savedMessage: string;
@@ -75,42 +75,60 @@ function startingValues(kind: RecordKind, source: Values): Values {
   return Object.fromEntries(values) as Values;
 }
 
-/** A form for one record: judged by the domain's rules, guarded against loss, and saved to the outbox. */
+/** A form for one record: judged by the domain's rules, kept as a draft, and saved to the outbox. */
 export function useRecordForm<R extends TrackedRecord, Fields extends BaseFields>({
   kind,
+  title,
   record,
   initial,
+  alwaysNamed = [],
   create,
   savedMessage,
   offer,
 }: Options<R, Fields>): RecordForm<Fields> {
-  const { writes, outbox } = useWorkspace();
+  const { writes } = useWorkspace();
+  const draft = useDraft();
+  const unsent = useUnsentWrite(record?.id ?? "");
+  const redoing = unsent?.refusal && unsent;
 
-  // Fixed when the form opens: a refetch must not move the base under the user's hands.
-  const [{ seen, redoing, start }] = useState(() => {
-    const source: Values = record ?? {
+  function openOn(seen: R | null): { seen: R | null; start: Values; refusedKey?: string } {
+    const source = seen ?? {
       archived: false,
       ...kind.defaults(writes.context(), initial ?? {}),
       ...initial,
     };
+    return { seen, start: startingValues(kind, source), refusedKey: redoing?.key };
+  }
+  const [{ seen, start, refusedKey }, setOpened] = useState(() =>
+    openOn(((!redoing && draft.restored?.seen) || record || null) as R | null),
+  );
+
+  const previous = redoing && !redoing.base ? null : seen;
+  function given(values: Fields): Values {
+    if (!previous) return values;
     return {
-      seen: record ?? null,
-      redoing: record && redoable(outbox.entries(), record.id)[0],
-      start: startingValues(kind, source),
+      ...differences(start, values),
+      ...Object.fromEntries(alwaysNamed.map((name) => [name, values[name]])),
     };
-  });
-  const previous = redoing?.action === "create" ? null : seen;
-  const given = (values: Fields): Values => (previous ? differences(start, values) : values);
+  }
 
   const form = useForm<Fields>({
-    defaultValues: start as DefaultValues<Fields>,
+    values: start as Fields,
+    resetOptions: { keepDirtyValues: true },
     shouldFocusError: false,
     resolver: resolverFor(
       (values) => checkWrite(kind, previous, given(values), writes.context()).problems,
       (field, problem) => problemText(kind.entity, field, problem),
     ),
   });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const touched = Object.keys(form.formState.dirtyFields).length > 0;
+
+  // The form follows the record until the user types. After that only a refusal, which shows them
+  // the other version, moves its base.
+  if (record && (refusedKey !== redoing?.key || (record !== seen && !touched && !draft.restored)))
+    setOpened(openOn(record));
+
+  const guard = useLeaveGuard(touched, draft.drop);
   const [stops, setStops] = useState(0);
   const saving = useRef(false);
 
@@ -121,9 +139,21 @@ export function useRecordForm<R extends TrackedRecord, Fields extends BaseFields
         shouldDirty: true,
       });
     }
+    if (!saving.current)
+      draft.keep({ title: dotted(title, seen && kind.title(seen)), seen, start }, form.getValues());
     // An error goes as soon as it is put right, also by another field. None appears while typing.
     const shown = Object.keys(errors) as Path<Fields>[];
     if (shown.length > 0) void form.trigger(shown);
+  }
+
+  const restore = useEffectEvent(
+    () => draft.restored && change(draft.restored.values as Partial<Fields>),
+  );
+  useEffect(() => void restore(), []);
+
+  function startAgain(): void {
+    draft.drop();
+    form.reset(start as Fields, { keepDirtyValues: false });
   }
 
   async function passes(names?: Path<Fields>[]): Promise<boolean> {
@@ -134,8 +164,9 @@ export function useRecordForm<R extends TrackedRecord, Fields extends BaseFields
   }
 
   function store(values: Values): Promise<R> {
-    if (!seen) return create ? create(values) : writes.create(kind, values);
-    return redoing ? writes.redo(kind, seen, values) : writes.edit(kind, seen, values);
+    if (seen) return redoing ? writes.redo(kind, seen, values) : writes.edit(kind, seen, values);
+    const identified = { ...values, id: draft.id };
+    return create ? create(identified) : writes.create(kind, identified);
   }
 
   async function save(): Promise<void> {
@@ -145,6 +176,7 @@ export function useRecordForm<R extends TrackedRecord, Fields extends BaseFields
     const saved = await store(given(form.getValues())).catch(showFailure);
     saving.current = Boolean(saved);
     if (!saved) return;
+    draft.drop();
     guard.lift();
     goBack();
     const open = seen
@@ -153,5 +185,17 @@ export function useRecordForm<R extends TrackedRecord, Fields extends BaseFields
     showSuccess(savedMessage, offer ? offer(saved) : open);
   }
 
-  return { ...form, kind, seen, guard, stops, redoing, change, passes, save };
+  return {
+    ...form,
+    kind,
+    title,
+    seen,
+    touched,
+    guard,
+    stops,
+    startAgain: draft.restored && startAgain,
+    change,
+    passes,
+    save,
+  };
 }

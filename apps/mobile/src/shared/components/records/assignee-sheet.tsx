@@ -6,6 +6,7 @@ import { useTeam } from "@/shared/lib/data/use-team";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useIdentity } from "@/shared/lib/session/use-session";
 
+import { Button } from "../ui/button";
 import { ChoiceRow } from "../ui/choice-row";
 import { Sheet, type SheetState } from "../ui/sheet";
 import { ColleagueAvatar } from "./colleague";
@@ -16,12 +17,15 @@ type AssigneeSheetProps = SheetState & {
   chosen: string[];
   /** Who has the record now. Anyone may leave it with them. */
   kept: string[];
+  /** The sheet stays open, and each tap adds or removes one. */
+  multiple?: boolean;
   onChoose(id: string): void;
 };
 
 /** Offers the colleagues whom the user may assign to. */
 export function AssigneeSheet({
   entity,
+  multiple,
   chosen,
   kept,
   onChoose,
@@ -33,7 +37,7 @@ export function AssigneeSheet({
   );
   return (
     <Sheet {...sheet}>
-      <View role="radiogroup" aria-label={sheet.title}>
+      <View role={multiple ? "group" : "radiogroup"} aria-label={sheet.title}>
         {offered.map(({ id, full_name, role }, index) => (
           <ChoiceRow
             key={id}
@@ -41,14 +45,16 @@ export function AssigneeSheet({
             title={full_name}
             note={id === identity.profile.id ? t("common.you") : t(`roles.${role}`)}
             chosen={chosen.includes(id)}
+            multiple={multiple}
             last={index === offered.length - 1}
             onPress={() => {
               onChoose(id);
-              sheet.onClose();
+              if (!multiple) sheet.onClose();
             }}
           />
         ))}
       </View>
+      {multiple && <Button look="main" label={t("common.done")} onPress={sheet.onClose} />}
     </Sheet>
   );
 }

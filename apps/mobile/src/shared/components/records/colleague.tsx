@@ -2,9 +2,11 @@ import { profiles } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useFile } from "@/shared/lib/data/use-file";
 import { useSavedRecord } from "@/shared/lib/data/use-record";
 
 import { Avatar, type AvatarSize } from "../ui/avatar";
+import { Photo } from "../ui/photo";
 import { Text } from "../ui/text";
 
 type ColleagueProps = { id: string; name: string };
@@ -14,7 +16,16 @@ export function ColleagueAvatar({
   name,
   size,
 }: ColleagueProps & { size?: AvatarSize }): ReactNode {
-  return <Avatar solid size={size} name={useSavedRecord(profiles, id)?.full_name ?? name} />;
+  const profile = useSavedRecord(profiles, id);
+  const photo = profile?.team_photo_url;
+  const { uri } = useFile(
+    photo ? { key: photo.replace("/api", ""), name: "photo.jpg", type: "image/jpeg" } : null,
+  );
+  return (
+    <Avatar solid size={size} name={profile?.full_name ?? name}>
+      {uri && <Photo uri={uri} />}
+    </Avatar>
+  );
 }
 
 /** A colleague's picture and name, on one line of text. */

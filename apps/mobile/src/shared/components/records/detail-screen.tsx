@@ -6,13 +6,13 @@ import { View } from "react-native";
 import { useRecord } from "@/shared/lib/data/use-record";
 import { t } from "@/shared/lib/i18n/i18n";
 import { openRecordForm } from "@/shared/lib/navigation/record-routes";
-import { useWorkspace } from "@/shared/lib/session/use-session";
 
+import { Footer } from "../shell/footer";
 import { useRefresher } from "../shell/refresh";
 import { Page, Screen } from "../shell/screen";
 import { Badge } from "../ui/badge";
 import { TextButton } from "../ui/button";
-import { Text } from "../ui/text";
+import { Heading } from "../ui/section-title";
 import { ArchiveButton } from "./archive-button";
 import { FallbackScreen } from "./read-fallback";
 import { RefusalStrip } from "./refusal-strip";
@@ -22,6 +22,8 @@ type DetailScreenProps<R extends TrackedRecord> = {
   kind: RecordKind<R>;
   id: string;
   title: string;
+  /** Buttons pinned at the foot. */
+  footer?(record: R): ReactNode;
   children(record: R): ReactNode;
 };
 
@@ -30,11 +32,11 @@ export function DetailScreen<R extends TrackedRecord>({
   kind,
   id,
   title,
+  footer,
   children,
 }: DetailScreenProps<R>): ReactNode {
   const { record, ...state } = useRecord(kind, id);
-  const { queryClient } = useWorkspace();
-  const refresher = useRefresher(() => queryClient.invalidateQueries());
+  const refresher = useRefresher();
   if (!record) return <FallbackScreen title={title} state={state} />;
 
   return (
@@ -51,6 +53,7 @@ export function DetailScreen<R extends TrackedRecord>({
           <ArchiveButton kind={kind} record={record} />
         </View>
       </Page>
+      {footer && <Footer>{footer(record)}</Footer>}
     </Screen>
   );
 }
@@ -76,14 +79,7 @@ export function DetailHeading({
       <View className="max-w-full flex-row items-center gap-3">
         {start}
         <View className="shrink">
-          <Text role="heading" aria-level={2} variant="title" selectable>
-            {name}
-          </Text>
-          {note ? (
-            <Text variant="note" tone="quiet">
-              {note}
-            </Text>
-          ) : null}
+          <Heading large title={name} note={note} />
         </View>
       </View>
       <View className="max-w-full flex-row flex-wrap gap-1">

@@ -15,6 +15,7 @@ import { View } from "react-native";
 
 import type { List } from "@/shared/lib/data/use-list";
 import { t } from "@/shared/lib/i18n/i18n";
+import { useOffline } from "@/shared/lib/session/use-session";
 import { useBottomClearance } from "@/shared/lib/theme/layout";
 
 import { useRefresher } from "../shell/refresh";
@@ -25,6 +26,7 @@ import { Notice, type NoticeProps } from "../ui/notice";
 import { SectionTitle } from "../ui/section-title";
 import type { SkeletonShape } from "../ui/skeleton";
 import { Spinner } from "../ui/spinner";
+import { Text } from "../ui/text";
 import { ReadFallback } from "./read-fallback";
 
 export type RowProps<R> = { record: R; last?: boolean };
@@ -45,7 +47,9 @@ type ListScreenProps<R> = {
   /** Given while a search or a filter narrows the list. */
   onShowAll?(): void;
   create?: Action;
-  /** Search, segments or totals, which stay above the list. */
+  /** Scrolls away with the list. */
+  header?: ReactNode;
+  /** Search or segments, which stay above the list. */
   children?: ReactNode;
 };
 
@@ -80,9 +84,11 @@ export function ListScreen<R extends BaseRecord>({
   empty,
   onShowAll,
   create,
+  header,
   children,
 }: ListScreenProps<R>): ReactNode {
-  const refresher = useRefresher(list.refresh);
+  const refresher = useRefresher();
+  const offline = useOffline();
   const clearance = useBottomClearance() + FLOATING_BUTTON_ROOM;
   const lines = useMemo(() => linesOf(list.items, groupOf), [list.items, groupOf]);
 
@@ -135,7 +141,16 @@ export function ListScreen<R extends BaseRecord>({
         </>
       }
     >
-      <View className="w-full max-w-page gap-3 self-center px-5 pb-2 pt-3">{children}</View>
+      {children && (
+        <View className="w-full max-w-page gap-2 self-center px-5 pb-2 pt-3">
+          {children}
+          {offline && onShowAll && (
+            <Text variant="note" tone="quiet" className="text-center">
+              {t("sync.searchingSaved")}
+            </Text>
+          )}
+        </View>
+      )}
       <FlashList
         ref={scroller}
         data={lines}
@@ -147,6 +162,7 @@ export function ListScreen<R extends BaseRecord>({
         onEndReachedThreshold={1}
         refreshControl={refresher.control}
         keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={<View className="w-full max-w-page self-center px-5">{header}</View>}
         ListFooterComponent={
           <View className="w-full max-w-page self-center px-5" style={{ paddingBottom: clearance }}>
             {foot()}

@@ -9,7 +9,7 @@ import { useToday } from "@/shared/lib/format/use-today";
 import { useValueText } from "@/shared/lib/format/use-value-text";
 import { t } from "@/shared/lib/i18n/i18n";
 import { fieldLabel, refusalReason } from "@/shared/lib/i18n/record-words";
-import { openRecordForm } from "@/shared/lib/navigation/record-routes";
+import { hasForm, openRecordForm } from "@/shared/lib/navigation/record-routes";
 import { useWorkspace } from "@/shared/lib/session/use-session";
 import { type OutboxEntry, withDependents } from "@/shared/lib/sync/entry";
 
@@ -79,6 +79,11 @@ export function RefusalSheet({ entry, ...sheet }: SheetState & { entry: OutboxEn
     entry.refusal?.error.code === "conflict" ? (entry.refusal.current as TrackedRecord) : null;
   const lost = withDependents(outbox.entries(), entry).map(({ key }) => key);
 
+  const closing = (step: () => Promise<void> | void) => (): void => {
+    sheet.onClose();
+    step()?.catch(showFailure);
+  };
+
   return (
     <Sheet {...sheet} title={t(theirs ? "sync.conflict" : "sync.refusedTitle")} note={title}>
       {theirs ? <Comparison entry={entry} theirs={theirs} /> : <Text>{refusalReason(entry)}</Text>}
@@ -88,19 +93,25 @@ export function RefusalSheet({ entry, ...sheet }: SheetState & { entry: OutboxEn
         </Text>
       )}
       <View className="gap-2">
-        <Button
-          look="main"
-          label={t(theirs ? "sync.reload" : "sync.fix")}
-          onPress={() => {
-            sheet.onClose();
-            openRecordForm(entity, id);
-          }}
-        />
-        <Button label={t("common.notNow")} onPress={sheet.onClose} />
+        {hasForm(entity) && (
+          <Button
+            look="main"
+            label={t(theirs ? "sync.reload" : "sync.fix")}
+            onPress={closing(() => openRecordForm(entity, id))}
+          />
+        )}
+        {theirs ? (
+          <Button label={t("common.notNow")} onPress={sheet.onClose} />
+        ) : (
+          <Button
+            label={t("common.retry")}
+            onPress={closing(() => outbox.setRefusal(entry.key, undefined))}
+          />
+        )}
         <Button
           look="danger"
           label={t("sync.discardChanges", { count: lost.length })}
-          onPress={() => void outbox.remove(lost).catch(showFailure)}
+          onPress={closing(() => outbox.remove(lost))}
         />
       </View>
     </Sheet>

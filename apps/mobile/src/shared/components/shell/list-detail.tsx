@@ -1,11 +1,12 @@
 import type { Entity } from "@placecard/domain";
-import { createContext, type ReactNode, use, useMemo, useState } from "react";
+import { type ComponentType, createContext, type ReactNode, use, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 import { useIsWide } from "@/shared/lib/theme/layout";
 
-import { Notice, type NoticeProps } from "../ui/notice";
+import type { Glyph } from "../ui/icon";
+import { Notice } from "../ui/notice";
 import { BesideListContext } from "./screen";
 
 const SelectionContext = createContext<{ id: string | null; select(id: string): void } | null>(
@@ -22,13 +23,19 @@ export function useOpening(entity: Entity, id: string): { selected: boolean; onP
 }
 
 type ListDetailProps = {
-  detail(id: string): ReactNode;
-  /** Shown until a row is chosen. */
-  invitation: NoticeProps;
-  children: ReactNode;
+  list: ComponentType;
+  detail: ComponentType<{ id: string }>;
+  /** These two are shown until a row is chosen. */
+  icon: Glyph;
+  invitation: string;
 };
 
-export function ListDetail({ detail, invitation, children }: ListDetailProps): ReactNode {
+export function ListDetail({
+  list: List,
+  detail: Detail,
+  icon,
+  invitation,
+}: ListDetailProps): ReactNode {
   const wide = useIsWide();
   const [id, select] = useState<string | null>(null);
   const selection = useMemo(() => (wide ? { id, select } : null), [wide, id]);
@@ -40,12 +47,14 @@ export function ListDetail({ detail, invitation, children }: ListDetailProps): R
           wide ? "w-[38%] min-w-[340px] max-w-[420px] border-r border-rule" : "flex-1 border-rule"
         }
       >
-        <SelectionContext value={selection}>{children}</SelectionContext>
+        <SelectionContext value={selection}>
+          <List />
+        </SelectionContext>
       </View>
       {wide && (
         <View key={id} className="flex-1 justify-center">
           <BesideListContext value>
-            {id ? detail(id) : <Notice {...invitation} />}
+            {id ? <Detail id={id} /> : <Notice icon={icon} message={invitation} />}
           </BesideListContext>
         </View>
       )}

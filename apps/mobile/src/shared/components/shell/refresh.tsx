@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { Platform, RefreshControl, type RefreshControlProps, View } from "react-native";
 
 import { t } from "@/shared/lib/i18n/i18n";
+import { useWorkspace } from "@/shared/lib/session/use-session";
 import { useIsWide } from "@/shared/lib/theme/layout";
 import { usePalette } from "@/shared/lib/theme/theme";
 
@@ -12,14 +13,16 @@ import { Spinner } from "../ui/spinner";
 export type Refresher = { control: ReactElement<RefreshControlProps>; button: ReactNode };
 
 /** Pull to refresh, and a header button where there may be a mouse: in a browser pulling never fires. */
-export function useRefresher(refresh: () => Promise<unknown>): Refresher {
+export function useRefresher(): Refresher {
+  const { queryClient, sync } = useWorkspace();
   const [busy, setBusy] = useState(false);
   const { accent, quiet, card } = usePalette();
   const needsButton = useIsWide() || Platform.OS === "web";
 
   function run(): void {
     setBusy(true);
-    void refresh().finally(() => setBusy(false));
+    void sync();
+    void queryClient.invalidateQueries().finally(() => setBusy(false));
   }
 
   const button = busy ? (

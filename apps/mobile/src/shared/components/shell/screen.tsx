@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { createContext, type ReactNode, use } from "react";
 import { ScrollView, type ScrollViewProps, View } from "react-native";
@@ -10,7 +9,8 @@ import { InTabsContext, useBottomClearance } from "@/shared/lib/theme/layout";
 
 import { IconButton } from "../ui/button";
 import { Text } from "../ui/text";
-import { OfflineBanner } from "./offline-banner";
+import { Bell } from "./bell";
+import { SyncBanner } from "./sync-banner";
 
 /** True for a detail that stands beside its list, and so has nothing to go back to. */
 export const BesideListContext = createContext(false);
@@ -34,11 +34,12 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { top } = useSafeAreaInsets();
   const besideList = use(BesideListContext);
-  const canGoBack = !use(InTabsContext) && !besideList;
+  const inTabs = use(InTabsContext);
+  const canGoBack = !inTabs && !besideList;
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: Math.max(top, 8) }}>
       <View className="min-h-11 flex-row items-center border-b border-rule px-2">
-        <View className="min-w-20 flex-1 flex-row">
+        <View className="min-w-[88px] flex-1 flex-row">
           {canGoBack ? (
             <IconButton icon={ChevronLeft} label={t("common.goBack")} onPress={onBack} />
           ) : (
@@ -55,24 +56,25 @@ export function Screen({
         >
           {title}
         </Text>
-        <View className="min-w-20 flex-1 flex-row justify-end">{actions}</View>
+        <View className="min-w-[88px] flex-1 flex-row justify-end">
+          {actions}
+          {inTabs && !besideList && <Bell />}
+        </View>
       </View>
-      {!besideList && <OfflineBanner />}
+      {!besideList && <SyncBanner />}
       {children}
     </View>
   );
 }
 
-type PageProps = Pick<ScrollViewProps, "refreshControl" | "onLayout" | "children"> & {
-  wide?: boolean;
-};
+type PageProps = Pick<ScrollViewProps, "refreshControl" | "children">;
 
 /** A screen's scrolling content, within the gutters and clear of the foot. */
-export function Page({ wide, children, ...scroll }: PageProps): ReactNode {
+export function Page({ children, ...scroll }: PageProps): ReactNode {
   return (
     <ScrollView {...scroll}>
       <View
-        className={clsx("w-full self-center px-5", !wide && "max-w-page")}
+        className="w-full max-w-page self-center px-5"
         style={{ paddingBottom: useBottomClearance() + 24 }}
       >
         {children}

@@ -4,16 +4,19 @@ import { View } from "react-native";
 
 import { Text } from "./text";
 
-type SectionTitleProps = { title: string; note?: string; className?: string };
+type HeadingProps = { title: string; note?: string | null; large?: boolean };
 
-export function SectionTitle({
-  title,
-  note,
-  className = "pb-1 pt-5",
-}: SectionTitleProps): ReactNode {
+/** A heading and its note, for the parent to lay out. */
+export function Heading({ title, note, large }: HeadingProps): ReactNode {
   return (
-    <View className={clsx("flex-row items-center justify-between gap-3", className)}>
-      <Text role="heading" aria-level={2} variant="section" className="shrink">
+    <>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={large ? "title" : "section"}
+        selectable={large}
+        className="shrink"
+      >
         {title}
       </Text>
       {note ? (
@@ -21,6 +24,26 @@ export function SectionTitle({
           {note}
         </Text>
       ) : null}
+    </>
+  );
+}
+
+/** `children` are a control on the right, which moves the note up beside the title. */
+export function SectionTitle({
+  className = "pb-1 pt-5",
+  children,
+  ...heading
+}: HeadingProps & { className?: string; children?: ReactNode }): ReactNode {
+  return (
+    <View
+      className={clsx(
+        "flex-row flex-wrap items-center gap-x-3",
+        !children && "justify-between",
+        className,
+      )}
+    >
+      <Heading {...heading} />
+      {children && <View className="ml-auto">{children}</View>}
     </View>
   );
 }

@@ -15,7 +15,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { usePalette } from "@/shared/lib/theme/theme";
 
 import { IconButton } from "./button";
-import { Text } from "./text";
+import { Heading } from "./section-title";
 
 const OPENING = { duration: 320 };
 const CLOSING = { duration: 220 };
@@ -29,6 +29,10 @@ type SheetProps = SheetState & {
   note?: string;
   /** Keeps one height, for content that changes as the user searches. */
   tall?: boolean;
+  /** Dragging its content does not move it, for content that is itself dragged. */
+  steady?: boolean;
+  /** Runs once the sheet is off the screen. iOS cannot show a system picker before that. */
+  onHidden?(): void;
   children: ReactNode;
 };
 
@@ -61,6 +65,7 @@ function Panel({
   title,
   note,
   tall,
+  steady,
   children,
 }: SheetProps & { onGone(): void }): ReactNode {
   const sheet = useRef<BottomSheet>(null);
@@ -97,6 +102,7 @@ function Panel({
           detached
           enableOverDrag={false}
           enablePanDownToClose
+          enableContentPanningGesture={!steady}
           enableDynamicSizing={!tall}
           snapPoints={tall ? TALL : undefined}
           animationConfigs={OPENING}
@@ -122,14 +128,7 @@ function Panel({
             <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
               <View className="flex-row items-center">
                 <View className="flex-1">
-                  <Text role="heading" aria-level={2} variant="section">
-                    {title}
-                  </Text>
-                  {note ? (
-                    <Text variant="note" tone="quiet">
-                      {note}
-                    </Text>
-                  ) : null}
+                  <Heading title={title} note={note} />
                 </View>
                 <View className="-mr-3 self-start">
                   <IconButton icon={X} label={t("common.close")} onPress={onClose} />
@@ -152,5 +151,7 @@ function Handle(): ReactNode {
 export function Sheet(props: SheetProps): ReactNode {
   const [onScreen, setOnScreen] = useState(props.open);
   if (props.open && !onScreen) setOnScreen(true);
+  const hidden = useEffectEvent(() => props.onHidden?.());
+  useEffect(() => (onScreen ? () => hidden() : undefined), [onScreen]);
   return onScreen && <Panel {...props} onGone={() => setOnScreen(false)} />;
 }

@@ -41,3 +41,12 @@ export function Text({
 }: TextProps): ReactNode {
   return <NativeText className={clsx(textVariants[variant], tones[tone], className)} {...props} />;
 }
+
+/** Words within a note that stand out when their tone is not the note's own. */
+export function Stress({ label, tone }: { label: string; tone: Tone }): ReactNode {
+  return (
+    <Text variant={tone === "quiet" ? "note" : "label"} tone={tone}>
+      {label}
+    </Text>
+  );
+}

@@ -29,7 +29,7 @@ const UNDER_SHEETS = 100;
 export function showToast(message: string, action?: Action): void {
   toast.dismiss();
   toast(message, {
-    duration: action ? 7000 : 3500,
+    duration: action || message.length > 40 ? 7000 : 3500,
     action: action && { label: action.label, onClick: action.onPress },
   });
   AccessibilityInfo.announceForAccessibility(message);

@@ -8,6 +8,10 @@ export type ApiRequest = {
   body?: unknown;
   idempotencyKey?: string;
   signal?: AbortSignal;
+  /** The answer is a file. */
+  binary?: true;
+  /** The body holds a file. Hears how much has gone, from 0 to 1. */
+  onProgress?(share: number): void;
 };
 
 export type ApiAnswer<T = unknown> = { data: T; touched: Touch[] };

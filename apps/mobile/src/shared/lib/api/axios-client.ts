@@ -8,6 +8,7 @@ import {
 } from "@placecard/domain";
 import axios, {
   type AxiosInstance,
+  type AxiosRequestConfig,
   type AxiosResponse,
   type CreateAxiosDefaults,
   isAxiosError,
@@ -23,7 +24,9 @@ import {
   Unreachable,
 } from "./api-client";
 
-export const TIMEOUT_MS = 20_000;
+const TIMEOUT_MS = 20_000;
+/** Ten megabytes over one bar of signal. */
+const FILE_TIMEOUT_MS = 10 * 60_000;
 
 const isOurs = (response: AxiosResponse): boolean => API_HEADER in response.headers;
 const refusesToken = (response: AxiosResponse): boolean =>
@@ -58,13 +61,41 @@ function readAnswer<T>(response: AxiosResponse): ApiAnswer<T> {
       touched: JSON.parse(String(headers[TOUCHED_HEADER] ?? "[]")) as Touch[],
     };
 
-  const { error, current } = data as RefusalBody;
+  const asked = response.config.responseType;
+  const { error, current } = (
+    asked === "arraybuffer" ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data
+  ) as RefusalBody;
   const retryAfterSeconds = Number(headers["retry-after"]) || undefined;
   throw new Refusal(error.code, error.message, {
     fields: error.fields,
     current,
     retryAfterSeconds,
   });
+}
+
+function configOf({
+  method,
+  path,
+  query,
+  body,
+  idempotencyKey,
+  signal,
+  binary,
+  onProgress,
+}: ApiRequest): AxiosRequestConfig {
+  return {
+    method,
+    url: path,
+    params: query,
+    data: body,
+    headers: { [IDEMPOTENCY_HEADER]: idempotencyKey },
+    signal,
+    ...(binary && { responseType: "arraybuffer", timeout: FILE_TIMEOUT_MS }),
+    ...(onProgress && {
+      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+      timeout: FILE_TIMEOUT_MS,
+    }),
+  };
 }
 
 export function createAxiosClient(
@@ -83,12 +114,9 @@ export function createAxiosClient(
   if (tokens) carryTokens(http, tokens);
 
   return {
-    async send<T>({ method, path, query, body, idempotencyKey, signal }: ApiRequest) {
+    async send<T>(request: ApiRequest) {
       try {
-        const headers = { [IDEMPOTENCY_HEADER]: idempotencyKey };
-        const answer = readAnswer<T>(
-          await http.request({ method, url: path, params: query, data: body, headers, signal }),
-        );
+        const answer = readAnswer<T>(await http.request(configOf(request)));
         onReach?.(true);
         return answer;
       } catch (thrown) {

@@ -8,6 +8,7 @@ import {
   kinds,
   listFilter,
   reachedBy,
+  type Task,
   type View,
   views,
 } from "@placecard/domain";
@@ -17,15 +18,27 @@ import type { DataKey, ListKey, Pages } from "./queries";
 const viewAt = (path: string): View | undefined => views.find((view) => view.path === path);
 
 export function entitiesOf(key: DataKey): Entity[] {
-  return key[0] === "view" ? (viewAt(key[1])?.reads ?? []) : [key[1]];
+  const direct = key[0] === "view" ? (viewAt(key[1])?.reads ?? []) : [key[1]];
+  return direct.includes("task") ? [...direct, "attachment"] : direct;
 }
 
-/** The records of one kind that a query's data holds. */
+/** The records of one kind that a query's data holds. A task brings its attachments. */
 export function recordsIn(key: DataKey, data: unknown, entity: Entity): BaseRecord[] {
-  if (key[1] !== entity) return [];
+  if (!entitiesOf(key).includes(entity)) return [];
+  if (entity === "attachment" && key[1] !== entity) {
+    return (recordsIn(key, data, "task") as Task[]).flatMap((task) => task.attachments);
+  }
+  if (key[0] === "view") return viewAt(key[1])?.holds?.(data, entity) ?? [];
   return key[0] === "list"
     ? (data as Pages).pages.flatMap(({ items }) => items)
     : [data as BaseRecord];
+}
+
+/** Whether a list with more to come now ends elsewhere, which leaves its cursor behind. */
+export function endMoved(key: DataKey, before: unknown, after: unknown): boolean {
+  if (key[0] !== "list" || !before) return false;
+  const [was, is] = [before, after].map((data) => (data as Pages).pages.at(-1));
+  return Boolean(was?.next_cursor) && was?.items.at(-1) !== is?.items.at(-1);
 }
 
 function applyToPages(

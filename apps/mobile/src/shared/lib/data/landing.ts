@@ -1,17 +1,21 @@
 import {
+  attachedAfter,
+  attachments,
   type BaseRecord,
   type Caller,
   type Change,
+  changesTo,
   type Entity,
   kinds,
   type Refusal,
+  tasks,
 } from "@placecard/domain";
 import { type QueryClient, type QueryFilters, replaceEqualDeep } from "@tanstack/react-query";
 
 import type { ApiAnswer } from "../api/api-client";
 import type { OutboxEntry } from "../sync/entry";
-import { applyToCached, entitiesOf } from "./cached";
-import type { DataKey, RecordKey } from "./queries";
+import { applyToCached, endMoved, entitiesOf } from "./cached";
+import type { DataKey, RecordKey, ViewKey } from "./queries";
 import type { Records } from "./records";
 
 /** Moves what the server answered to a write into the saved data. */
@@ -37,6 +41,22 @@ export function createLanding(
   const savedCopy = (entity: Entity, id: string): BaseRecord | undefined =>
     records.saved(kinds[entity]).get(id);
 
+  /** A task carries its attachments, though they leave its version alone. */
+  function changesToCarriers(changes: Change[]): Change[] {
+    return changesTo(attachments, changes).flatMap((change) => {
+      const before = records.saved(tasks).get(change.after.task_id);
+      return before
+        ? [
+            {
+              entity: tasks.entity,
+              before,
+              after: { ...before, attachments: attachedAfter(before, [change]) },
+            },
+          ]
+        : [];
+    });
+  }
+
   /** `exact` is the server's own copy of the entry's subject. */
   async function land(
     { subject, effects }: OutboxEntry,
@@ -49,23 +69,31 @@ export function createLanding(
     // An answer that set out before the write would put the old record back.
     await queryClient.cancelQueries(affected);
 
-    const changes = changesNow();
+    const direct = changesNow();
+    const changes = [...direct, ...changesToCarriers(direct)];
     for (const query of queries) {
       const key = query.queryKey as DataKey;
       const { data, dataUpdatedAt: updatedAt, isInvalidated } = query.state;
-      const next = data && replaceEqualDeep(data, applyToCached(key, data, changes, caller()));
+      const changed = data && applyToCached(key, data, changes, caller());
+      const next = replaceEqualDeep(data, changed);
       if (next !== data) queryClient.setQueryData(key, next, { updatedAt });
       // A long list is not fetched again page by page when the server's own copy has gone into it.
       const certain =
         exact && key[1] === subject.entity && !isInvalidated && !interrupted.includes(query);
-      if (!certain) query.invalidate();
+      if (!certain || endMoved(key, data, changed)) query.invalidate();
     }
     if (exact)
       queryClient.setQueryData(["record", subject.entity, subject.id] satisfies RecordKey, exact);
   }
 
   return {
-    accepted(entry, { data, touched }) {
+    async accepted(entry, { data, touched }) {
+      if (entry.request.method === "PUT") {
+        // It answers with what a GET of the same path would.
+        const queryKey: ViewKey = ["view", entry.request.path, null];
+        await queryClient.cancelQueries({ queryKey });
+        queryClient.setQueryData(queryKey, data);
+      }
       const exact =
         (data as BaseRecord | undefined)?.id === entry.subject.id
           ? (data as BaseRecord)
@@ -78,6 +106,8 @@ export function createLanding(
             // A linked record that only the outbox holds must not pass for one that the server has.
             if (seen && !savedCopy(entity, id)) return [];
             const touch = touched.find((each) => each.id === id);
+            // The server did not make this one, as when a conversion found the account already there.
+            if (!seen && !touch) return [];
             return [
               {
                 entity,

@@ -8,6 +8,7 @@ const BUDGET = 2_000_000;
 const LARGEST = 600_000;
 const MOST_PAGES = 20;
 const WRITE_AFTER_MS = 200;
+const OUTDATED_AFTER_MS = 14 * 24 * 60 * 60_000;
 
 export type SavedPage = { key: DataKey; data: unknown; fetchedAt: number };
 
@@ -45,9 +46,12 @@ export async function keepPages(
   let writing = Promise.resolve();
 
   const stored = await shelf.read().catch(() => shelf.clear().then(() => []));
-  for (const { name, value, length } of stored.sort(
-    (a, b) => a.value.fetchedAt - b.value.fetchedAt,
-  )) {
+  stored.sort((a, b) => a.value.fetchedAt - b.value.fetchedAt);
+  // Counted back from the newest page rather than from now, so that time without signal costs nothing.
+  const outdatedBefore = (stored.at(-1)?.value.fetchedAt ?? 0) - OUTDATED_AFTER_MS;
+  const outdated = stored.filter(({ value }) => value.fetchedAt < outdatedBefore);
+  await shelf.remove(outdated.map(({ name }) => name));
+  for (const { name, value, length } of stored.slice(outdated.length)) {
     lengths.set(name, length);
     queryClient.setQueryData(value.key, value.data, { updatedAt: value.fetchedAt });
   }

@@ -14,7 +14,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { useIdentity, useOffline, useWorkspace } from "../session/use-session";
-import { listQuery, type Pages } from "./queries";
+import { listQuery } from "./queries";
 import { lifetimeOf, type ReadState, useReadState } from "./read-state";
 import { useSearchPause } from "./use-search-pause";
 import { useStable } from "./use-stable";
@@ -29,7 +29,6 @@ export type List<R> = ReadState & {
   hasMore: boolean;
   loadingMore: boolean;
   loadMore(): void;
-  refresh(): Promise<void>;
 };
 
 /**
@@ -42,7 +41,7 @@ export function useList<R extends BaseRecord, Filters extends BaseFilters>(
   /** For lists that are short and are shown whole, such as the team or one lead's history. */
   { whole = false } = {},
 ): List<R> {
-  const { client, records, queryClient, sync } = useWorkspace();
+  const { client, records } = useWorkspace();
   const { region } = useIdentity().organization;
   const offline = useOffline();
   const filters = useStable(wanted);
@@ -95,14 +94,5 @@ export function useList<R extends BaseRecord, Filters extends BaseFilters>(
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,
     loadMore: () => setWantedCursor(nextCursor),
-    async refresh() {
-      if (!offline)
-        queryClient.setQueryData<Pages<R>>(
-          options.queryKey,
-          (data) => data && { pages: data.pages.slice(0, 1), pageParams: [null] },
-        );
-      void sync();
-      await queryClient.invalidateQueries();
-    },
   };
 }

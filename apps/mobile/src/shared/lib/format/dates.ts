@@ -1,4 +1,4 @@
-import type { DayBounds } from "@placecard/domain";
+import { type DayBounds, startOfDayIn } from "@placecard/domain";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
@@ -39,4 +39,13 @@ export function momentText(moment: Date, today: Date): string {
 /** The device's day as two instants. On the day of a clock change it is not 24 hours long. */
 export function dayBounds(day: Date): DayBounds {
   return { from: startOfDay(day).toISOString(), before: startOfDay(addDays(day, 1)).toISOString() };
+}
+
+/** A calendar date as people say it. Both dates are `YYYY-MM-DD`, so no zone can shift them. */
+export function calendarDayText(day: string, today: string): string {
+  return dayText(startOfDayIn(day), startOfDayIn(today));
+}
+
+export function daysBetween(earlier: string, later: string): number {
+  return differenceInCalendarDays(startOfDayIn(later), startOfDayIn(earlier));
 }

@@ -3,13 +3,15 @@ import { formatPhone, kinds, type ListedKind, valueTypeOf } from "@placecard/dom
 import { t } from "../i18n/i18n";
 import { choiceLabel } from "../i18n/record-words";
 import { useWorkspace } from "../session/use-session";
-import { momentText } from "./dates";
-import { useToday } from "./use-today";
+import { calendarDayText, momentText } from "./dates";
+import { useMoneyText } from "./numbers";
+import { useHotelToday, useToday } from "./use-today";
 
 /** Words any field's value, for where a screen cannot know which fields it will show. */
 export function useValueText(kind: ListedKind): (field: string, value: unknown) => string {
   const { records } = useWorkspace();
-  const today = useToday();
+  const [today, hotelToday] = [useToday(), useHotelToday()];
+  const moneyText = useMoneyText();
 
   function titleOf(id: string): string | undefined {
     for (const other of Object.values(kinds)) {
@@ -30,6 +32,10 @@ export function useValueText(kind: ListedKind): (field: string, value: unknown) 
         return formatPhone(value);
       case "instant":
         return momentText(new Date(value), today);
+      case "day":
+        return calendarDayText(value, hotelToday);
+      case "money":
+        return moneyText(value);
       default:
         return titleOf(value) ?? choiceLabel(kind.entity, field, value);
     }

@@ -11,8 +11,8 @@ export type LeaveGuard = {
   lift(): void;
 };
 
-/** Holds a screen against every way out (Cancel, a swipe, the back button) while it has unsaved work. */
-export function useLeaveGuard(unsaved: boolean): LeaveGuard {
+/** Holds a screen against Cancel, a swipe and Android's back button while it has unsaved work. */
+export function useLeaveGuard(unsaved: boolean, onDiscard: () => void): LeaveGuard {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const lifted = useRef(false);
@@ -24,7 +24,10 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   return {
     asking: held !== null,
     stay: () => setHeld(null),
-    leave: () => held && navigation.dispatch(held),
+    leave() {
+      onDiscard();
+      if (held) navigation.dispatch(held);
+    },
     lift() {
       lifted.current = true;
     },

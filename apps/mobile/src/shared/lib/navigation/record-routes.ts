@@ -5,6 +5,10 @@ type Routes = { open(id: string): Href; edit(id: string): Href };
 
 const routes: Partial<Record<Entity, Routes>> = {
   lead: { open: (id) => `/leads/${id}`, edit: (id) => `/leads/edit/${id}` },
+  task: { open: (id) => `/tasks/${id}`, edit: (id) => `/tasks/edit/${id}` },
+  deal: { open: (id) => `/deals/${id}`, edit: (id) => `/deals/edit/${id}` },
+  account: { open: (id) => `/accounts/${id}`, edit: (id) => `/accounts/edit/${id}` },
+  contact: { open: (id) => `/contacts/${id}`, edit: (id) => `/contacts/edit/${id}` },
   follow_up: { open: (id) => `/follow-ups/${id}`, edit: (id) => `/follow-ups/${id}` },
 };
 
@@ -19,4 +23,8 @@ export function openRecord(entity: Entity, id: string): void {
 
 export function openRecordForm(entity: Entity, id: string): void {
   go(routes[entity]?.edit(id));
+}
+
+export function hasForm(entity: Entity): boolean {
+  return entity in routes;
 }

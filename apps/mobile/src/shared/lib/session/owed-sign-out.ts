@@ -7,7 +7,7 @@ import { openShelf } from "../device/shelf";
 /** A sign-out takes effect on the device at once, and reaches the server when it can. */
 export type OwedSignOut = {
   owe(address: string, refreshToken: string | null): Promise<void>;
-  isOwed(): Promise<boolean>;
+  isOwedTo(address: string): Promise<boolean>;
   /** Tries to tell the server, if it has not heard yet. */
   pay(): Promise<void>;
   writeOff(): Promise<void>;
@@ -41,7 +41,7 @@ export function trackOwedSignOut(
 
   return {
     writeOff,
-    isOwed: async () => Boolean(await shelf.get(NAME)),
+    isOwedTo: async (address) => (await shelf.get(NAME)) === address,
     async owe(address, refreshToken) {
       token = refreshToken;
       await shelf.put(NAME, address);

@@ -2,7 +2,13 @@ import { type Credentials, health, type Identity, login } from "@placecard/domai
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { type ApiClient, call, type Connect, type TokenSource } from "../api/api-client";
+import {
+  type ApiClient,
+  call,
+  type Connect,
+  type TokenSource,
+  Unreachable,
+} from "../api/api-client";
 import { type Connection, watchConnection } from "../api/connection";
 import { createTokenSource } from "../api/token-source";
 import type { Device } from "../device/device";
@@ -101,7 +107,7 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
   async function restore(): Promise<void> {
     const address = fixedAddress ?? (await servers.get("address")) ?? null;
     store.setState({ address });
-    const identity = address && !(await owed.isOwed()) && (await remembered.get(address));
+    const identity = address && !(await owed.isOwedTo(address)) && (await remembered.get(address));
     if (identity)
       await enter({
         address,
@@ -110,7 +116,8 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
         accessToken: null,
         refreshToken: await device.vault.read(),
       });
-    else void owed.pay();
+    // A session that was not remembered ended with the app, and could not clear up.
+    else void Promise.all([owed.pay(), device.cabinet.forgetDownloads()]);
   }
 
   async function followSibling(): Promise<void> {
@@ -136,6 +143,7 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
       const address = store.getState().address ?? "";
       // Its answer clears the cookie, so it must not arrive after the new one is set.
       await owed.pay();
+      if (await owed.isOwedTo(address)) throw new Unreachable();
       const { access_token, refresh_token, ...identity } = await call(clientFor(address), login, {
         body: credentials,
       });

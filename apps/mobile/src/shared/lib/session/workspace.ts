@@ -1,4 +1,4 @@
-import type { Identity } from "@placecard/domain";
+import { type Identity, recordKinds } from "@placecard/domain";
 import { QueryClient } from "@tanstack/react-query";
 import type { StoreApi } from "zustand/vanilla";
 
@@ -9,6 +9,8 @@ import { type Records, trackRecords } from "../data/records";
 import { keepPages } from "../data/saved-pages";
 import type { Device } from "../device/device";
 import { openShelf, type Shelf } from "../device/shelf";
+import { createDelivery, type Uploading } from "../sync/delivery";
+import { type Drafts, openDrafts } from "../sync/drafts";
 import type { OutboxEntry } from "../sync/entry";
 import { openOutbox, type Outbox } from "../sync/outbox";
 import { trackOwnVersions } from "../sync/own-versions";
@@ -18,27 +20,27 @@ import { createWrites, type Writes } from "../sync/writes";
 /** Everything that belongs to one signed-in user. The next user gets another, so nothing can cross. */
 export type Workspace = {
   identity: StoreApi<Identity>;
+  /** Without remember-me, pages stay in memory. */
+  remembered: boolean;
   client: ApiClient;
+  device: Device;
   queryClient: QueryClient;
   records: Records;
   outbox: Outbox;
+  uploading: StoreApi<Uploading>;
+  drafts: Drafts;
   writes: Writes;
   /** Sends what waits, now. */
   sync(): Promise<void>;
   /** Stops all work and leaves storage as it is. */
   close(): void;
-  /** Removes the copies of the server's data. Unsent work stays for the user's return. */
+  /** Removes the copies of the server's data. Unsent work and drafts stay for the user's return. */
   forget(): Promise<void>;
 };
 
-type Options = {
+type Options = Pick<Workspace, "identity" | "remembered" | "client" | "device"> & {
   address: string;
-  identity: StoreApi<Identity>;
-  /** Without remember-me, pages stay in memory. */
-  remembered: boolean;
-  client: ApiClient;
   connection: Connection;
-  device: Device;
 };
 
 const FRESH_FOR_MS = 10_000;
@@ -51,9 +53,11 @@ export async function openWorkspace({
   connection,
   device,
 }: Options): Promise<Workspace> {
-  const { storage, siblings, newId } = device;
+  const { storage, siblings, cabinet, newId } = device;
   const shelf = <T>(name: string): Shelf<T> =>
     openShelf(storage, name, address, identity.getState().profile.id);
+  const closing = new AbortController();
+  const stopped = closing.signal;
 
   const queryClient = new QueryClient({
     // The connection is ours to watch: the device can think itself online behind a Wi-Fi portal.
@@ -62,27 +66,50 @@ export async function openWorkspace({
     },
   });
   const pages = remembered ? await keepPages(queryClient, shelf("page")) : null;
-  const forget = async (): Promise<void> => pages?.clear();
+
+  async function forget(): Promise<void> {
+    await Promise.all([pages?.clear(), cabinet.forgetDownloads()]);
+  }
 
   const outboxShelf = shelf<OutboxEntry>("outbox");
-  const outbox = await openOutbox({ shelf: outboxShelf, newId, makeRoom: forget });
+  const outbox = await openOutbox({
+    shelf: outboxShelf,
+    newId,
+    makeRoom: forget,
+    dropFile: cabinet.drop,
+  });
+  const records = trackRecords(queryClient, outbox);
+  const drafts = await openDrafts(shelf("draft"), (id) =>
+    recordKinds.some((kind) => records.lookup(kind, id)),
+  );
   const ownVersions = trackOwnVersions(shelf("own-version"));
   if (outbox.entries().length === 0) void ownVersions.forgetOld();
 
-  const records = trackRecords(queryClient, outbox);
   const landing = createLanding(queryClient, records, identity.getState);
-  const sender = startSender({
+  const { deliver, uploading } = createDelivery({
     outbox,
     client,
+    cabinet,
     ownVersions,
-    exclusively: (work) => siblings.exclusively(outboxShelf.prefix, work),
+    stopped,
     async onAccepted(entry, answer) {
       await landing.accepted(entry, answer);
       await pages?.flush();
     },
     onRefused: landing.refused,
-    onPause: landing.settle,
   });
+
+  // Files have a lane of their own, so that a slow photo never holds up a tick.
+  const senders = ["records", "files"].map((lane) =>
+    startSender({
+      outbox,
+      deliver,
+      stopped,
+      takes: ({ fileType }) => (fileType ? "files" : "records") === lane,
+      exclusively: (work) => siblings.exclusively(outboxShelf.prefix + lane, work),
+      onPause: landing.settle,
+    }),
+  );
 
   async function followSibling(): Promise<void> {
     const waiting = outbox.entries().length;
@@ -90,27 +117,35 @@ export async function openWorkspace({
     if (outbox.entries().length < waiting) await queryClient.invalidateQueries();
   }
 
+  async function catchUp(): Promise<void> {
+    const [recordsSent] = senders.map((sender) => sender.nudge());
+    await recordsSent;
+    await queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+  }
+
   const stops = [
-    sender.stop,
+    () => closing.abort(),
     records.stop,
     () => pages?.stop(),
     () => queryClient.clear(),
     siblings.onChange(outboxShelf.prefix, () => void followSibling()),
-    connection.onReconnect(() => {
-      void sender
-        .flush()
-        .then(() => queryClient.invalidateQueries(undefined, { cancelRefetch: false }));
-    }),
+    connection.onReconnect(() => void catchUp()),
   ];
 
   return {
     identity,
+    remembered,
     client,
+    device,
     queryClient,
     records,
     outbox,
+    uploading,
+    drafts,
     writes: createWrites({ outbox, records, identity: identity.getState, newId }),
-    sync: sender.flush,
+    async sync() {
+      for (const sender of senders) await sender.flush();
+    },
     close: () => stops.forEach((stop) => stop()),
     forget,
   };

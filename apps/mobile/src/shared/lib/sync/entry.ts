@@ -16,10 +16,12 @@ export type OutboxEntry = {
   key: string;
   order: number;
   savedAt: string;
-  action: "create" | "edit";
+  action: "create" | "edit" | "convert" | "attach" | "read" | "preferences";
   /** The record that the write is about. Writes about one record go in order. */
   subject: { entity: Entity; id: string; title: string };
   request: { method: Method; path: string; body?: Values };
+  /** For an upload. The file is in the device's cabinet under the subject's id. */
+  fileType?: string;
   /** The subject's `updated_at` as the user saw it. */
   base?: string;
   /** Other records that must exist first. */
@@ -55,9 +57,15 @@ export function sendable(entries: OutboxEntry[]): OutboxEntry[] {
   });
 }
 
-/** An entry with all those that could never be sent without it. */
+/** A record's refused write and the edits behind it. The server has none of them, so they may be merged. */
+export function redoable(entries: OutboxEntry[], id: string): OutboxEntry[] {
+  const own = entries.filter(({ subject }) => subject.id === id);
+  return own[0]?.refusal ? own : [];
+}
+
+/** A refused entry with all those that could never be sent without it. */
 export function withDependents(entries: OutboxEntry[], first: OutboxEntry): OutboxEntry[] {
-  const found = new Set(entries.filter(({ key }) => key === first.key));
+  const found = new Set(redoable(entries, first.subject.id));
   for (const entry of found) {
     const made = madeBy(entry);
     for (const other of entries) {

@@ -21,9 +21,10 @@ type Options = {
   newId(): string;
   /** Frees storage that only holds copies of the server's data. */
   makeRoom(): Promise<void>;
+  dropFile(id: string): Promise<void>;
 };
 
-export async function openOutbox({ shelf, newId, makeRoom }: Options): Promise<Outbox> {
+export async function openOutbox({ shelf, newId, makeRoom, dropFile }: Options): Promise<Outbox> {
   const store = createStore(() => ({ entries: [] as OutboxEntry[] }));
   const entries = (): OutboxEntry[] => store.getState().entries;
   const without = (keys: string[]): OutboxEntry[] =>
@@ -65,8 +66,10 @@ export async function openOutbox({ shelf, newId, makeRoom }: Options): Promise<O
       }),
     remove: (keys) =>
       inTurn(async () => {
+        const uploads = entries().filter(({ key, fileType }) => fileType && keys.includes(key));
         await shelf.remove(keys);
         store.setState({ entries: without(keys) });
+        await Promise.allSettled(uploads.map(({ subject }) => dropFile(subject.id)));
       }),
     reload: () =>
       inTurn(async () => {

@@ -24,8 +24,9 @@ export function trackOwnVersions(shelf: Shelf<OwnRun>): OwnVersions {
       for (const { id, before, after } of touched) {
         const run = await shelf.get(id);
         if (run && (run.latest === after || run.earlier.includes(after))) continue;
-        // Until the server has a new record, it carries the time when it was saved.
-        const from = before ?? entry.savedAt;
+        // Until the server has a new record, it carries the time when it was made on the device.
+        const from =
+          before ?? String(entry.effects.find((effect) => effect.id === id)?.patch.updated_at);
         await shelf.put(id, {
           earlier: run?.latest === from ? [...run.earlier, from] : [from],
           latest: after,

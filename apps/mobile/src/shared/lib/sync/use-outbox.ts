@@ -1,6 +1,7 @@
 import { useStore } from "zustand";
 
 import { useWorkspace } from "../session/use-session";
+import type { Draft } from "./drafts";
 import type { OutboxEntry } from "./entry";
 
 export function useOutboxEntries(): OutboxEntry[] {
@@ -12,4 +13,15 @@ export function useUnsentWrite(id: string): OutboxEntry | undefined {
   return useStore(useWorkspace().outbox.store, ({ entries }) =>
     entries.find(({ subject }) => subject.id === id),
   );
+}
+
+/** How much of an entry's file has gone, from 0 to 1, or null when it is not on its way. */
+export function useUploadShare(entry: OutboxEntry | undefined): number | null {
+  return useStore(useWorkspace().uploading, ({ key, share }) =>
+    key === entry?.key ? share : null,
+  );
+}
+
+export function useDrafts(): Draft[] {
+  return useStore(useWorkspace().drafts.store, ({ drafts }) => drafts);
 }

@@ -1,11 +1,10 @@
 import {
+  checkWrite,
   createRecord,
   differences,
   editRecord,
   type Identity,
-  type Lookup,
   type RecordKind,
-  recordKinds,
   type TrackedRecord,
   type Values,
   withLabels,
@@ -13,13 +12,16 @@ import {
 } from "@placecard/domain";
 
 import type { Records } from "../data/records";
-import type { Effect, NewEntry, OutboxEntry } from "./entry";
+import { type NewEntry, type OutboxEntry, redoable } from "./entry";
 import type { Outbox } from "./outbox";
+import { entryFor, type RecordChange } from "./record-entries";
 
 /** The one way to change a record. Each call resolves once the write is stored, never waiting for the network. */
 export type Writes = {
   /** What the rules would be judged by if the user saved now. */
   context(): WriteContext;
+  /** The record that these values would make, for a write that is more than a plain create. */
+  compose<R extends TrackedRecord>(kind: RecordKind<R>, values: Values, context: WriteContext): R;
   /** `expected` is what the server will likely decide for the columns that are its own. */
   create<R extends TrackedRecord>(
     kind: RecordKind<R>,
@@ -34,110 +36,109 @@ export type Writes = {
 
 type Options = { outbox: Outbox; records: Records; identity(): Identity; newId(): string };
 
-function effectOf<R extends TrackedRecord>(
-  kind: RecordKind<R>,
-  before: R | null,
-  after: R,
-): Effect {
-  return {
-    entity: kind.entity,
-    id: after.id,
-    before,
-    patch: before ? differences(before, after) : after,
-  };
-}
+const pick = (values: object, names: string[]): Values =>
+  Object.fromEntries(names.map((name) => [name, (values as Values)[name]]));
 
-function fieldsOf(kind: RecordKind, values: Values): Values {
-  return Object.fromEntries(Object.entries(values).filter(([name]) => name in kind.fields));
+/** A new record's entry, sent the way that the refused one was: a conversion stays a conversion. */
+function inPlaceOf(refused: OutboxEntry, entry: NewEntry): NewEntry {
+  if (refused.refusal?.error.code === "already_converted") return entry;
+  return {
+    ...entry,
+    action: refused.action,
+    request: {
+      ...refused.request,
+      body: {
+        ...refused.request.body,
+        ...differences(refused.effects[0]?.patch ?? {}, entry.request.body ?? {}),
+      },
+    },
+    effects: [...entry.effects, ...refused.effects.slice(1)],
+  };
 }
 
 export function createWrites({ outbox, records, identity, newId }: Options): Writes {
   const context = (): WriteContext => ({ ...identity(), savedAt: new Date().toISOString() });
 
-  /** Other records show this one's name, and follow it into the archive. */
-  function effectsOnLinked(kind: RecordKind, record: TrackedRecord): Effect[] {
-    const lookup = ((wanted, id) =>
-      id === record.id ? record : records.lookup(wanted, id)) as Lookup;
-    return recordKinds.flatMap((other) => {
-      const fields = Object.keys(other.links ?? {}).filter(
-        (field) => other.links?.[field] === kind.entity,
-      );
-      return (fields.length > 0 ? records.all(other) : [])
-        .filter((each) => fields.some((field) => (each as Values)[field] === record.id))
-        .map((each) => effectOf(other, each, withLabels(other, each, lookup)))
-        .filter(({ patch }) => Object.keys(patch).length > 0);
-    });
-  }
-
-  function entryFor(
-    kind: RecordKind,
-    before: TrackedRecord | null,
-    after: TrackedRecord,
-    savedAt: string,
-  ): NewEntry {
-    const { id } = after;
-    const effect = effectOf(kind, before, after);
-    const body = fieldsOf(kind, effect.patch);
-    return {
-      savedAt,
-      action: before ? "edit" : "create",
-      subject: { entity: kind.entity, id, title: kind.title(after) },
-      request: before
-        ? { method: "PATCH", path: `${kind.path}/${id}`, body }
-        : { method: "POST", path: kind.path, body: { ...body, id } },
-      base: before?.updated_at,
-      needs: Object.keys(kind.links ?? {}).flatMap((field) => (body[field] as string | null) ?? []),
-      effects: [effect, ...(before ? effectsOnLinked(kind, after) : [])],
-    };
-  }
-
   async function queue<R extends TrackedRecord>(
-    kind: RecordKind<R>,
-    before: R | null,
-    record: R,
-    savedAt: string,
+    change: RecordChange<R>,
     replaced: OutboxEntry[] = [],
   ): Promise<R> {
-    const after = withLabels(kind, record, records.lookup);
-    const entry = entryFor(kind, before, after, savedAt);
+    const { kind, before, after } = change;
     const replaces = replaced.map(({ key }) => key);
-    const changesNothing = Object.keys(entry.request.body ?? {}).length === 0;
-    await (changesNothing ? outbox.remove(replaces) : outbox.add({ ...entry, replaces }));
-    return after;
+    const entry = entryFor(records, change);
+    if (before && !Object.keys(differences(before, after)).some((name) => name in kind.fields))
+      await outbox.remove(replaces);
+    else
+      await outbox.add({
+        ...(!before && replaced[0] ? inPlaceOf(replaced[0], entry) : entry),
+        replaces,
+      });
+    return withLabels(kind, after, records.lookup);
   }
 
   const writes: Writes = {
     context,
+    compose: (kind, values, now) =>
+      createRecord(
+        kind,
+        { id: (values.id as string | undefined) ?? newId(), created_at: now.savedAt },
+        values,
+        now,
+      ),
+
     async create(kind, values, expected) {
       const now = context();
-      const record = createRecord(kind, { id: newId(), created_at: now.savedAt }, values, now);
-      return queue(kind, null, { ...record, ...expected }, now.savedAt);
+      return queue({
+        kind,
+        before: null,
+        after: { ...writes.compose(kind, values, now), ...expected },
+        savedAt: now.savedAt,
+      });
     },
+
     async edit(kind, seen, values) {
       const now = context();
-      return queue(kind, seen, editRecord(kind, seen, values, now), now.savedAt);
+      return queue({
+        kind,
+        before: seen,
+        after: editRecord(kind, seen, values, now),
+        savedAt: now.savedAt,
+        named: Object.keys(values),
+      });
     },
+
     async redo<R extends TrackedRecord>(kind: RecordKind<R>, seen: R, values: Values) {
       const replaced = redoable(outbox.entries(), seen.id);
       const [refused] = replaced;
       if (!refused) return writes.edit(kind, seen, values);
       const now = context();
-      const record = editRecord(kind, seen, values, now);
-      if (refused.action === "create")
-        return queue(kind, null, { ...record, updated_at: now.savedAt }, now.savedAt, replaced);
+      const { savedAt } = now;
+      const mine = editRecord(kind, seen, values, now);
+      const theirs = (records.saved(kind).get(seen.id) ??
+        refused.refusal?.current ??
+        refused.effects[0]?.before) as R | null;
+      if (!theirs)
+        return queue(
+          { kind, before: null, after: { ...mine, updated_at: savedAt }, savedAt },
+          replaced,
+        );
 
       // The user saw their own changes laid over the server's row, so those fields count as changed.
-      const named = replaced.flatMap(({ effects }) => Object.keys(effects[0]?.patch ?? {}));
-      const server = (records.saved(kind).get(seen.id) ?? refused.effects[0]?.before) as Values;
-      const before = { ...seen, ...Object.fromEntries(named.map((name) => [name, server[name]])) };
-      return queue(kind, before, record, now.savedAt, replaced);
+      const before = {
+        ...seen,
+        ...pick(
+          theirs,
+          replaced.flatMap(({ effects }) => Object.keys(effects[0]?.patch ?? {})),
+        ),
+      };
+      // What a colleague has made final meanwhile, such as a check-in, stays theirs.
+      const { problems } = checkWrite(kind, before, differences(before, mine), now);
+      const locked = Object.keys(problems).filter((name) => problems[name] === "locked");
+      return queue(
+        { kind, before, after: { ...mine, ...pick(theirs, locked) }, savedAt },
+        replaced,
+      );
     },
   };
   return writes;
-}
-
-/** A record's refused write and the edits behind it. The server has none of them, so they may be merged. */
-export function redoable(entries: OutboxEntry[], id: string): OutboxEntry[] {
-  const own = entries.filter(({ subject }) => subject.id === id);
-  return own[0]?.refusal ? own : [];
 }

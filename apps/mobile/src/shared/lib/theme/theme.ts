@@ -1,4 +1,5 @@
 import { type Palette, palettes } from "@placecard/brand";
+import type { Preferences } from "@placecard/domain";
 import { colorScheme } from "nativewind";
 import { useEffect, useLayoutEffect } from "react";
 import { Platform, useColorScheme } from "react-native";
@@ -7,8 +8,7 @@ import { create } from "zustand";
 import { openShelf } from "../device/shelf";
 import { thisDevice } from "../device/this-device";
 
-export const themes = ["light", "dark", "system"] as const;
-export type Theme = (typeof themes)[number];
+type Theme = Preferences["theme"];
 
 type Scheme = keyof typeof palettes;
 
@@ -24,6 +24,11 @@ export const useAppearance = create<{ theme: Theme | null; scheme: Scheme }>(() 
 export async function chooseTheme(theme: Theme): Promise<void> {
   useAppearance.setState({ theme });
   await shelf.put("theme", theme);
+}
+
+/** Takes the user's theme from their other devices, unless one was chosen on this. */
+export async function adoptTheme(theme: Theme): Promise<void> {
+  if (theme !== "system" && !(await shelf.get("theme"))) await chooseTheme(theme);
 }
 
 /** For the few things that take a colour rather than a class: icons, charts and libraries. */

@@ -9,6 +9,7 @@ export const common = {
   goBack: "Go back",
   loading: "Loading",
   messages: "Messages",
+  leaveEmpty: "Leave empty",
   mine: "Mine",
   no: "No",
   none: "None",
@@ -78,6 +79,8 @@ export const form = {
   discardTitle: "Discard your changes?",
   discardNote: "What you typed here has not been saved.",
   keepEditing: "Keep editing",
+  draftRestored: "Your draft from earlier",
+  startAgain: "Start again",
 };
 
 export const problem: Record<Problem, string> = {
@@ -98,7 +101,7 @@ export const problem: Record<Problem, string> = {
 };
 
 export const refusal: Record<RefusalCode, string> = {
-  unreadable: "The server could not read this",
+  unreadable: "This could not be read",
   unauthenticated: "Your session has ended – sign in again",
   invalid_credentials: "Invalid credentials",
   not_authorized: "Account not authorized – contact your administrator",
@@ -108,7 +111,7 @@ export const refusal: Record<RefusalCode, string> = {
   already_exists: "The server already has this",
   already_converted: "This lead has already been converted to a deal",
   too_large: "This is too large",
-  unsupported_type: "This type of file is not allowed",
+  unsupported_type: "Only photos, PDFs and office documents can be attached",
   invalid: "This breaks a rule",
   rate_limited: "Too many attempts – try again in {{minutes}} min",
   internal: "Something went wrong on the server",

@@ -1,0 +1,1 @@
+export { ContactFormScreen as default } from "@/features/contacts/screens/contact-form-screen";

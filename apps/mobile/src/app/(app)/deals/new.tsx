@@ -1,0 +1,1 @@
+export { DealFormScreen as default } from "@/features/deals/screens/deal-form-screen";

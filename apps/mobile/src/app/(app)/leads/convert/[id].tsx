@@ -1,0 +1,1 @@
+export { ConvertLeadScreen as default } from "@/features/deals/screens/convert-lead-screen";

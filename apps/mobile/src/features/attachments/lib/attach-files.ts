@@ -1,0 +1,75 @@
+import {
+  attach,
+  attachments,
+  attachmentTypeOf,
+  fileName,
+  parseOrRefuse,
+  pathTo,
+  requireRoomToAttach,
+} from "@placecard/domain";
+
+import { showToast } from "@/shared/components/ui/toasts";
+import { haptics } from "@/shared/lib/device/haptics";
+import { failureText } from "@/shared/lib/i18n/failure-text";
+import { t } from "@/shared/lib/i18n/i18n";
+import type { Workspace } from "@/shared/lib/session/workspace";
+import { entryFor } from "@/shared/lib/sync/record-entries";
+
+import { attachedTo } from "./attached";
+import { type PickedFile, scaledDown } from "./pick-files";
+
+async function attachOne(
+  { writes, records, outbox, device: { cabinet } }: Workspace,
+  taskId: string,
+  picked: PickedFile,
+): Promise<void> {
+  const { name, uri } = await scaledDown(picked, await cabinet.sizeOf(picked.uri));
+  const size_bytes = await cabinet.sizeOf(uri);
+  const file_name = parseOrRefuse(fileName, name);
+  const mime_type = attachmentTypeOf(file_name, size_bytes);
+  requireRoomToAttach(attachedTo(records, taskId).length);
+
+  const now = writes.context();
+  const after = {
+    ...writes.compose(attachments, {}, now),
+    task_id: taskId,
+    file_name,
+    file_path: "",
+    mime_type,
+    size_bytes,
+    has_thumbnail: /jpeg|png/.test(mime_type),
+  };
+  await cabinet.keep(after.id, uri);
+  await outbox
+    .add({
+      ...entryFor(records, { kind: attachments, before: null, after, savedAt: now.savedAt }),
+      action: "attach",
+      request: {
+        method: attach.method,
+        path: pathTo(attach, taskId),
+        body: { id: after.id, name: file_name },
+      },
+      fileType: mime_type,
+    })
+    .catch(async (error: unknown) => {
+      await cabinet.drop(after.id);
+      throw error;
+    });
+}
+
+/** Queues each file that may be attached, and says why for each that may not. */
+export async function attachFiles(
+  workspace: Workspace,
+  taskId: string,
+  files: PickedFile[],
+): Promise<void> {
+  const refusals: string[] = [];
+  for (const file of files) {
+    await attachOne(workspace, taskId, file).catch((error: unknown) => {
+      refusals.push(t("attachment.refused", { name: file.name, reason: failureText(error) }));
+    });
+  }
+  if (refusals.length === 0) return;
+  haptics.refusal();
+  showToast(refusals.join("\n"));
+}

@@ -1,0 +1,57 @@
+import type { FollowUp } from "@placecard/domain";
+import { memo, type ReactNode } from "react";
+
+import { timingOf } from "@/features/follow-ups/lib/follow-up-looks";
+import { TaskRow } from "@/features/tasks/components/task-row";
+import type { RowProps } from "@/shared/components/records/list-screen";
+import { CallButton } from "@/shared/components/records/quick-actions";
+import { SyncBadge } from "@/shared/components/records/sync-badge";
+import { Avatar } from "@/shared/components/ui/avatar";
+import { Row } from "@/shared/components/ui/row";
+import { Stress, Text } from "@/shared/components/ui/text";
+import { dotted } from "@/shared/lib/format/text";
+import { useToday } from "@/shared/lib/format/use-today";
+import { t } from "@/shared/lib/i18n/i18n";
+import { openRecord } from "@/shared/lib/navigation/record-routes";
+
+import type { AgendaItem } from "../lib/use-dashboard";
+
+const DueFollowUp = memo(function DueFollowUp({
+  record: followUp,
+  last,
+}: RowProps<FollowUp>): ReactNode {
+  const { id, parent_name: name, parent_detail, parent_phone, is_visit } = followUp;
+  return (
+    <Row
+      start={<Avatar name={name} />}
+      title={name}
+      flag={<SyncBadge id={id} />}
+      note={
+        <>
+          <Stress {...timingOf(followUp, useToday())} />
+          {` · ${dotted(is_visit && t("follow_up.visit"), parent_detail)}`}
+        </>
+      }
+      control={<CallButton name={name} phone={parent_phone} />}
+      last={last}
+      onPress={() => openRecord("follow_up", id)}
+    />
+  );
+});
+
+export function Agenda({ items, empty }: { items: AgendaItem[]; empty: string }): ReactNode {
+  if (items.length === 0)
+    return (
+      <Text tone="quiet" className="py-2">
+        {empty}
+      </Text>
+    );
+  return items.map((item, index) => {
+    const last = index === items.length - 1;
+    return "task" in item ? (
+      <TaskRow key={item.id} record={item.task} last={last} />
+    ) : (
+      <DueFollowUp key={item.id} record={item.followUp} last={last} />
+    );
+  });
+}

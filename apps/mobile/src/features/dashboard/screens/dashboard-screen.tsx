@@ -1,0 +1,129 @@
+import { type Dashboard, plusDays, UPCOMING_DAYS } from "@placecard/domain";
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { UnfinishedWork } from "@/features/sync/components/unfinished-work";
+import { ColleagueAvatar } from "@/shared/components/records/colleague";
+import { ReadFallback } from "@/shared/components/records/read-fallback";
+import { useRefresher } from "@/shared/components/shell/refresh";
+import { Page, Screen } from "@/shared/components/shell/screen";
+import { Button } from "@/shared/components/ui/button";
+import { SectionTitle } from "@/shared/components/ui/section-title";
+import { Segments } from "@/shared/components/ui/segments";
+import { Text } from "@/shared/components/ui/text";
+import { Touchable } from "@/shared/components/ui/touchable";
+import { useRemembered } from "@/shared/lib/device/use-remembered";
+import { calendarDayText } from "@/shared/lib/format/dates";
+import { dotted } from "@/shared/lib/format/text";
+import { t } from "@/shared/lib/i18n/i18n";
+import { useIdentity } from "@/shared/lib/session/use-session";
+
+import { Agenda } from "../components/agenda";
+import { CountCard } from "../components/count-card";
+import { type AgendaItem, useDashboard } from "../lib/use-dashboard";
+
+function TaskCounts({ answer }: { answer: Dashboard }): ReactNode {
+  const [whose, setWhose] = useRemembered<"team" | "mine">("dashboard", "team");
+  return (
+    <>
+      <SectionTitle title={t("task.many")} className="py-2">
+        <Segments<typeof whose>
+          label={t("dashboard.whose")}
+          choices={[
+            { value: "team", label: t("dashboard.team") },
+            { value: "mine", label: t("common.mine") },
+          ]}
+          value={whose}
+          onChange={setWhose}
+        />
+      </SectionTitle>
+      <View className="flex-row gap-2">
+        {(["today", "month"] as const).map((due) => (
+          <CountCard
+            key={due}
+            period={due}
+            counts={(whose === "mine" ? answer.mine : answer)[due]}
+            onPress={() => router.navigate({ pathname: "/tasks", params: { due, whose } })}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function OwnWork({ answer, agenda }: { answer: Dashboard; agenda: AgendaItem[] }): ReactNode {
+  const { overdue, date } = answer;
+  const due = agenda.filter(({ daysAhead }) => daysAhead <= 0);
+  const today = due.filter(({ daysAhead }) => daysAhead === 0).length;
+  const unlisted = overdue - (due.length - today);
+  return (
+    <>
+      <SectionTitle
+        title={t("dashboard.due")}
+        note={dotted(
+          overdue > 0 && t("dashboard.overdueCount", { count: overdue }),
+          today > 0 && t("dashboard.todayCount", { count: today }),
+        )}
+      />
+      {unlisted > 0 && (
+        <Text variant="note" tone="quiet">
+          {t("dashboard.olderOverdue", { count: unlisted })}
+        </Text>
+      )}
+      <Agenda items={due} empty={t("dashboard.nothingDue")} />
+      <SectionTitle
+        title={t("dashboard.upcoming")}
+        note={t("dashboard.until", { day: calendarDayText(plusDays(date, UPCOMING_DAYS), date) })}
+      />
+      <Agenda items={agenda.slice(due.length)} empty={t("dashboard.nothingUpcoming")} />
+      <View className="flex-row flex-wrap gap-2 pt-4">
+        <Button
+          icon={Plus}
+          label={t("lead.new")}
+          onPress={() => router.navigate("/leads/new")}
+          className="grow"
+        />
+        <Button
+          icon={Plus}
+          label={t("task.new")}
+          onPress={() => router.navigate("/tasks/new")}
+          className="grow"
+        />
+      </View>
+    </>
+  );
+}
+
+export function DashboardScreen(): ReactNode {
+  const { profile } = useIdentity();
+  const { answer, agenda, ...state } = useDashboard();
+  const refresher = useRefresher();
+  return (
+    <Screen
+      title={t("dashboard.title")}
+      actions={refresher.button}
+      start={
+        <Touchable
+          aria-label={t("settings.title")}
+          onPress={() => router.navigate("/settings")}
+          className="ml-1 h-11 w-11 items-center justify-center rounded-full"
+        >
+          <ColleagueAvatar id={profile.id} name={profile.full_name} size="small" />
+        </Touchable>
+      }
+    >
+      <UnfinishedWork />
+      <Page refreshControl={refresher.control}>
+        {(!answer || state.error) && (
+          <View className="pt-4">
+            <ReadFallback state={state} shape="card" count={3} />
+          </View>
+        )}
+        {answer && <TaskCounts answer={answer} />}
+        {answer && <OwnWork answer={answer} agenda={agenda} />}
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import {
+  type DealFields,
+  deals,
+  type DealStage,
+  dealStages,
+  isOpenStage,
+  percentOf,
+  stageProbabilities,
+} from "@placecard/domain";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import { AccountField } from "@/features/accounts/components/account-field";
+import { FieldPair } from "@/shared/components/form/field-pair";
+import { FormAssignee } from "@/shared/components/form/form-assignee";
+import { FormDay } from "@/shared/components/form/form-day";
+import { FormCount, FormMoney } from "@/shared/components/form/form-number";
+import { FormPicker } from "@/shared/components/form/form-picker";
+import { FormText } from "@/shared/components/form/form-text";
+import type { RecordForm } from "@/shared/components/form/use-record-form";
+import { Text } from "@/shared/components/ui/text";
+import { useMoneyText } from "@/shared/lib/format/numbers";
+import { t } from "@/shared/lib/i18n/i18n";
+
+type Props = { form: RecordForm<DealFields> };
+
+function ExpectedValue({ form }: Props): ReactNode {
+  const [typedAmount, typedProbability] = useWatch({
+    control: form.control,
+    name: ["amount", "probability"],
+  });
+  const amount = deals.fields.amount.safeParse(typedAmount).data;
+  const probability = deals.fields.probability.safeParse(typedProbability).data;
+  const moneyText = useMoneyText();
+  return (
+    <View
+      role="status"
+      aria-label={t("deal.fields.expected_value")}
+      className="flex-row flex-wrap items-center justify-between gap-x-3 border-b border-rule pb-3"
+    >
+      <Text variant="label">{t("deal.fields.expected_value")}</Text>
+      <Text variant="title">
+        {amount && probability !== undefined ? moneyText(percentOf(amount, probability)) : "–"}
+      </Text>
+    </View>
+  );
+}
+
+/** `company` is the account that the deal gets when none is chosen. */
+export function DealFormFields({ form, company }: Props & { company?: string | null }): ReactNode {
+  const stage = useWatch({ control: form.control, name: "stage" });
+
+  function chooseStage(next: DealStage): void {
+    const probability = form.getValues("probability");
+    // A figure that the user chose survives a move between open stages.
+    const own =
+      isOpenStage(stage) && isOpenStage(next) && probability !== stageProbabilities[stage];
+    form.change({ stage: next, probability: own ? probability : stageProbabilities[next] });
+  }
+
+  return (
+    <>
+      <FormText form={form} name="name" as="sentence" />
+      <AccountField form={form} name="account_id" placeholder={company ?? undefined} />
+      <FormMoney form={form} name="amount" />
+      <FieldPair>
+        <FormPicker form={form} name="stage" values={dealStages} onChoose={chooseStage} />
+        <FormCount form={form} name="probability" unit="%" locked={!isOpenStage(stage)} />
+      </FieldPair>
+      <ExpectedValue form={form} />
+      <FormDay form={form} name="expected_close" optional />
+      <FormAssignee form={form} name="owner_id" />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { Notification } from "@placecard/domain";
+
+import { timingOf } from "@/features/follow-ups/lib/follow-up-looks";
+import { dueOf } from "@/features/tasks/lib/task-looks";
+import type { StatusTone } from "@/shared/components/ui/badge";
+import { dotted } from "@/shared/lib/format/text";
+import { t } from "@/shared/lib/i18n/i18n";
+
+type Words = { title: string; body: string; tone: StatusTone };
+
+/** An entry stores facts; these are its words, as of today on the device and at the hotel. */
+export function wordsOf(entry: Notification, today: Date, hotelToday: string): Words {
+  const { kind, entity, due } = entry;
+  const title =
+    entity === "follow_up" ? t("notification.followUpWith", { name: entry.title }) : entry.title;
+  if (kind === "assigned" || kind === "updated") {
+    const name = entry.actor_name?.split(" ")[0] ?? t("notification.someone");
+    return { title, body: t(`notification.${kind}.${entity}`, { name }), tone: "quiet" };
+  }
+  const { label, tone } =
+    entity === "follow_up"
+      ? timingOf({ status: "pending", next_at: due ?? "" }, today)
+      : dueOf({ status: "open", due_date: due ?? "" }, hotelToday);
+  return { title, body: dotted(label, t(`${entity}.one`)), tone };
+}

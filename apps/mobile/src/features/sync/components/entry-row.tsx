@@ -1,0 +1,65 @@
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Clock from "lucide-react-native/icons/clock";
+import Upload from "lucide-react-native/icons/upload";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { RefusalSheet } from "@/shared/components/records/refusal-sheet";
+import { IconWell } from "@/shared/components/ui/avatar";
+import { Bar } from "@/shared/components/ui/bar";
+import { Row } from "@/shared/components/ui/row";
+import { useSheet } from "@/shared/components/ui/sheet";
+import { Stress, Text } from "@/shared/components/ui/text";
+import { momentText } from "@/shared/lib/format/dates";
+import { dotted } from "@/shared/lib/format/text";
+import { useToday } from "@/shared/lib/format/use-today";
+import { t } from "@/shared/lib/i18n/i18n";
+import { refusalReason } from "@/shared/lib/i18n/record-words";
+import { hasForm, openRecord } from "@/shared/lib/navigation/record-routes";
+import type { OutboxEntry } from "@/shared/lib/sync/entry";
+import { useUploadShare } from "@/shared/lib/sync/use-outbox";
+
+type EntryRowProps = { entry: OutboxEntry; last: boolean };
+
+export function WaitingRow({ entry, last }: EntryRowProps): ReactNode {
+  const { entity, id, title } = entry.subject;
+  const share = useUploadShare(entry);
+  const action = t(`sync.actions.${entry.action}`);
+  const what = title && dotted(t(`${entity}.one`, { defaultValue: "" }), action);
+  return (
+    <Row
+      start={<IconWell icon={entry.fileType ? Upload : Clock} tone="caution" />}
+      title={title || action}
+      note={dotted(what, momentText(new Date(entry.savedAt), useToday()))}
+      end={
+        share !== null && (
+          <View className="gap-1">
+            <Text variant="tag" tone="quiet">
+              {t("sync.uploading", { percent: Math.round(share * 100) })}
+            </Text>
+            <Bar share={share} fill="bg-accent" />
+          </View>
+        )
+      }
+      last={last}
+      onPress={hasForm(entity) ? () => openRecord(entity, id) : undefined}
+    />
+  );
+}
+
+export function RefusedRow({ entry, last }: EntryRowProps): ReactNode {
+  const sheet = useSheet();
+  return (
+    <>
+      <Row
+        start={<IconWell icon={CircleAlert} tone="bad" />}
+        title={entry.subject.title || t(`sync.actions.${entry.action}`)}
+        note={<Stress label={refusalReason(entry)} tone="bad" />}
+        chevron
+        last={last}
+        onPress={sheet.show}
+      />
+      <RefusalSheet {...sheet} entry={entry} />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { type BaseFields, dayOf, startOfDayIn } from "@placecard/domain";
+import Calendar from "lucide-react-native/icons/calendar";
+import type { ReactNode } from "react";
+
+import { calendarDayText } from "@/shared/lib/format/dates";
+import { useHotelToday } from "@/shared/lib/format/use-today";
+import { t } from "@/shared/lib/i18n/i18n";
+
+import { Button } from "../ui/button";
+import { CalendarSheet } from "../ui/calendar-sheet";
+import { Field } from "../ui/field";
+import { SelectBox } from "../ui/select-box";
+import { useSheet } from "../ui/sheet";
+import { type FieldOf, useField } from "./use-field";
+
+/** A field that holds a calendar date. */
+export function FormDay<Fields extends BaseFields>({
+  optional,
+  ...field
+}: FieldOf<Fields> & { optional?: boolean }): ReactNode {
+  const { label, error, value, onChange } = useField<string, Fields>(field);
+  const today = useHotelToday();
+  const sheet = useSheet();
+
+  function clear(): void {
+    onChange(null);
+    sheet.onClose();
+  }
+
+  return (
+    <Field label={label} error={error}>
+      <SelectBox
+        label={label}
+        error={error}
+        icon={Calendar}
+        value={value && calendarDayText(value, today)}
+        placeholder={t("dates.chooseDate")}
+        onPress={sheet.show}
+      />
+      <CalendarSheet
+        {...sheet}
+        title={label}
+        value={value ? startOfDayIn(value) : null}
+        onChange={(day) => onChange(dayOf(day))}
+      >
+        {optional && value && <Button label={t("common.leaveEmpty")} onPress={clear} />}
+      </CalendarSheet>
+    </Field>
+  );
+}

@@ -1,0 +1,68 @@
+import { type BaseFields, plainCharacters, readAmount } from "@placecard/domain";
+import { type ReactNode, useState } from "react";
+
+import { decimalMark, useMoneyText } from "@/shared/lib/format/numbers";
+
+import { Text } from "../ui/text";
+import { TextField } from "../ui/text-field";
+import { type FieldOf, useField } from "./use-field";
+
+// Text that is not understood stays in the form as typed, where the field's rule refuses it.
+
+export function FormCount<Fields extends BaseFields>({
+  unit,
+  locked,
+  ...field
+}: FieldOf<Fields> & { unit?: string; locked?: boolean }): ReactNode {
+  const { label, error, value, onChange } = useField<number | string, Fields>(field);
+  const read = (text: string): number | string | null =>
+    /^\d{1,9}$/.test(plainCharacters(text)) ? Number(plainCharacters(text)) : text || null;
+  return (
+    <TextField
+      label={label}
+      error={error}
+      inputMode="numeric"
+      selectTextOnFocus
+      readOnly={locked}
+      value={String(value ?? "")}
+      onChangeText={(text) => onChange(read(text))}
+      end={unit && <Text tone="quiet">{unit}</Text>}
+    />
+  );
+}
+
+const STORED = /^\d{1,12}\.\d\d$/;
+
+/** Takes the device's decimal mark and grouping, and shows what it understood. */
+export function FormMoney<Fields extends BaseFields>(field: FieldOf<Fields>): ReactNode {
+  const { label, error, value, onChange } = useField<string, Fields>(field);
+  const [typed, setTyped] = useState("");
+  const moneyText = useMoneyText();
+  const read = (text: string): string => readAmount(text || "0", decimalMark) ?? text;
+  const amount = value && STORED.test(value) ? value : null;
+
+  return (
+    <TextField
+      label={label}
+      error={error}
+      inputMode="decimal"
+      placeholder="0"
+      value={
+        read(typed) === value
+          ? typed
+          : (amount?.replace(/\.00$/, "").replace(".", decimalMark) ?? value ?? "")
+      }
+      onChangeText={(text) => {
+        setTyped(text);
+        onChange(read(text));
+      }}
+      end={
+        amount && (
+          <Text variant="label" tone="quiet" className="shrink">
+            {moneyText(amount)}
+          </Text>
+        )
+      }
+    />
+  );
+}

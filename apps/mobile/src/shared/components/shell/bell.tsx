@@ -1,0 +1,30 @@
+import { unreadCount } from "@placecard/domain";
+import { router } from "expo-router";
+import BellIcon from "lucide-react-native/icons/bell";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { useView } from "@/shared/lib/data/use-view";
+import { t } from "@/shared/lib/i18n/i18n";
+
+import { IconButton } from "../ui/button";
+import { Text } from "../ui/text";
+
+export function Bell(): ReactNode {
+  const count = useView(unreadCount, undefined).answer?.unread ?? 0;
+  return (
+    <IconButton
+      icon={BellIcon}
+      label={t("notification.bell", { count })}
+      onPress={() => router.navigate("/notifications")}
+    >
+      {count > 0 && (
+        <View className="absolute right-0 top-0.5 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-ink px-1">
+          <Text variant="tag" tone="page" allowFontScaling={false}>
+            {count > 99 ? "99+" : count}
+          </Text>
+        </View>
+      )}
+    </IconButton>
+  );
+}

@@ -1,0 +1,66 @@
+import {
+  accounts,
+  type BaseFilters,
+  type BaseRecord,
+  contacts,
+  deals,
+  dealSummary,
+  followUps,
+  leads,
+  type ListedKind,
+  notifications,
+  PAGE_SIZE,
+  profiles,
+  tasks,
+  taskSummary,
+} from "@placecard/domain";
+
+import type { Workspace } from "../session/workspace";
+import { listQuery, type Pages, viewQuery } from "./queries";
+
+/** Up to 300 records of each list. */
+const MOST_PAGES = 10;
+
+/** Brings what the user will need to the device while there is signal. One request at a time, so that screens get the line first. */
+export async function fetchTheDay({ client, queryClient, identity }: Workspace): Promise<void> {
+  const me = identity.getState().profile.id;
+
+  async function fetchList<R extends BaseRecord, Filters extends BaseFilters>(
+    kind: ListedKind<R, Filters>,
+    filters: NoInfer<Filters>,
+    wanted = MOST_PAGES,
+  ): Promise<R[]> {
+    const options = listQuery(client, kind, filters);
+    // Never fewer pages than the user has scrolled through.
+    const held = queryClient.getQueryData<Pages<R>>(options.queryKey)?.pages.length ?? 0;
+    const { pages } = await queryClient.fetchInfiniteQuery({
+      ...options,
+      pages: Math.max(wanted, held),
+    });
+    return pages.flatMap(({ items }) => items);
+  }
+
+  await fetchList(profiles, {});
+  const planned = await fetchList(followUps, { assigned_to: me, open: true });
+  await fetchList(tasks, { assigned_to: me, open: true });
+  const own = new Set(
+    (await fetchList(leads, { assigned_to: me, open: true })).map(({ id }) => id),
+  );
+  const others = [...new Set(planned.map(({ lead_id }) => lead_id))]
+    .filter((id) => !own.has(id))
+    .sort();
+  for (let start = 0; start < others.length; start += PAGE_SIZE) {
+    await fetchList(leads, { ids: others.slice(start, start + PAGE_SIZE).join() });
+  }
+  await fetchList(deals, { owner_id: me, open: true });
+  await fetchList(accounts, {});
+  await fetchList(contacts, {});
+
+  // What the other screens open on.
+  await fetchList(leads, {}, 1);
+  await fetchList(followUps, { kind: "fresh" }, 1);
+  await fetchList(tasks, { open: true }, 1);
+  await fetchList(notifications, {}, 1);
+  await queryClient.fetchQuery(viewQuery(client, taskSummary, { open: true }));
+  await queryClient.fetchQuery(viewQuery(client, dealSummary, {}));
+}

@@ -1,0 +1,92 @@
+export const deal = {
+  one: "Deal",
+  many: "Deals",
+  new: "New deal",
+  edit: "Edit deal",
+  saved: "Deal saved",
+  convert: "Convert to deal",
+  convertShort: "Convert",
+  converted: "Lead converted to a deal",
+  empty: "No deals at this stage – add one",
+  none: "No deals yet",
+  invitation: "Choose a deal to see it here",
+  search: "Search deals",
+  searchHint: "Deal name",
+  pipeline: "Pipeline",
+  openCount_one: "{{count}} open deal",
+  openCount_other: "{{count}} open deals",
+  expected: "{{percent}}% · {{amount}} expected",
+  noDate: "No close date",
+  fields: {
+    name: "Name",
+    account_id: "Account",
+    lead_id: "Lead",
+    stage: "Stage",
+    amount: "Amount",
+    probability: "Probability",
+    expected_value: "Expected value",
+    expected_close: "Expected close",
+    owner_id: "Owner",
+    closed_at: "Closed",
+  },
+  choices: {
+    stage: {
+      prospect: "Prospect",
+      proposal: "Proposal",
+      negotiation: "Negotiation",
+      won: "Won",
+      lost: "Lost",
+    },
+  },
+  problems: {
+    name: { required: "Enter a name" },
+    amount: {
+      invalid: "Enter an amount in figures",
+      out_of_range: "Enter an amount of 0 or more, with 12 digits at most",
+    },
+    probability: {
+      required: "Enter 0 to 100",
+      invalid: "Enter 0 to 100",
+      out_of_range: "Enter 0 to 100",
+    },
+  },
+};
+
+const reachFields = { phone: "Phone", email: "Email", whatsapp: "WhatsApp" };
+
+export const account = {
+  one: "Account",
+  many: "Accounts",
+  new: "New account",
+  edit: "Edit account",
+  saved: "Account saved",
+  empty: "No accounts yet – add your first",
+  invitation: "Choose an account to see it here",
+  search: "Search accounts",
+  searchHint: "Name, phone or email",
+  choose: "Choose or add an account",
+  pickerHint: "Search, or type a new name",
+  createNamed: "Add “{{name}}”",
+  fields: { name: "Name", ...reachFields, address: "Address" },
+  problems: { name: { required: "Enter a name" } },
+};
+
+export const contact = {
+  one: "Contact",
+  many: "Contacts",
+  new: "New contact",
+  edit: "Edit contact",
+  saved: "Contact saved",
+  empty: "No contacts yet – add your first",
+  none: "No contacts yet",
+  invitation: "Choose a contact to see them here",
+  search: "Search contacts",
+  searchHint: "Name, phone or email",
+  fields: {
+    full_name: "Full name",
+    designation: "Designation",
+    account_id: "Account",
+    ...reachFields,
+  },
+  problems: { full_name: { required: "Enter a name" } },
+};

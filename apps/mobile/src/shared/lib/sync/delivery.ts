@@ -1,0 +1,89 @@
+import { Refusal } from "@placecard/domain";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { ApiAnswer, ApiClient } from "../api/api-client";
+import type { Cabinet } from "../device/device";
+import type { OutboxEntry } from "./entry";
+import type { Outbox } from "./outbox";
+import type { OwnVersions } from "./own-versions";
+
+/** The file that is on its way, and how much of it has gone, from 0 to 1. */
+export type Uploading = { key: string | null; share: number };
+
+export type Delivery = {
+  /** Takes one entry to the server. Throws when it should be tried again. */
+  deliver(entry: OutboxEntry): Promise<void>;
+  uploading: StoreApi<Uploading>;
+};
+
+type Options = {
+  outbox: Outbox;
+  client: ApiClient;
+  cabinet: Cabinet;
+  ownVersions: OwnVersions;
+  /** Runs before the entry leaves the outbox, so that its record is never missing from the screen. */
+  onAccepted(entry: OutboxEntry, answer: ApiAnswer): Promise<void>;
+  onRefused(entry: OutboxEntry, refusal: Refusal): Promise<void>;
+  stopped: AbortSignal;
+};
+
+/** Sending it again unchanged cannot help. An ended session and a busy server pass by themselves. */
+function isFinal(error: unknown): error is Refusal {
+  return error instanceof Refusal && ![401, 429, 500, 503].includes(error.status);
+}
+
+export function createDelivery({
+  outbox,
+  client,
+  cabinet,
+  ownVersions,
+  onAccepted,
+  onRefused,
+  stopped,
+}: Options): Delivery {
+  const uploading = createStore<Uploading>(() => ({ key: null, share: 0 }));
+
+  async function send({
+    key,
+    request,
+    subject,
+    base,
+    savedAt,
+    fileType,
+  }: OutboxEntry): Promise<ApiAnswer> {
+    const common = { ...request, idempotencyKey: key, signal: stopped };
+    if (!fileType) {
+      const updated_at = base && (await ownVersions.advance(subject.id, base));
+      return client.send({ ...common, body: { ...request.body, updated_at, saved_at: savedAt } });
+    }
+
+    const file = await cabinet.formPart(subject.id, fileType);
+    if (!file) throw new Refusal("unreadable", "The file is no longer on this device");
+    const body = new FormData();
+    for (const [name, value] of Object.entries(request.body ?? {}))
+      body.append(name, String(value));
+    body.append("file", file);
+    const onProgress = (share: number): void => uploading.setState({ key, share });
+    return client
+      .send({ ...common, body, onProgress })
+      .finally(() => uploading.setState({ key: null }));
+  }
+
+  async function deliver(entry: OutboxEntry): Promise<void> {
+    try {
+      const answer = await send(entry);
+      // After a kill anywhere below, the entry is sent again and gets the same answer.
+      await ownVersions.note(entry, answer.touched);
+      await onAccepted(entry, answer);
+      await outbox.remove([entry.key]);
+    } catch (error) {
+      if (!isFinal(error)) throw error;
+      // A notification that is gone has nothing left to mark, and nobody typed anything.
+      if (entry.action === "read") return outbox.remove([entry.key]);
+      await onRefused(entry, error);
+      await outbox.setRefusal(entry.key, error.toJSON());
+    }
+  }
+
+  return { deliver, uploading };
+}
