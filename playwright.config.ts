@@ -16,6 +16,8 @@ export default defineConfig({
   use: {
     launchOptions: chromiumOptions(),
     actionTimeout: 20_000,
+    // A service worker hides requests from `page.route`. The tests that need it allow it.
+    serviceWorkers: "block",
     locale: "en-GB",
     timezoneId: "Asia/Kolkata",
     screenshot: "only-on-failure",

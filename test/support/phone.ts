@@ -29,6 +29,7 @@ export class Phone {
     },
     siblings: { exclusively: (_name, work) => work(), onChange: () => () => {} },
     vault: { read: async () => this.secret, keep: async (token) => void (this.secret = token) },
+    cabinet: { forgetDownloads: async () => {} },
     newId: randomUUID,
   };
 
@@ -37,11 +38,11 @@ export class Phone {
   }
 
   /** Opens the app, killing it first if it runs. */
-  async start() {
+  async start(device = this.device) {
     this.session?.stop();
     this.session = startSession({
       connect: this.network.connect,
-      device: this.device,
+      device,
       fixedAddress: "https://crm.example.com",
     });
     await new Promise((resolve) =>
@@ -53,12 +54,15 @@ export class Phone {
     return this.session.signIn({ email, password: PASSWORD, remember_me });
   }
 
-  /** Fetches a list's first page, as its screen would. */
-  async open(kind, filters = {}) {
+  /** Fetches a list, as its screen would. */
+  async open(kind, filters = {}, pages = 1) {
     const { queryClient, client } = this.workspace;
-    return (
-      await queryClient.fetchInfiniteQuery({ ...listQuery(client, kind, filters), staleTime: 0 })
-    ).pages[0].items;
+    const data = await queryClient.fetchInfiniteQuery({
+      ...listQuery(client, kind, filters),
+      staleTime: 0,
+      pages,
+    });
+    return data.pages.flatMap(({ items }) => items);
   }
 
   /** Ends every fault and sends what waits. */

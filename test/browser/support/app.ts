@@ -31,6 +31,18 @@ export function appOn(page: Page) {
     async fill(values: Record<string, string>) {
       for (const [label, value] of Object.entries(values)) await app.field(label).fill(value);
     },
+    async pickDay(field: string, day: number) {
+      await app.press(new RegExp(`^${field}:`), String(day));
+      await expect(app.sheet).toBeHidden();
+    },
+    async attach(source: string, files: Record<string, Buffer>) {
+      const chooser = page.waitForEvent("filechooser");
+      await app.press("Attach", new RegExp(`^${source}`));
+      const mimeType = source === "Files" ? "application/octet-stream" : "image/jpeg";
+      await (
+        await chooser
+      ).setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType })));
+    },
     async enterCredentials(email: string, password = PASSWORD, remember = true) {
       await app.fill({ Email: email, Password: password });
       await app.toggle("Remember me").setChecked(remember);

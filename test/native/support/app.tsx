@@ -30,7 +30,7 @@ export async function type(label: string, text: string) {
 export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** A new phone with the app on it, and an empty hotel on the stand-in. It is nine in the morning. */
-export async function installApp() {
+export async function installApp(more = {}) {
   await AsyncStorage.clear();
   secrets.clear();
   jest.useFakeTimers({ now: new Date().setHours(9, 0, 0, 0) });
@@ -39,7 +39,7 @@ export async function installApp() {
   const network = new Network(standIn.send);
   const hotel = await openHotel(standIn.backend);
   const mei = await hotel.hire("Mei Chow");
-  const services = { connect: network.connect };
+  const services = { connect: network.connect, ...more };
 
   async function open() {
     const now = Date.now();
@@ -56,8 +56,9 @@ export async function installApp() {
     network,
     hotel,
     mei,
-    async restart() {
+    async restart(whileClosed = () => {}) {
       screen.unmount();
+      whileClosed();
       await open();
     },
     async setSignal(isConnected: boolean) {

@@ -63,3 +63,89 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 // The bottom sheet looks for native views, which the test renderer does not have.
 const warn = console.warn;
 console.warn = (...parts) => String(parts[0]).includes("scrollable node handle") || warn(...parts);
+
+jest.mock("expo-notifications", () => {
+  const tray = [];
+  const listeners = new Set();
+  let lastTap = null;
+  return {
+    tray,
+    tapAlert(content) {
+      lastTap = { notification: { request: { content } } };
+      listeners.forEach((listener) => listener(lastTap));
+    },
+    AndroidImportance: { HIGH: 6 },
+    setNotificationHandler() {},
+    setNotificationChannelAsync: jest.fn(async () => {}),
+    getPermissionsAsync: async () => ({ granted: true }),
+    scheduleNotificationAsync: async ({ content }) => tray.push(content),
+    dismissAllNotificationsAsync: async () => tray.splice(0),
+    cancelAllScheduledNotificationsAsync: async () => {},
+    getLastNotificationResponse: () => lastTap,
+    clearLastNotificationResponse: () => (lastTap = null),
+    addNotificationResponseReceivedListener(listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+  };
+});
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+
+jest.mock("expo-image-picker", () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
+
+// Files are only their sizes here.
+jest.mock("expo-file-system", () => {
+  const disk = new Map();
+  class File {
+    parentDirectory = { create() {} };
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join("/");
+    }
+    get exists() {
+      return disk.has(this.uri);
+    }
+    get size() {
+      return disk.get(this.uri);
+    }
+    copy = async (to) => disk.set(to.uri, this.size);
+    write = (bytes) => disk.set(this.uri, bytes.length);
+    delete = () => disk.delete(this.uri);
+  }
+  return {
+    disk,
+    File,
+    Directory: File,
+    Paths: { document: "file:///documents", cache: "file:///cache" },
+  };
+});
+
+// Every picture is 8,000 by 6,000, and a scaled one has as many bytes as it is wide.
+jest.mock("expo-image-manipulator", () => {
+  const picture = ({ width }) => ({
+    resize: picture,
+    renderAsync: async () => ({
+      width,
+      height: width * 0.75,
+      async saveAsync() {
+        jest.requireMock("expo-file-system").disk.set("file:///cache/scaled.jpg", width);
+        return { uri: "file:///cache/scaled.jpg" };
+      },
+    }),
+  });
+  return { ImageManipulator: { manipulate: () => picture({ width: 8000 }) }, SaveFormat: {} };
+});
+
+// A phone's FormData takes a file by its address.
+globalThis.FormData = class extends Map {
+  append(name, value) {
+    this.set(
+      name,
+      value.uri ? { size: jest.requireMock("expo-file-system").disk.get(value.uri) } : value,
+    );
+  }
+};

@@ -1,0 +1,130 @@
+import { pdf, picture } from "../support/files";
+import { appOn } from "./support/app";
+import { expect, test } from "./support/fixtures";
+
+test("check 6: a task due before it starts is not saved @both", async ({ app, mei, page }) => {
+  await app.signIn(mei, { tab: "Tasks" });
+  await app.press("New task");
+  await app.fill({ Title: "Floor plan" });
+  await app.pickDay("Start date", 10);
+  await app.pickDay("Due date", 9);
+  await app.press("Save");
+  await expect(page.getByRole("alert")).toHaveText(
+    "The due date must be on or after the start date",
+  );
+  await expect(page.getByRole("alert")).toBeInViewport();
+
+  await app.pickDay("Due date", 11);
+  await page.getByRole("combobox", { name: "Priority" }).selectOption("Urgent");
+  await app.press("Save");
+  await expect(app.row("Floor plan")).toContainText("Urgent");
+  await expect
+    .poll(() => mei.list("/tasks"))
+    .toMatchObject([{ due_date: expect.stringMatching(/-11$/) }]);
+});
+
+test("check 7: closing today's task moves it from open to closed on the dashboard @both", async ({
+  app,
+  mei,
+  page,
+}) => {
+  await mei.create("/tasks", { title: "Floor plan" });
+  await app.signIn(mei, { tab: "Dashboard" });
+  await expect(app.button("Today: 1 open, 0 closed, 1 total")).toBeVisible();
+
+  await page.getByRole("checkbox", { name: "Close Floor plan" }).click();
+
+  await app.press("Today: 0 open, 1 closed, 1 total");
+  await expect(app.row("Floor plan")).toContainText("Closed");
+  await expect.poll(() => mei.read("/dashboard")).toMatchObject({ today: { open: 0, closed: 1 } });
+});
+
+test("check 8: a 12 MB PDF is refused, and a camera photo uploads with its thumbnail @both", async ({
+  app,
+  mei,
+  page,
+}) => {
+  await mei.create("/tasks", { title: "Floor plan" });
+  await app.signIn(mei, { tab: "Tasks" });
+  await app.row("Floor plan").click();
+
+  await app.attach("Files", { "big.pdf": pdf(12 * 1024 * 1024), "floor #3.pdf": pdf() });
+  await expect(app.text("big.pdf: This file is larger than 10 MB")).toBeVisible();
+  await app.attach("Camera", { "image.jpg": await picture(3000, 1000).jpeg().toBuffer() });
+  await expect
+    .poll(() => mei.list("/attachments"))
+    .toMatchObject([{ file_name: "floor #3.pdf" }, { has_thumbnail: true }]);
+  await expect(app.row("photo-").locator("img")).toHaveJSProperty("naturalWidth", 400);
+
+  await app.row("photo-").click();
+  await expect(page.getByRole("img", { name: /^photo-/ }).last()).toHaveJSProperty(
+    "naturalWidth",
+    2560,
+  );
+  await app.press("Next");
+  const download = page.waitForEvent("download");
+  await app.press("Open");
+  expect((await download).suggestedFilename()).toBe("floor #3.pdf");
+  await app.press("Remove");
+  await expect(app.text("1 of 10")).toBeVisible();
+  await expect.poll(() => mei.list("/attachments")).toHaveLength(1);
+});
+
+test("check 11: an assignment reaches the colleague's open app, and opens the task @both", async ({
+  app,
+  mei,
+  hotel,
+  browser,
+  page,
+}) => {
+  const manager = appOn(await browser.newPage());
+  const listening = page.waitForRequest("**/news?since=*");
+  await app.signIn(mei, { tab: "Dashboard" });
+  await listening;
+  await manager.signIn(await hotel.addAccount("Nadia Haddad", "manager"), { tab: "Tasks" });
+  await manager.press("New task");
+  await manager.fill({ Title: "Order linen" });
+  await manager.press(/^Assignees:/);
+  await manager.page.getByRole("checkbox", { name: /^Mei/ }).click();
+  await manager.press("Done", "Save");
+
+  await expect(page.getByRole("status")).toContainText("Nadia assigned you this task");
+  await app.press("Notifications, 1 unread");
+  await app.row("Order linen").click();
+  await expect(app.heading("Order linen")).toBeVisible();
+  await expect.poll(() => mei.list("/notifications")).toMatchObject([{ read: true }]);
+  await manager.page.close();
+});
+
+for (const timezoneId of ["America/Los_Angeles", "Pacific/Auckland"]) {
+  test.describe(`in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test("a task's date is the same day", async ({ app, mei }) => {
+      await mei.create("/tasks", { title: "Floor plan", due_date: "2099-03-10" });
+      await app.signIn(mei, { tab: "Tasks" });
+      await expect(app.row("Floor plan")).toContainText("Tue 10 Mar 2099");
+    });
+  });
+}
+
+test("a new organization shows zeros, and an invitation on every list", async ({ app, mei }) => {
+  await app.signIn(mei, { tab: "Dashboard" });
+  await expect(app.button(/: 0 open, 0 closed, 0 total$/)).toHaveCount(2);
+  for (const tab of ["Leads", "Follow-ups", "Tasks"]) {
+    await app.tab(tab).click();
+    await expect(app.text(new RegExp(`^No .*${tab.toLowerCase()}.* – `))).toBeVisible();
+  }
+  for (const list of ["Deals", "Accounts", "Contacts", "Notifications"]) {
+    await app.openFromMore(list);
+    await expect(app.text(/^No.* – /)).toBeVisible();
+    await app.press("Go back");
+  }
+
+  await app.openFromMore("Settings");
+  await app.toggle("Updates to my work").click();
+  await expect
+    .poll(() => mei.read("/preferences"))
+    .toMatchObject({ notify_updates: false, remember_me: true });
+  await expect(app.toggle("Updates to my work")).not.toBeChecked();
+});
