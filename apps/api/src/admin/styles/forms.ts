@@ -2,9 +2,10 @@ export const formStyles = `
 .form { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; }
 .form:not(.wide) { max-width: 560px; }
 .field { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 6px; min-width: 0; border: 0; }
-.fields { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 22rem), 1fr)); gap: 16px 32px; }
+.fields { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 21rem), 1fr)); gap: 16px 32px; }
 .field > label, .field > legend { font: var(--label-type); }
 .field > legend { margin-bottom: 6px; }
+.refusal:focus { outline: none; }
 .problem { display: flex; gap: 6px; color: var(--bad); font: var(--note-type); }
 .problem svg { width: 14px; height: 1.125rem; }
 

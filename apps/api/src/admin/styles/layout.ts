@@ -11,7 +11,7 @@ export const layoutStyles = `
 .rail nav a:active { background: var(--well); }
 .rail nav a[aria-current] { color: var(--accent); }
 .rail nav a[aria-current] .icon { background: var(--tint); }
-.account .note { display: none; }
+@media not all and (min-width: 48rem) { .rail .note, .account .icon { display: none; } }
 
 main { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 24px; padding: 0 20px 48px; }
 main > header { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; min-height: 68px; margin: 0 -20px; padding: 12px 20px; border-bottom: 1px solid var(--rule); }
@@ -23,7 +23,7 @@ main > :not(header) { max-width: 1040px; }
 
 section, .stack { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 12px; }
 .stack { gap: 32px; }
-.columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 22rem), 1fr)); align-items: start; gap: 32px 48px; }
+.columns { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 20rem), 1fr)); align-items: start; gap: 32px 48px; }
 .actions { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
 
 main.public { max-width: 440px; margin: 0 auto; padding-top: clamp(32px, 14vh, 140px); }
@@ -41,7 +41,7 @@ main.public .form > .button.main { width: 100%; }
   .rail nav a[aria-current] { background: var(--tint); }
   .rail nav a[aria-current] .icon { background: none; }
   .account { display: grid; gap: 8px; }
-  .account .note { display: block; text-align: center; }
+  .account .note { text-align: center; }
   .shell main { padding: 0 32px 48px; }
   .shell main > header { margin: 0 -32px; padding: 12px max(32px, 100% - 1008px) 12px 32px; }
 }

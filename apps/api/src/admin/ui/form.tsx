@@ -25,7 +25,12 @@ export const Form: FC<FormProps> = ({ action, state = blank, withFile, wide, chi
     enctype={withFile ? "multipart/form-data" : undefined}
     novalidate
   >
-    {state.message && <Notice tone="bad">{state.message}</Notice>}
+    {state.message && (
+      // The focus scrolls to it, for a form far down its page.
+      <div class="refusal" tabindex={-1} autofocus>
+        <Notice tone="bad">{state.message}</Notice>
+      </div>
+    )}
     <FormContext.Provider value={state}>{children}</FormContext.Provider>
   </form>
 );
