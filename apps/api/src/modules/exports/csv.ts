@@ -4,8 +4,9 @@ import { stringify } from "csv-stringify/sync";
 // own guarded form, so text that already had the apostrophe gets another and comes back as it was.
 const FORMULA = String.raw`'*[=+\-@＝＋－＠]`;
 const NUMBER_OR_DATE = String.raw`'*[\d(.][\d .,:/()%-]*(?:[eE][+-]?\d+)?$`;
-// Where lists are parted by semicolons, a spreadsheet starts new cells inside ours.
-const INNER_FORMULA = String.raw`'*"*(?:[=@]|[+-]\S)`;
+// Where lists are parted by semicolons, a spreadsheet starts new cells inside ours. A bullet
+// ("- 200 guests") is spared as long as it could call nothing.
+const INNER_FORMULA = String.raw`'*"*(?:[=@]|[+-](?:\S|[^;\t\r\n(|]*[(|]))`;
 
 const places = (mark: string): RegExp =>
   new RegExp(

@@ -36,6 +36,8 @@ export async function receiveDraft(
   { database, files }: Services,
   actor: Actor,
   request: Request,
+  /** Is told the chosen kind, so that a refused form can show it again. */
+  typed: { kind?: string },
 ): Promise<string> {
   const id = crypto.randomUUID();
   const name = storedName(id);
@@ -45,9 +47,10 @@ export async function receiveDraft(
     maxBytes: importLimits.bytes,
     tooLarge,
   });
+  typed.kind = upload.fields.get("kind");
   try {
     if (upload.bytes === 0) throw invalid({ file: upload.fileName ? "empty_file" : "required" });
-    const kind = parseOrRefuse(z.enum(importKindNames), upload.fields.get("kind"), "kind");
+    const kind = parseOrRefuse(z.enum(importKindNames), typed.kind, "kind");
     const file_name = upload.fileName
       .replace(/\p{Cc}/gu, "")
       .slice(-limits.shortText)

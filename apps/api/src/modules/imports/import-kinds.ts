@@ -79,19 +79,22 @@ function reach(row: MappedRow, { organization }: Setting): Values {
   };
 }
 
+/** Other products have values that we lack. The lead is worth having, so the word goes in its notes. */
+function choice<Value extends string>(
+  row: MappedRow,
+  target: Target,
+  wordings: Wordings<Value>,
+  notes: string[],
+): Value | undefined {
+  const cell = row.value(target);
+  const value = cell === undefined ? undefined : readChoice(cell, wordings);
+  if (cell && !value) notes.push(`${targetLabels[target]}: ${cell}`);
+  return value;
+}
+
 function leadValues(row: MappedRow, setting: Setting): Values {
   const { organization, options } = setting;
   const notes = row.all("notes");
-  // Other products have values that we lack. The lead is worth having, and the word is kept.
-  function choice<Value extends string>(
-    target: Target,
-    wordings: Wordings<Value>,
-  ): Value | undefined {
-    const cell = row.value(target);
-    const value = cell === undefined ? undefined : readChoice(cell, wordings);
-    if (cell && !value) notes.push(`${targetLabels[target]}: ${cell}`);
-    return value;
-  }
   const { first, last } = personName(row);
   const category = row.text("category");
   return {
@@ -103,10 +106,10 @@ function leadValues(row: MappedRow, setting: Setting): Values {
     company_name: row.text("company_name"),
     company_address: row.address(),
     industry: row.text("industry"),
-    source: choice("source", sourceWordings) ?? options.source,
+    source: choice(row, "source", sourceWordings, notes) ?? options.source,
     category: category ? setting.category(category) : options.category,
-    rating: choice("rating", ratingWordings) ?? options.rating,
-    status: choice("status", statusWordings),
+    rating: choice(row, "rating", ratingWordings, notes) ?? options.rating,
+    status: choice(row, "status", statusWordings, notes),
     reference_name: row.text("reference_name"),
     reference_phone: bestPhone(
       row.phones("reference_phone"),
@@ -134,7 +137,7 @@ function dealValues(row: MappedRow, setting: Setting): Values {
   const { organization, survey, currencySigns } = setting;
   const [amount, currency, probability, close] = (
     ["amount", "currency", "probability", "expected_close"] as const
-  ).map(row.value);
+  ).map((target) => row.value(target));
   if (
     currency &&
     !fold(currency)

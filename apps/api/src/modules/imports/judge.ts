@@ -15,9 +15,9 @@ import {
 } from "@placecard/domain";
 
 import { readChoice, yesOrNo } from "./cells/choices";
-import { signsOf } from "./cells/numbers";
+import { requireCurrency, signsOf } from "./cells/numbers";
 import { quoted, RowProblem } from "./cells/row-problem";
-import { rowMapper } from "./columns/mapped-row";
+import { MappedRow } from "./columns/mapped-row";
 import type { Setting } from "./import-kinds";
 import { findAccountIds, findColleagueIds, findLeadIds, findStored } from "./known.queries";
 import type { Plan } from "./plan";
@@ -59,6 +59,7 @@ async function settingFor(
   const colleagues = await findColleagueIds(queries);
   if (options.owner && !colleagues.has(options.owner))
     throw new ChoiceNeeded("owner", "The owner must be an active member of the team.");
+  requireCurrency(layout.headers[mapping.indexOf("amount")] ?? "", organization.currency);
   const leadIds = mapping.includes("lead") ? await findLeadIds(queries) : undefined;
   const categories = new Map(organization.categories.map((name) => [fold(name), name]));
   return {
@@ -84,7 +85,7 @@ export async function openJudge(
 ): Promise<(cells: string[]) => Verdict> {
   const { kind, layout, mapping, options } = plan;
   const setting = await settingFor(queries, organization, plan);
-  const mapRow = rowMapper(layout.headers, mapping, layout.isExport);
+  const row = new MappedRow(layout.headers, mapping, layout.isExport);
   const accountIds = mapping.includes("account") ? await findAccountIds(queries) : undefined;
 
   // An archived record stands in the way of no live one, so an undone import can be made again.
@@ -128,7 +129,7 @@ export async function openJudge(
 
   function decide(cells: string[]): Verdict {
     if (!layout.sheet.name) requireWhole(cells, layout);
-    const row = mapRow(cells);
+    row.cells = cells;
     const values = kind.values(row, setting);
     const archived = row.value("archived");
     values.archived = archived !== undefined && readChoice(archived, yesOrNo) === "yes";

@@ -20,7 +20,7 @@ export type JudgedRow = SheetRow & Verdict & { row: number };
 /** Hears of each batch of rows, with the counts so far. */
 export type Listener = (rows: JudgedRow[], counts: Counts) => void | Promise<void>;
 
-const BATCH_ROWS = 1000;
+const BATCH_ROWS = 500;
 /** A few milliseconds of work, after which requests that are waiting get their turn. */
 const ROWS_PER_TURN = 50;
 

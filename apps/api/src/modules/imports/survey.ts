@@ -25,6 +25,7 @@ export type Survey = {
 
 const LONGEST_FOOTER = 10;
 const FOOTER_WORDS = /©|copyright|confidential|(generated|exported|printed) (by|on|at|from)/i;
+const UNIT = /^([\p{Sc}%-]?|\(.{1,20}\)|\[.{1,20}\]|[dmy]+([-/.][dmy]+){2})$/iu;
 const TOTAL = /^((grand |sub)?total[es]?|sum|summe|gesamt|totaal|итого|合計|合计)\s*(:|\(.*\))?$/i;
 
 /** Finds which of two ways of writing a column uses, from the cells that allow only one. */
@@ -71,11 +72,13 @@ function amountAs(cell: string, mark: DecimalMark): string | null {
 function isTotal({ cells }: SheetRow, mapping: Mapping): boolean {
   if (!cells.some((cell) => TOTAL.test(cell))) return false;
   const filled = cells.filter(Boolean);
-  const words = filled.filter((cell) => /\p{L}{4}|@/u.test(cell) && !TOTAL.test(cell));
+  const words = cells.filter(
+    (cell, at) => mapping[at] !== "amount" && /\p{L}{2}|\p{Lo}/u.test(cell),
+  );
   const hasPhone = /^[+0(]\S*./.test(cells[mapping.indexOf("phone")] ?? "");
   const mayBeAccount =
     filled.length === 1 && mapping.includes("name") && !mapping.includes("amount");
-  return words.length === 0 && !hasPhone && !mayBeAccount;
+  return words.length <= 1 && !hasPhone && !mayBeAccount;
 }
 
 /** Reads the file through, so that a limit or a doubt stops the import before any row is stored. */
@@ -98,7 +101,8 @@ export async function surveyFile(
     lastLine = line;
     const isHeader = headers.every((header, index) => header === (cells[index] ?? ""));
     const isFence = cells.length === 1 && cells[0] === "```";
-    if (isHeader || isFence || (!isExport && isTotal(row, mapping))) {
+    const isUnits = line === headerLine + 1 && !isExport && cells.every((cell) => UNIT.test(cell));
+    if (isHeader || isFence || isUnits || (!isExport && isTotal(row, mapping))) {
       leftOut.add(line);
       continue;
     }
@@ -147,5 +151,5 @@ export function leftOutNote({ leftOut }: Survey): string | undefined {
   if (leftOut.size === 0) return undefined;
   const lines = [...leftOut].sort((a, b) => a - b);
   const more = lines.length > 20 ? ` and ${lines.length - 20} more` : "";
-  return `Left out as a repeated header, a total or a footer: row ${lines.slice(0, 20).join(", ")}${more}.`;
+  return `Left out as a second header, a total or a footer: row ${lines.slice(0, 20).join(", ")}${more}.`;
 }

@@ -1,17 +1,13 @@
 import type { FC } from "hono/jsx";
 
-import { type Mapping, targetLabels } from "../../../modules/imports/columns/targets";
+import { targetLabels } from "../../../modules/imports/columns/targets";
 import type { ImportKind } from "../../../modules/imports/import-kinds";
 import type { Layout } from "../../../modules/imports/layout";
 import { Group, SelectField } from "../../ui";
 import { columnField } from "./choices";
 
 /** An address book's export has dozens of empty columns, which are folded away. */
-export const ColumnFields: FC<{ kind: ImportKind; layout: Layout; mapping: Mapping }> = ({
-  kind,
-  layout,
-  mapping,
-}) => {
+export const ColumnFields: FC<{ kind: ImportKind; layout: Layout }> = ({ kind, layout }) => {
   const options = [
     { value: "", label: "Leave out" },
     ...Object.entries(targetLabels)
@@ -22,7 +18,7 @@ export const ColumnFields: FC<{ kind: ImportKind; layout: Layout; mapping: Mappi
     const example = layout.sample.find((cells) => cells[index])?.[index]?.slice(0, 100);
     const label = header.slice(0, 100) || `Column ${index + 1}`;
     return {
-      inView: Boolean(example ?? mapping[index]),
+      inView: example !== undefined,
       field: (
         <SelectField
           name={columnField(index)}

@@ -93,7 +93,7 @@ export const DraftPage: FC<DraftProps> = ({ draft, preview, team, categories, re
       <Form action={address} state={state} wide>
         <ReadingFields draft={draft} preview={preview} />
         {trial && <TrialView kind={draft.kind} trial={trial} />}
-        {layout && <ColumnFields kind={kind} layout={layout} mapping={mapping} />}
+        {layout && <ColumnFields kind={kind} layout={layout} />}
         {layout && kind.headers.owner && (
           <Group title="Missing values" note="For rows that do not give their own.">
             <div class="field-grid">

@@ -20,7 +20,7 @@ import { ImportsPage } from "./imports.page";
 import { OutcomePage, UndoPage } from "./outcome.page";
 import { importAddress } from "./wording";
 
-const blank: FormState = { values: { kind: "leads" } };
+const blankForm = (): FormState => ({ values: { kind: "leads" } });
 
 function named(c: ConsoleContext): Promise<Import> {
   return c.var.inOrganization((queries) => requireImport(queries, pathId(c)));
@@ -51,19 +51,15 @@ export function importPages(services: Services): Hono<ConsoleEnv> {
       await recoverCutShort(services, c.var.organization.id);
       await next();
     })
-    .get("/", (c) => showImports(c, blank))
-    .post("/", (c) =>
-      orShowAgain(
-        c,
-        blank.values,
-        async () =>
-          c.redirect(
-            importAddress(await receiveDraft(services, c.var.administrator, c.req.raw)),
-            303,
-          ),
-        (form) => showImports(c, form),
-      ),
-    )
+    .get("/", (c) => showImports(c, blankForm()))
+    .post("/", (c) => {
+      const { values } = blankForm();
+      const receive = async (): Promise<Response> => {
+        const id = await receiveDraft(services, c.var.administrator, c.req.raw, values);
+        return c.redirect(importAddress(id), 303);
+      };
+      return orShowAgain(c, values, receive, (form) => showImports(c, form));
+    })
     .get("/:id", (c) => showImport(c))
     .post("/:id", (c) =>
       submit(

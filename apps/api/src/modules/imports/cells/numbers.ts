@@ -1,4 +1,4 @@
-import { plainCharacters, readAmount, toMoney } from "@placecard/domain";
+import { plainCharacters, readAmount, Refusal, toMoney } from "@placecard/domain";
 
 import { quoted, RowProblem } from "./row-problem";
 
@@ -22,6 +22,16 @@ export function signsOf(currency: string): string[] {
       .flatMap(({ type, value }) => (type === "currency" ? value : [])),
   );
   return [currency, ...signs, ...(TYPED_SIGNS[currency] ?? [])].map((sign) => sign.toLowerCase());
+}
+
+/** Refuses a header such as "Amount (USD)" in a hotel that counts in another currency. */
+export function requireCurrency(header: string, currency: string): void {
+  const [named] = /(?<=[ ([_])[A-Z]{3}(?=[)\]]?$)/.exec(header) ?? [];
+  if (named && named !== currency && Intl.supportedValuesOf("currency").includes(named))
+    throw new Refusal(
+      "invalid",
+      `The amounts are in ${named}, but deals are kept in ${currency}. Convert them first.`,
+    );
 }
 
 /** Parts "Rs. 1,500/-" into its figure and what stands around it. */

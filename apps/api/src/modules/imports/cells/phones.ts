@@ -9,8 +9,8 @@ export type PhoneUse = (typeof phoneUses)[number];
 
 export type PhoneCell = { text: string; use: PhoneUse; dialCode?: string };
 
-const typeOf = (stored: string | null): string | undefined =>
-  stored ? parsePhoneNumberFromString(stored)?.getType() : undefined;
+const typeOf = (stored: string): string | undefined =>
+  parsePhoneNumberFromString(stored)?.getType();
 
 /** A number that a spreadsheet wrote with an exponent is whole only if every digit is still there. */
 function withoutExponent(text: string): string {
@@ -34,8 +34,11 @@ function readNumber(typed: string, region: Region, dialCode = ""): string | null
   const spellings = code && !/^(\+|00)/.test(text) ? [`+${code} ${text}`, ...bare] : bare;
   if (spellings.length > 1) {
     for (const spelling of spellings) {
-      const stored = normalizePhone(spelling, region);
-      if (typeOf(stored)) return stored;
+      const phone = parsePhoneNumberFromString(spelling, {
+        defaultCountry: region,
+        extract: false,
+      });
+      if (phone?.isValid() && !phone.ext) return phone.number;
     }
   }
   return normalizePhone(spellings[0] ?? text, region);
@@ -58,6 +61,11 @@ function numbersIn({ text, dialCode }: PhoneCell, region: Region): string[] {
 /** A mobile beats a landline, a fax is never used, and otherwise the first number wins. */
 export function bestPhone(cells: PhoneCell[], region: Region, label = "Phone"): string | null {
   const filled = cells.filter(({ text, use }) => use !== "fax" && !isBlank(text));
+  // With nothing to choose or mend, the number is read once, by the rules.
+  const [only, another] = filled;
+  if (only && !another && !only.dialCode && /^[+0(][\d ()-]{1,30}$/.test(only.text))
+    return only.text;
+
   for (const use of phoneUses) {
     const numbers = filled
       .filter((cell) => cell.use === use)

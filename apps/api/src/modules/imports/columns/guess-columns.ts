@@ -33,6 +33,7 @@ function fits(column: Column, target: Target, pattern: string): boolean {
 function contradicts(column: Column, target: Target): boolean {
   if (target === "designation")
     return !column.meanings.has("job") && mostly(column, (cell) => HONORIFIC.test(cell));
+  if (target === "dial_code") return mostly(column, looksLikePhone);
   if (target !== "full_name" || column.meanings.has("name")) return false;
   return mostly(column, looksLikePhone) || mostly(column, looksLikeEmail);
 }

@@ -63,9 +63,9 @@ const personName: HeaderPatterns = {
     `full name? ${WHO}`,
     "first last name?",
     "person client? name",
-    "name client?",
+    "name",
     "person client?",
-    "client",
+    "client name?",
     `full name ${WHO} *`,
   ],
 };

@@ -9,9 +9,10 @@ export const vocabulary = {
     jméno primeiro primer pila depan имя الأول पहला פרטי 名字 adı`,
   last: `last surname family lname apellido apellidos famille nachname familienname zuname cognome
     sobrenome apelido achternaam efternamn efternavn etternavn sukunimi nazwisko příjmení soyad
-    soyadı soyisim belakang фамилия прізвище επώνυμο العائلة الأخير उपनाम משפחה นามสกุล 姓 姓氏 성`,
+    soyadı soyisim belakang фамилия прізвище επώνυμο العائلة الأخير उपनाम משפחה นามสกุล 姓 姓氏 성
+    primerapellido apellidopaterno`,
   full: `full completo complet vollständiger volledige lengkap adsoyad adısoyadı họtên họvàtên фио
-    الكامل पूरा מלא 姓名 氏名 성명`,
+    الكامل पूरा מלא 姓名 氏名 성명 displayname nometprénom`,
   person: `contact contacts lead person guest prospect enquirer attendee visitor contacto contato
     contatto kontakt ansprechpartner persona personne persoon gast контакт контактное лицо 联系人`,
   client: `client customer cliente kunde kunden klant müşteri клиент клиента العميل ग्राहक 客户 顧客`,
@@ -78,7 +79,7 @@ export const vocabulary = {
   borrowed: `assistant assistants asst secretary manager managers spouse emergency assistent`,
   /** A column about a value, such as "Email opt out", rather than the value. */
   about: `id ids uuid opt optin optout consent verified valid bounced count score phonetic yomi
-    extension ext url domain weighted created modified updated reason parent display`,
+    extension ext url domain weighted created modified updated reason parent`,
   filler: `the of your what whats is by to for and or s e de del du la le l d da do di der des y et und
     primary main principal associated related original line formatted pipeline sales win electrónico
     électronique электронная эл الإلكتروني 电子 联系`,
