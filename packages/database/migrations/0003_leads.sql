@@ -47,6 +47,9 @@ create table leads (
   reference_phone text,
   notes text,
   assigned_to uuid,
+  event_date date,
+  guests integer check (guests >= 0),
+  guest_rooms integer check (guest_rooms >= 0),
   foreign key (org_id, assigned_to) references profiles
 );
 call complete_record_table('leads');

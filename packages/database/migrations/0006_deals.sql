@@ -35,6 +35,11 @@ create table deals (
   expected_close date,
   closed_at timestamptz(3),
   owner_id uuid not null,
+  category text,
+  event_date date,
+  guests integer check (guests >= 0),
+  guest_rooms integer check (guest_rooms >= 0),
+  lost_reason text check (lost_reason in ('price', 'date_not_free', 'other_venue', 'cancelled', 'no_reply', 'other')),
   foreign key (org_id, account_id) references accounts,
   foreign key (org_id, lead_id) references leads,
   foreign key (org_id, owner_id) references profiles

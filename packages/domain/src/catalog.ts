@@ -4,6 +4,8 @@ import type { View } from "./contract/view";
 import { dashboard } from "./dashboard/dashboard";
 import { deals } from "./deals/deal";
 import { dealSummary } from "./deals/summary";
+import { bookings } from "./diary/booking";
+import { spaces } from "./diary/space";
 import { followUps } from "./follow-ups/follow-up";
 import { followUpSummary } from "./follow-ups/summary";
 import { leads } from "./leads/lead";
@@ -23,6 +25,8 @@ export const kinds: Record<Entity, ListedKind> = {
   deal: deals,
   account: accounts,
   contact: contacts,
+  space: spaces,
+  booking: bookings,
   notification: notifications,
 };
 

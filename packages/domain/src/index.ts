@@ -7,6 +7,7 @@ export * from "./dashboard/dashboard";
 export * from "./deals/conversion";
 export * from "./deals/deal";
 export * from "./deals/summary";
+export * from "./diary";
 export * from "./follow-ups/follow-up";
 export * from "./follow-ups/summary";
 export * from "./leads/lead";

@@ -12,6 +12,7 @@ import { leadTable } from "../modules/leads/leads.service";
 import { serveAttachments } from "./attachments.routes";
 import { serveAuth } from "./auth.routes";
 import { serveDeals } from "./deals.routes";
+import { serveDiary } from "./diary.routes";
 import { serveFollowUps } from "./follow-ups.routes";
 import { serveNotifications } from "./notifications.routes";
 import { servePeople } from "./people.routes";
@@ -42,6 +43,7 @@ export function apiRoutes(services: Services): OpenAPIHono<SessionEnv> {
   serveTasks(router, services);
   serveAttachments(router, services);
   serveDeals(router);
+  serveDiary(router);
   serveRecords(router, accountTable);
   serveRecords(router, contactTable);
   serveNotifications(router, services);

@@ -23,7 +23,15 @@ export const convertLead = endpoint({
 /** What the deal made from a lead starts with. */
 export function dealFromLead(lead: Lead): Partial<DealFields> {
   const name = `${lead.company_name ?? leads.title(lead)} – ${lead.category}`;
-  return { name: name.length > limits.shortText ? leads.title(lead) : name, lead_id: lead.id };
+  const { category, event_date, guests, guest_rooms } = lead;
+  return {
+    name: name.length > limits.shortText ? leads.title(lead) : name,
+    lead_id: lead.id,
+    category,
+    event_date,
+    guests,
+    guest_rooms,
+  };
 }
 
 type Clients = {

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { accounts } from "../accounts/account";
+import { enquiryFields, lostReason } from "../diary/enquiry";
 import { leads } from "../leads/lead";
 import { profiles } from "../people/profile";
 import {
@@ -20,6 +21,7 @@ import {
   money,
   optionalDay,
   optionalInstant,
+  optionalText,
   requiredText,
 } from "../values/schemas";
 import { searchText } from "../values/search";
@@ -48,6 +50,9 @@ const fields = {
   probability: z.int().min(0).max(100),
   expected_close: optionalDay,
   owner_id: id,
+  category: optionalText(limits.shortText),
+  ...enquiryFields,
+  lost_reason: lostReason,
   ...baseFields,
 };
 
@@ -108,6 +113,7 @@ export const deals: RecordKind<Deal, DealFields, DealFilters> = {
       probability,
       expected_value: percentOf(deal.amount, probability),
       closed_at: open ? null : closedAt,
+      lost_reason: deal.stage === "lost" ? deal.lost_reason : null,
     };
   },
   labels({ account_id, lead_id, owner_id }, lookup) {

@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { enquiryFields } from "../diary/enquiry";
 import { profiles } from "../people/profile";
 import {
   baseFields,
@@ -45,6 +46,7 @@ const fields = {
   reference_phone: optionalPhone,
   notes: optionalText(limits.longText),
   assigned_to: id.nullable(),
+  ...enquiryFields,
   ...baseFields,
 };
 

@@ -13,6 +13,8 @@ export type Entity =
   | "deal"
   | "account"
   | "contact"
+  | "space"
+  | "booking"
   | "notification";
 
 export const baseColumns = { id, org_id: id, created_at: instant, updated_at: instant };

@@ -1,0 +1,5 @@
+import { bookingRows } from "./bookings.queries";
+
+export const bookingTable: typeof bookingRows = {
+  ...bookingRows,
+};

@@ -1,0 +1,3 @@
+export * from "./booking";
+export * from "./enquiry";
+export * from "./space";
