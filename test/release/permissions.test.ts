@@ -1,0 +1,33 @@
+import { expect, test } from "vitest";
+
+import { expo } from "../../scripts/expo";
+
+// An Expo library adds its permissions by being installed, so a new one shows up here.
+test("the phone apps declare only permissions that they use, in our own words", async () => {
+  const { stdout } = await expo("apps/mobile", ["config", "--type", "introspect", "--json"]);
+  const { ios, android } = JSON.parse(stdout)._internal.modResults;
+
+  const ours = expect.stringMatching(/^Placecard /);
+  expect(
+    Object.fromEntries(
+      Object.entries(ios.infoPlist).filter(([key]) => key.endsWith("UsageDescription")),
+    ),
+  ).toEqual({
+    NSCameraUsageDescription: ours,
+    NSLocationWhenInUseUsageDescription: ours,
+    NSPhotoLibraryUsageDescription: ours,
+  });
+  expect(
+    android.manifest.manifest["uses-permission"]
+      .filter(({ $ }) => $["tools:node"] !== "remove")
+      .map(({ $ }) => $["android:name"].replace("android.permission.", ""))
+      .sort(),
+  ).toEqual([
+    "ACCESS_COARSE_LOCATION",
+    "ACCESS_FINE_LOCATION",
+    "INTERNET",
+    "READ_EXTERNAL_STORAGE",
+    "VIBRATE",
+    "WRITE_EXTERNAL_STORAGE",
+  ]);
+});
