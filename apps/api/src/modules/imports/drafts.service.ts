@@ -133,7 +133,7 @@ export async function startDraft(services: Services, actor: Actor, draft: Import
 export function recoverCutShort({ database }: Services, orgId: string): Promise<void> {
   return database.inOrganization(orgId, async (queries) => {
     for (const { id } of await findCutShort(queries))
-      await markFailed(queries, id, "The server stopped before the import was finished");
+      await markFailed(queries, id, "It was cut short when the server or its database stopped.");
   });
 }
 

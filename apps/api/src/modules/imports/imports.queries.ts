@@ -1,4 +1,6 @@
-import { empty, join, type Queries, raw, sql } from "@placecard/database";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { join, type Queries, raw, sql } from "@placecard/database";
 import { type RecordKind, recordKinds } from "@placecard/domain";
 
 import { plainTable } from "../exports/exports.queries";
@@ -79,9 +81,9 @@ export function findCutShort(queries: Queries): Promise<{ id: string }[]> {
 
 /** An organization's imports take turns, so that each sees the other's rows as duplicates. */
 export async function waitForOtherImports(queries: Queries): Promise<void> {
-  await queries.rows(
-    sql`select pg_advisory_xact_lock(hashtextextended('import ' || current_org_id(), 0))`,
-  );
+  // Asked again and again, since the wait may be longer than any one statement is given.
+  const turn = sql`select where pg_try_advisory_xact_lock(hashtextextended('import ' || current_org_id(), 0))`;
+  while (!(await queries.first(turn))) await sleep(200);
 }
 
 export async function saveProgress(queries: Queries, id: string, counts: Counts): Promise<void> {
@@ -129,26 +131,30 @@ export async function archiveUntouched(
   { id, stored_at }: Import,
   { kind, ids, now }: { kind: RecordKind; ids: "record_ids" | "account_ids"; now: string },
 ): Promise<number> {
-  const linked = recordKinds.flatMap((other) =>
+  const links = recordKinds.flatMap((other) =>
     Object.entries(other.links ?? {})
       .filter(([, entity]) => entity === kind.entity)
-      .map(
-        ([field]) =>
-          sql`except select ${raw(field)} from ${raw(plainTable(other).name)} where not archived`,
-      ),
+      .map(([field]) => ({ table: raw(plainTable(other).name), field: raw(field) })),
   );
-  const row = await queries.first<{ count: number }>(sql`
-    with archived as (
+  const batches = await queries.rows<{ batch: string }>(sql`
+    select ${raw(ids)}::text as batch from import_batches where import_id = ${id} and ${raw(ids)} <> '{}'`);
+
+  let count = 0;
+  for (const { batch } of batches) {
+    const inUse = links.map(
+      ({ table, field }) =>
+        sql`select ${field} from ${table} where ${field} = any (${batch}::uuid[]) and archived is not true`,
+    );
+    // With `not archived`, the planner would walk the list's index instead of going by id.
+    const archived = await queries.rows(sql`
       update ${raw(plainTable(kind).name)}
       set archived = true, updated_by = null, updated_at = greatest(${now}, updated_at + interval '1 ms')
-      where updated_at = ${stored_at} and archived is not true and id = any (array(
-        select unnest(${raw(ids)}) from import_batches where import_id = ${id}
-        ${linked.length > 0 ? join(linked, " ") : empty}
-      ))
-      returning id
-    )
-    select count(*)::int from archived`);
-  return row?.count ?? 0;
+      where updated_at = ${stored_at} and archived is not true
+        and id = any (array(${join([sql`select unnest(${batch}::uuid[])`, ...inUse], " except ")}))
+      returning id`);
+    count += archived.length;
+  }
+  return count;
 }
 
 export async function markUndone(queries: Queries, id: string, archived: number): Promise<void> {
