@@ -12,13 +12,16 @@ import {
   dashboardWindow,
   dealFromLead,
   deals,
+  eventChanges,
   feedNews,
   fold,
   leads,
   markAllRead,
   markRead,
+  markSeen,
   notFound,
   notifications,
+  onceSeen,
   preferences,
   profiles,
   savePreferences,
@@ -109,6 +112,14 @@ export const routes: Route[] = [
         .map(({ id }) => id),
     ),
   ),
+
+  route(markSeen, (store, { id }, { profile, now }) => {
+    const change = store.get(eventChanges, id);
+    store
+      .table("event_change")
+      .set(id, { ...change, ...onceSeen(change, profile.id), updated_at: now });
+    return store.get(eventChanges, id);
+  }),
 
   route(preferences, ({ feed }, _input, { profile }) => feed.preferencesOf(profile.id)),
   route(savePreferences, ({ feed }, { body: { saved_at, ...chosen } }, { profile }) =>

@@ -11,6 +11,7 @@ create table tasks (
   -- In the row, so that an edit to them has the task's version and conflicts like any other.
   assignee_ids uuid[] not null check (cardinality(assignee_ids) > 0),
   description text,
+  deal_id uuid,
   closed_at timestamptz(3),
   check (due_date >= start_date),
   check ((status = 'closed') = (closed_at is not null))

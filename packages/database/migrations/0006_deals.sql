@@ -40,6 +40,9 @@ create table deals (
   guests integer check (guests >= 0),
   guest_rooms integer check (guest_rooms >= 0),
   lost_reason text check (lost_reason in ('price', 'date_not_free', 'other_venue', 'cancelled', 'no_reply', 'other')),
+  kitchen_notes text,
+  setup_notes text,
+  billing_notes text,
   foreign key (org_id, account_id) references accounts,
   foreign key (org_id, lead_id) references leads,
   foreign key (org_id, owner_id) references profiles

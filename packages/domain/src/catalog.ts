@@ -6,6 +6,7 @@ import { deals } from "./deals/deal";
 import { dealSummary } from "./deals/summary";
 import { bookings } from "./diary/booking";
 import { spaces } from "./diary/space";
+import { eventChanges } from "./events/event-change";
 import { followUps } from "./follow-ups/follow-up";
 import { followUpSummary } from "./follow-ups/summary";
 import { leads } from "./leads/lead";
@@ -27,6 +28,7 @@ export const kinds: Record<Entity, ListedKind> = {
   contact: contacts,
   space: spaces,
   booking: bookings,
+  event_change: eventChanges,
   notification: notifications,
 };
 

@@ -8,6 +8,7 @@ export * from "./deals/conversion";
 export * from "./deals/deal";
 export * from "./deals/summary";
 export * from "./diary";
+export * from "./events";
 export * from "./follow-ups/follow-up";
 export * from "./follow-ups/summary";
 export * from "./leads/lead";

@@ -13,6 +13,7 @@ import { serveAttachments } from "./attachments.routes";
 import { serveAuth } from "./auth.routes";
 import { serveDeals } from "./deals.routes";
 import { serveDiary } from "./diary.routes";
+import { serveEvents } from "./events.routes";
 import { serveFollowUps } from "./follow-ups.routes";
 import { serveNotifications } from "./notifications.routes";
 import { servePeople } from "./people.routes";
@@ -44,6 +45,7 @@ export function apiRoutes(services: Services): OpenAPIHono<SessionEnv> {
   serveAttachments(router, services);
   serveDeals(router);
   serveDiary(router);
+  serveEvents(router);
   serveRecords(router, accountTable);
   serveRecords(router, contactTable);
   serveNotifications(router, services);

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { changesTo, recount, view } from "../contract/view";
+import { eventChanges } from "../events/event-change";
 import { type FollowUpFilters, followUps } from "../follow-ups/follow-up";
 import { applyToList, listFilter } from "../records/list";
 import { type TaskFilters, tasks } from "../tasks/task";
@@ -29,6 +30,8 @@ const answer = z.object({
   follow_ups: z.array(followUps.record),
   /** How many of the caller's are overdue, also beyond those that the lists hold. */
   overdue: z.int(),
+  /** The changes to events that the caller has yet to confirm, newest first. */
+  event_changes: z.array(eventChanges.record),
 });
 
 export type DashboardWindow = z.infer<typeof window>;
@@ -86,7 +89,7 @@ export const dashboard = view({
   summary: "Count today's and this month's tasks, and list what the caller has to do",
   query: window.partial(),
   answer,
-  reads: ["task", "follow_up"],
+  reads: ["task", "follow_up", "event_change"],
   empty: {
     date: "",
     from: "",
@@ -97,8 +100,12 @@ export const dashboard = view({
     tasks: [],
     follow_ups: [],
     overdue: 0,
+    event_changes: [],
   },
-  holds: (shown, entity) => (entity === "task" ? shown.tasks : shown.follow_ups),
+  holds(shown, entity) {
+    if (entity === "event_change") return shown.event_changes;
+    return entity === "task" ? shown.tasks : shown.follow_ups;
+  },
   apply(previous, changes, query, { profile, organization: { region } }) {
     const shown = { ...previous, ...query };
     const [taskChanges, followUpChanges] = [
@@ -137,6 +144,12 @@ export const dashboard = view({
         shown.follow_ups,
         followUpChanges,
         listFilter(followUps, all.follow_ups, region),
+      ),
+      event_changes: applyToList(
+        eventChanges,
+        shown.event_changes,
+        changesTo(eventChanges, changes),
+        listFilter(eventChanges, { unseen_by: profile.id }, region),
       ),
       overdue: recount(
         withTasks,

@@ -2,6 +2,7 @@ import * as z from "zod";
 
 import { accounts } from "../accounts/account";
 import { enquiryFields, lostReason } from "../diary/enquiry";
+import { noteFields } from "../events/notes";
 import { leads } from "../leads/lead";
 import { profiles } from "../people/profile";
 import {
@@ -53,6 +54,7 @@ const fields = {
   category: optionalText(limits.shortText),
   ...enquiryFields,
   lost_reason: lostReason,
+  ...noteFields,
   ...baseFields,
 };
 

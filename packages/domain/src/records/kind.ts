@@ -15,6 +15,7 @@ export type Entity =
   | "contact"
   | "space"
   | "booking"
+  | "event_change"
   | "notification";
 
 export const baseColumns = { id, org_id: id, created_at: instant, updated_at: instant };

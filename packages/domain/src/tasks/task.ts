@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { endpoint } from "../contract/endpoint";
+import { deals } from "../deals/deal";
 import { profiles } from "../people/profile";
 import {
   baseFields,
@@ -42,6 +43,8 @@ const fields = {
     .min(1, problem("required"))
     .max(100)
     .overwrite((ids) => [...new Set(ids)]),
+  /** The event that it is for. */
+  deal_id: id.nullable(),
   ...baseFields,
 };
 
@@ -51,6 +54,7 @@ const record = z
   .object({
     ...columns,
     assignee_names: z.array(z.string()),
+    deal_name: z.string().nullable(),
     attachments: z.array(attachments.record),
   })
   .meta({ id: "Task" });
@@ -63,6 +67,7 @@ const filters = z.object({
   priority: fields.priority.optional(),
   type: fields.type.optional(),
   assigned_to: id.optional(),
+  deal_id: id.optional(),
   due_from: day.optional(),
   due_to: day.optional(),
 });
@@ -71,7 +76,7 @@ export type Task = z.infer<typeof record>;
 export type TaskFields = ValuesOf<typeof fields>;
 export type TaskFilters = z.infer<typeof filters>;
 
-export const exactTaskFilters = ["status", "priority", "type"] as const;
+export const exactTaskFilters = ["status", "priority", "type", "deal_id"] as const;
 
 export const tasks: RecordKind<Task, TaskFields, TaskFilters> = {
   entity: "task",
@@ -80,6 +85,7 @@ export const tasks: RecordKind<Task, TaskFields, TaskFilters> = {
   columns,
   record,
   filters,
+  links: { deal_id: "deal" },
   defaults({ profile, organization, savedAt }, given) {
     const today = dayIn(organization.time_zone, savedAt);
     const [start = today, due = today] = [given.start_date, given.due_date].map(
@@ -102,6 +108,7 @@ export const tasks: RecordKind<Task, TaskFields, TaskFilters> = {
   }),
   labels: (task, lookup) => ({
     assignee_names: task.assignee_ids.map((each) => lookup(profiles, each)?.full_name ?? ""),
+    deal_name: task.deal_id && lookup(deals, task.deal_id)?.name,
   }),
   assignees: (task) => task.assignee_ids,
   due: (task) => (task.status === "closed" ? null : task.due_date),

@@ -1,5 +1,6 @@
 import { TZDateMini } from "@date-fns/tz/date/mini";
 import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { formatISO } from "date-fns/formatISO";
 
@@ -33,6 +34,10 @@ export function instantAtStartOf(day: string, timeZone: string): string {
 
 export function plusDays(day: string, days: number): string {
   return dayOf(addDays(startOfDayIn(day), days));
+}
+
+export function daysBetween(earlier: string, later: string): number {
+  return differenceInCalendarDays(startOfDayIn(later), startOfDayIn(earlier));
 }
 
 export function monthOf(day: string): { first: string; last: string } {

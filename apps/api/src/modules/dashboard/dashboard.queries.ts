@@ -1,6 +1,7 @@
 import { raw, type Sql, sql } from "@placecard/database";
 import { agendaFilters, type DashboardWindow, periodFilters } from "@placecard/domain";
 
+import { changeTable } from "../events/changes.queries";
 import { followUpRows } from "../follow-ups/follow-ups.queries";
 import { matchingRows } from "../records/list.queries";
 import { recordJson, type Table } from "../records/table";
@@ -38,6 +39,12 @@ export function dashboardQuery(window: DashboardWindow, userId: string): Sql {
       'mine', json_build_object('today', ${card(sql`${mine} and ${today}`)}, 'month', ${card(mine)}),
       'tasks', ${agenda(taskTable, "tasks", sql`r.due_date`)},
       'follow_ups', ${agenda(followUpRows, "follow_ups", sql`r.next_at`)},
+      'event_changes', array(
+        select ${recordJson(changeTable)} from (
+          select * from ${matchingRows(changeTable, { unseen_by: userId })}
+          order by r.created_at limit ${MOST_LISTED}
+        ) r order by r.sort_key, r.id
+      ),
       'overdue', (select count(*) from ${matchingRows(taskTable, overdue.tasks)})
         + (select count(*) from ${matchingRows(followUpRows, overdue.follow_ups)})
     )::text as json

@@ -67,10 +67,16 @@ export async function setReadUntil(queries: Queries, until: string, now: string)
 
 export const unreadCountQuery: Sql = sql`select json_build_object('unread', count(*))::text as json from notifications where not read`;
 
-/** The stamp stands for the set of unread entries, so it also changes when one commits out of order. */
+/**
+ * The stamp stands for the set of unread entries, so it also changes when one commits out of order.
+ * It moves too when a change to an event is confirmed, which makes no entry.
+ */
 export const newsQuery: Sql = sql`
   select stamp, json_build_object('stamp', stamp, 'items', array(
     select ${recordJson(notificationTable)} from notifications r where not read
     order by created_at desc, id limit ${raw(String(FEED_NEWS_SIZE))}
   ))::text as json
-  from (select coalesce(sum(uuid_hash_extended(id, 0)), 0)::text as stamp from notifications where not read) unread`;
+  from (
+    select concat(coalesce(sum(uuid_hash_extended(id, 0)), 0), (select iso(max(updated_at)) from event_changes)) as stamp
+    from notifications where not read
+  ) unread`;

@@ -14,6 +14,7 @@ export const taskTable: RecordTable<Task, TaskFilters> = {
     array(
       select (select full_name from profiles p where p.id = assignee) from unnest(r.assignee_ids) assignee
     ) as assignee_names,
+    (select name from deals d where d.id = r.deal_id) as deal_name,
     array(
       select ${recordJson(attachmentRows)} from attachments r
       where r.task_id = task.id and not r.archived order by r.created_at, r.id
