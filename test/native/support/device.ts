@@ -98,6 +98,10 @@ jest.mock("expo-image-picker", () => ({
   getPendingResultAsync: jest.fn(),
 }));
 
+jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
 // Files are only their sizes here.
 jest.mock("expo-file-system", () => {
   const disk = new Map();
@@ -113,6 +117,7 @@ jest.mock("expo-file-system", () => {
       return disk.get(this.uri);
     }
     copy = async (to) => disk.set(to.uri, this.size);
+    arrayBuffer = async () => new ArrayBuffer(this.size);
     write = (bytes) => disk.set(this.uri, bytes.length);
     delete = () => disk.delete(this.uri);
   }

@@ -2,6 +2,7 @@ import {
   type Dashboard,
   dashboard,
   dayOf,
+  daysBetween,
   type FollowUp,
   type Task,
   UPCOMING_DAYS,
@@ -10,7 +11,7 @@ import { addDays } from "date-fns/addDays";
 
 import type { ReadState } from "@/shared/lib/data/read-state";
 import { useView } from "@/shared/lib/data/use-view";
-import { dayBounds, daysBetween } from "@/shared/lib/format/dates";
+import { dayBounds } from "@/shared/lib/format/dates";
 import { useHotelToday, useToday } from "@/shared/lib/format/use-today";
 
 export type AgendaItem = { id: string; daysAhead: number } & (

@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { ChangesToSee } from "@/features/events/components/changes-to-see";
 import { UnfinishedWork } from "@/features/sync/components/unfinished-work";
 import { ColleagueAvatar } from "@/shared/components/records/colleague";
 import { ReadFallback } from "@/shared/components/records/read-fallback";
@@ -121,6 +122,7 @@ export function DashboardScreen(): ReactNode {
             <ReadFallback state={state} shape="card" count={3} />
           </View>
         )}
+        {answer && <ChangesToSee changes={answer.event_changes} />}
         {answer && <TaskCounts answer={answer} />}
         {answer && <OwnWork answer={answer} agenda={agenda} />}
       </Page>

@@ -2,6 +2,7 @@ import { type Deal, deals } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { EventSheetLink } from "@/features/events/components/event-sheet-link";
 import { ColleagueName } from "@/shared/components/records/colleague";
 import { DetailHeading, DetailScreen } from "@/shared/components/records/detail-screen";
 import { FieldFacts, LinkFact } from "@/shared/components/records/field-facts";
@@ -22,6 +23,7 @@ function dealBody(deal: Deal): ReactNode {
       <ValueCard label={t("deal.fields.amount")} caption={t("deal.fields.amount")} value={deal}>
         <Bar share={deal.probability / 100} fill="bg-good" />
       </ValueCard>
+      <EventSheetLink deal={deal} />
       <View className="pt-2">
         <Fact label={t("deal.fields.probability")}>{`${deal.probability}%`}</Fact>
         <FieldFacts kind={deals} record={deal} fields={["expected_close", "closed_at"]} />

@@ -1,4 +1,4 @@
-import { dayIn, type Notification, wantsAlert } from "@placecard/domain";
+import { dayIn, type Entity, type Notification, wantsAlert } from "@placecard/domain";
 import { useEffect, useEffectEvent } from "react";
 
 import { showToast } from "@/shared/components/ui/toasts";
@@ -13,6 +13,9 @@ import type { Alert } from "./alerts-type";
 import { followFeed } from "./follow-feed";
 import { wordsOf } from "./notification-words";
 import { openEntry } from "./reading";
+
+/** A change to an event's bookings is announced as one to its deal. */
+const dealAndBookings: Entity[] = ["deal", "booking"];
 
 /** Keeps the feed up to date, and alerts the user to each new entry once, whichever way it arrives. */
 export function useAlerts(): void {
@@ -54,10 +57,10 @@ export function useAlerts(): void {
         ({ id, user_id }) => !heard.has(id) && user_id === workspace.identity.getState().profile.id,
       );
       fresh.forEach(({ id }) => heard.add(id));
-      const stale = reading([
-        "notification",
-        ...(silently ? [] : fresh.map(({ entity }) => entity)),
-      ]);
+      const about = fresh.flatMap(({ entity }) => (entity === "deal" ? dealAndBookings : entity));
+      const stale = reading(
+        silently ? ["notification"] : ["notification", "event_change", ...about],
+      );
       void workspace.queryClient.invalidateQueries(stale, { cancelRefetch: !silently });
       if (!silently) void announce(fresh);
     }

@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { TaskAttachments } from "@/features/attachments/components/task-attachments";
+import { EventOfTask } from "@/features/events/components/event-sheet-link";
 import { ColleagueAvatar } from "@/shared/components/records/colleague";
 import { DetailHeading, DetailScreen } from "@/shared/components/records/detail-screen";
 import { FieldFacts } from "@/shared/components/records/field-facts";
@@ -80,6 +81,7 @@ function TaskBody({ task }: { task: Task }): ReactNode {
         </View>
       </View>
       <FieldFacts kind={tasks} record={task} fields={["start_date", "due_date", "closed_at"]} />
+      <EventOfTask task={task} />
       <SectionTitle title={t("task.fields.assignee_ids")} />
       <Assignees task={task} />
       <TaskAttachments task={task} />

@@ -18,7 +18,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { dueOf, iconOfType } from "../lib/task-looks";
 import { useTaskStatus } from "../lib/use-task-status";
 
-function Tick({ task }: { task: Task }): ReactNode {
+export function Tick({ task }: { task: Task }): ReactNode {
   const { closed, toggle } = useTaskStatus(task);
   return (
     <Touchable

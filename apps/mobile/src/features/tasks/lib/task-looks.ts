@@ -1,4 +1,4 @@
-import type { Task } from "@placecard/domain";
+import { daysBetween, type Task } from "@placecard/domain";
 import Armchair from "lucide-react-native/icons/armchair";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
@@ -10,7 +10,7 @@ import Wrench from "lucide-react-native/icons/wrench";
 
 import type { StatusTone } from "@/shared/components/ui/badge";
 import type { Glyph } from "@/shared/components/ui/icon";
-import { calendarDayText, daysBetween } from "@/shared/lib/format/dates";
+import { calendarDayText } from "@/shared/lib/format/dates";
 import { t } from "@/shared/lib/i18n/i18n";
 
 const typeIcons = new Map<string, Glyph>([

@@ -1,4 +1,5 @@
 import { type Task, taskPriorities, tasks, taskStatuses } from "@placecard/domain";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { FieldPair } from "@/shared/components/form/field-pair";
@@ -15,11 +16,12 @@ import { useIdentity } from "@/shared/lib/session/use-session";
 
 function TaskForm({ record }: { record?: Task }): ReactNode {
   const { task_types } = useIdentity().organization;
+  const { deal } = useLocalSearchParams<{ deal?: string }>();
   const form = useRecordForm({
     kind: tasks,
     title: t(record ? "task.edit" : "task.new"),
     record,
-    initial: { type: task_types.at(-1) },
+    initial: { type: task_types.at(-1), deal_id: deal },
     savedMessage: t("task.saved"),
   });
   return (

@@ -2,9 +2,11 @@ import {
   accounts,
   type BaseFilters,
   type BaseRecord,
+  bookings,
   contacts,
   deals,
   dealSummary,
+  eventChanges,
   followUps,
   leads,
   type ListedKind,
@@ -20,6 +22,7 @@ import { listQuery, type Pages, viewQuery } from "./queries";
 
 /** Up to 300 records of each list. */
 const MOST_PAGES = 10;
+const MOST_SHEETS = 5;
 
 /** Brings what the user will need to the device while there is signal. One request at a time, so that screens get the line first. */
 export async function fetchTheDay({ client, queryClient, identity }: Workspace): Promise<void> {
@@ -42,7 +45,7 @@ export async function fetchTheDay({ client, queryClient, identity }: Workspace):
 
   await fetchList(profiles, {});
   const planned = await fetchList(followUps, { assigned_to: me, open: true });
-  await fetchList(tasks, { assigned_to: me, open: true });
+  const todo = await fetchList(tasks, { assigned_to: me, open: true });
   const own = new Set(
     (await fetchList(leads, { assigned_to: me, open: true })).map(({ id }) => id),
   );
@@ -63,4 +66,19 @@ export async function fetchTheDay({ client, queryClient, identity }: Workspace):
   await fetchList(notifications, {}, 1);
   await queryClient.fetchQuery(viewQuery(client, taskSummary, { open: true }));
   await queryClient.fetchQuery(viewQuery(client, dealSummary, {}));
+
+  // The event sheets behind the user's next tasks, since a hall or a kitchen often has no signal.
+  const soonest = [...todo].sort((a, b) => (a.due_date < b.due_date ? -1 : 1));
+  const eventIds = [...new Set(soonest.flatMap(({ deal_id }) => deal_id ?? []))].slice(
+    0,
+    MOST_SHEETS,
+  );
+  const events = eventIds.length > 0 ? await fetchList(deals, { ids: eventIds.sort().join() }) : [];
+  for (const { id: deal_id, lead_id, account_id } of events) {
+    await fetchList(bookings, { deal_id, live: true });
+    await fetchList(tasks, { deal_id });
+    await fetchList(eventChanges, { deal_id });
+    if (lead_id) await fetchList(leads, { ids: lead_id });
+    else if (account_id) await fetchList(contacts, { account_id });
+  }
 }

@@ -94,6 +94,9 @@ export function createLanding(
         await queryClient.cancelQueries({ queryKey });
         queryClient.setQueryData(queryKey, data);
       }
+      // The server did more than the entry foresaw, as when winning a deal starts its checklist.
+      if (touched.some(({ id }) => !entry.effects.some((effect) => effect.id === id)))
+        void queryClient.invalidateQueries({ refetchType: "none" });
       const exact =
         (data as BaseRecord | undefined)?.id === entry.subject.id
           ? (data as BaseRecord)

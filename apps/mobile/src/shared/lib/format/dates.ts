@@ -46,6 +46,4 @@ export function calendarDayText(day: string, today: string): string {
   return dayText(startOfDayIn(day), startOfDayIn(today));
 }
 
-export function daysBetween(earlier: string, later: string): number {
-  return differenceInCalendarDays(startOfDayIn(later), startOfDayIn(earlier));
-}
+export { daysBetween } from "@placecard/domain";

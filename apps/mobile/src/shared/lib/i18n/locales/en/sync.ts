@@ -22,6 +22,7 @@ export const sync = {
     convert: "From a lead",
     attach: "New",
     read: "Notifications marked read",
+    see: "Seen",
     preferences: "Preferences",
   },
   unfinished: "Unfinished: {{title}}",

@@ -27,6 +27,7 @@ export const task = {
     start_date: "Start date",
     due_date: "Due date",
     assignee_ids: "Assignees",
+    deal_id: "Event",
     description: "Description",
     closed_at: "Closed",
   },

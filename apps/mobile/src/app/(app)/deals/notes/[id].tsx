@@ -1,0 +1,1 @@
+export { EventNotesScreen as default } from "@/features/events/screens/event-notes-screen";

@@ -1,0 +1,4 @@
+import { EventSheetScreen } from "@/features/events/screens/event-sheet-screen";
+import { detailRoute } from "@/shared/components/records/detail-route";
+
+export default detailRoute(EventSheetScreen);

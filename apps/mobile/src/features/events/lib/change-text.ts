@@ -1,0 +1,60 @@
+import { type ChangeLine, dayIn } from "@placecard/domain";
+
+import { t } from "@/shared/lib/i18n/i18n";
+import { choiceLabel } from "@/shared/lib/i18n/record-words";
+
+import { changedWords } from "./changed-words";
+import { endText, eventDayText, type HotelClock, hourText } from "./event-times";
+
+function timesOf(interval: string, clock: HotelClock): { day: string; hours: string } {
+  const [start = "", end = ""] = interval.split("/");
+  return {
+    day: eventDayText(dayIn(clock.timeZone, start), clock),
+    hours: `${hourText(start, clock)}–${endText(start, end, clock)}`,
+  };
+}
+
+/** The two sides of the arrow. One that is blank is empty. */
+function sidesOf({ what, before, after }: ChangeLine, clock: HotelClock): string[] {
+  const sides: [string, string] = [before ?? "", after ?? ""];
+  switch (what) {
+    case "event_date":
+      return sides.map((day) => day && eventDayText(day, clock));
+    case "time": {
+      const times = sides.map((interval) => timesOf(interval, clock));
+      return times.map(({ day, hours }) =>
+        times[0]?.day === times[1]?.day ? hours : `${day} ${hours}`,
+      );
+    }
+    case "layout":
+    case "status":
+      return sides.map((value) => value && choiceLabel("booking", what, value));
+    case "kitchen_notes":
+    case "setup_notes":
+    case "billing_notes":
+      return changedWords(...sides).map((words) => words && `“${words}”`);
+    default:
+      return sides;
+  }
+}
+
+/** Such as "Guests 300 → 380". */
+export function changeText(line: ChangeLine, clock: HotelClock): string {
+  const { what, part, after } = line;
+  if (what === "stage")
+    return t(`event_change.stage.${after === "won" || after === "lost" ? after : "open"}`);
+  if (what === "booking") {
+    const { day, hours } = timesOf(after ?? line.before ?? "", clock);
+    return t(after ? "event_change.added" : "event_change.cancelled", {
+      part,
+      times: `${day} ${hours}`,
+    });
+  }
+  const [was, is] = sidesOf(line, clock).map((side) => side || t("event_change.none"));
+  const text = t("event_change.line", {
+    what: t(`event_change.what.${what}`),
+    before: was,
+    after: is,
+  });
+  return part ? t("event_change.ofPart", { part, line: text }) : text;
+}
