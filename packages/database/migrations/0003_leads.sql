@@ -50,7 +50,9 @@ create table leads (
   event_date date,
   guests integer check (guests >= 0),
   guest_rooms integer check (guest_rooms >= 0),
+  lost_reason text check (lost_reason in ('price', 'date_not_free', 'other_venue', 'cancelled', 'no_reply', 'other')),
   foreign key (org_id, assigned_to) references profiles
 );
 call complete_record_table('leads');
 create index on leads (org_id, assigned_to, archived, sort_key, id);
+create index on leads (org_id, phone);

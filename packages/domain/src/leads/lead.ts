@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { enquiryFields } from "../diary/enquiry";
+import { enquiryFields, lostReason } from "../diary/enquiry";
 import { profiles } from "../people/profile";
 import {
   baseFields,
@@ -47,6 +47,7 @@ const fields = {
   notes: optionalText(limits.longText),
   assigned_to: id.nullable(),
   ...enquiryFields,
+  lost_reason: lostReason,
   ...baseFields,
 };
 
@@ -87,6 +88,7 @@ export const leads: RecordKind<Lead, LeadFields, LeadFilters> = {
   record,
   filters,
   defaults: ({ profile }) => ({ status: "new", assigned_to: profile.id }),
+  derive: ({ status, lost_reason }) => ({ lost_reason: status === "lost" ? lost_reason : null }),
   labels: (lead, lookup) => ({
     assigned_to_name: lead.assigned_to && lookup(profiles, lead.assigned_to)?.full_name,
   }),
