@@ -9,6 +9,7 @@ const compiled = [
   "@gorhom",
   "@shopify/flash-list",
   "lucide",
+  "escape-goat",
   "@tamagui",
 ];
 
