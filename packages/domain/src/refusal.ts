@@ -32,6 +32,7 @@ export const refusalStatuses = {
   too_large: 413,
   unsupported_type: 415,
   invalid: 422,
+  no_mail: 422,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

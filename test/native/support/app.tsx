@@ -41,9 +41,10 @@ export async function installApp(more = {}) {
   const mei = await hotel.hire("Mei Chow");
   const services = { connect: network.connect, ...more };
 
-  async function open() {
+  async function open(initialUrl = "/") {
     const now = Date.now();
     renderRouter("apps/mobile/src/app", {
+      initialUrl,
       wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
     });
     jest.setSystemTime(now);
@@ -60,6 +61,12 @@ export async function installApp(more = {}) {
       screen.unmount();
       whileClosed();
       await open();
+    },
+    /** Starts the app anew, by a link. */
+    async follow(link: string) {
+      screen.unmount();
+      // On a phone the router takes the scheme off; its testing library wants the path.
+      await open(link.replace("placecard://", "/"));
     },
     async setSignal(isConnected: boolean) {
       network.always(isConnected ? undefined : "offline");

@@ -34,7 +34,7 @@ export function createCodeSender(services: Services, auth: BetterAuth): CodeSend
 
   return async ({ email, purpose }, address) => {
     if (!services.mailer)
-      throw new Refusal("forbidden", "This server sends no e-mail; ask your administrator");
+      throw new Refusal("no_mail", "This server sends no e-mail; ask your administrator");
     await countRequest({ email, address });
     const body = { email, type: purposes[purpose].type };
     const code = await auth.api.createVerificationOTP({ body });

@@ -17,6 +17,8 @@ import { useSessionControl } from "@/shared/lib/session/use-session";
 
 import { CredentialsForm } from "../components/credentials-form";
 import { ServerForm } from "../components/server-form";
+import { ServerOffer } from "../components/server-offer";
+import { useLinkedServer } from "../lib/use-linked-server";
 
 export function SignInScreen(): ReactNode {
   const session = useSessionControl();
@@ -24,7 +26,16 @@ export function SignInScreen(): ReactNode {
   const serverIsFixed = useServices().address !== undefined;
   const [changing, setChanging] = useState(false);
   const { top, bottom } = useSafeAreaInsets();
-  const chosen = changing ? null : address;
+  const linked = useLinkedServer();
+  const offered = linked && !serverIsFixed && !(address && linked.address === address);
+  const chosen = changing || offered ? null : address;
+
+  function choose(next: string): void {
+    session.chooseServer(next).then(() => {
+      setChanging(false);
+      linked?.dismiss();
+    }, showFailure);
+  }
 
   return (
     <View role="main" className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
@@ -42,16 +53,9 @@ export function SignInScreen(): ReactNode {
               )}
             </View>
           </View>
-          {chosen ? (
-            <CredentialsForm />
-          ) : (
-            <ServerForm
-              address={address}
-              onChoose={(next) =>
-                void session.chooseServer(next).then(() => setChanging(false), showFailure)
-              }
-            />
-          )}
+          {offered && <ServerOffer {...linked} onChoose={choose} />}
+          {chosen && <CredentialsForm />}
+          {!offered && !chosen && <ServerForm address={address} onChoose={choose} />}
         </View>
         <Text variant="note" tone="quiet" className="py-4 text-center">
           {t("auth.askAdministrator")}

@@ -32,7 +32,7 @@ export function SignOutButton(): ReactNode {
         look="danger"
         icon={LogOut}
         label={t("settings.signOut")}
-        className="mt-6"
+        className="mt-2"
         onPress={unsent.some(({ action }) => action !== "preferences") ? sheet.show : signOut}
       />
       <Sheet

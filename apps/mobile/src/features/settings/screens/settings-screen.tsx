@@ -1,4 +1,6 @@
 import { themes } from "@placecard/domain";
+import { router } from "expo-router";
+import KeyRound from "lucide-react-native/icons/key-round";
 import Moon from "lucide-react-native/icons/moon";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Sun from "lucide-react-native/icons/sun";
@@ -8,6 +10,7 @@ import { View } from "react-native";
 import { AlertSettings } from "@/features/notifications/components/alert-settings";
 import { ColleagueAvatar } from "@/shared/components/records/colleague";
 import { Page, Screen } from "@/shared/components/shell/screen";
+import { Button } from "@/shared/components/ui/button";
 import { Chips } from "@/shared/components/ui/chips";
 import { Fact } from "@/shared/components/ui/fact";
 import { SectionTitle } from "@/shared/components/ui/section-title";
@@ -64,6 +67,12 @@ export function SettingsScreen(): ReactNode {
         <Fact label={t("auth.email")}>{profile.email}</Fact>
         <Fact label={t("settings.organization")}>{organization.name}</Fact>
         <Fact label={t("settings.server")}>{hostOf(session.store.getState().address ?? "")}</Fact>
+        <Button
+          icon={KeyRound}
+          label={t("auth.changePassword")}
+          className="mt-6"
+          onPress={() => router.navigate("/change-password")}
+        />
         <SignOutButton />
       </Page>
     </Screen>

@@ -9,6 +9,7 @@ import { Touchable } from "./touchable";
 const looks = {
   main: { fill: "bg-accent", tone: "on-accent" },
   quiet: { fill: "bg-well", tone: "ink" },
+  plain: { fill: null, tone: "ink" },
   danger: { fill: "bg-bad-fill", tone: "bad" },
 } as const;
 

@@ -1,4 +1,17 @@
-import { type Credentials, health, type Identity, login } from "@placecard/domain";
+import {
+  type CodeCredentials,
+  type CodeRequest,
+  type Credentials,
+  type Endpoint,
+  health,
+  type Identity,
+  login,
+  loginWithCode,
+  type PasswordReset,
+  requestCode,
+  resetPassword,
+  type Session,
+} from "@placecard/domain";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
@@ -30,6 +43,10 @@ export type SessionControl = {
   connection: Connection;
   chooseServer(address: string): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
+  requestCode(request: CodeRequest): Promise<void>;
+  signInWithCode(credentials: CodeCredentials): Promise<void>;
+  /** Also signs in. */
+  resetPassword(reset: PasswordReset): Promise<void>;
   signOut(): Promise<void>;
   /** Ends all work, as when the app closes. */
   stop(): void;
@@ -120,6 +137,33 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
     else void Promise.all([owed.pay(), device.cabinet.forgetDownloads()]);
   }
 
+  async function signInBy<Body extends { remember_me: boolean }>(
+    route: Endpoint<Session, undefined, Body>,
+    credentials: Body,
+  ): Promise<void> {
+    const address = store.getState().address ?? "";
+    // Its answer clears the cookie, so it must not arrive after the new one is set.
+    await owed.pay();
+    if (await owed.isOwedTo(address)) throw new Unreachable();
+    const { access_token, refresh_token, ...identity } = await call(clientFor(address), route, {
+      body: credentials,
+    });
+    await owed.writeOff();
+    // Whoever was here before may have been cut off before their pages were removed.
+    await Promise.all([remembered.clear(), openShelf(device.storage, "page").clear()]);
+    if (credentials.remember_me) {
+      await device.vault.keep(refresh_token);
+      await remembered.put(address, identity);
+    }
+    await enter({
+      address,
+      identity,
+      remembered: credentials.remember_me,
+      accessToken: access_token,
+      refreshToken: refresh_token,
+    });
+  }
+
   async function followSibling(): Promise<void> {
     if (current?.remembered && !(await isRemembered(current))) await leave(false);
   }
@@ -139,29 +183,10 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
       await servers.put("address", address);
       store.setState({ address });
     },
-    async signIn(credentials) {
-      const address = store.getState().address ?? "";
-      // Its answer clears the cookie, so it must not arrive after the new one is set.
-      await owed.pay();
-      if (await owed.isOwedTo(address)) throw new Unreachable();
-      const { access_token, refresh_token, ...identity } = await call(clientFor(address), login, {
-        body: credentials,
-      });
-      await owed.writeOff();
-      // Whoever was here before may have been cut off before their pages were removed.
-      await Promise.all([remembered.clear(), openShelf(device.storage, "page").clear()]);
-      if (credentials.remember_me) {
-        await device.vault.keep(refresh_token);
-        await remembered.put(address, identity);
-      }
-      await enter({
-        address,
-        identity,
-        remembered: credentials.remember_me,
-        accessToken: access_token,
-        refreshToken: refresh_token,
-      });
-    },
+    signIn: (credentials) => signInBy(login, credentials),
+    requestCode: (body) => call(clientFor(store.getState().address ?? ""), requestCode, { body }),
+    signInWithCode: (credentials) => signInBy(loginWithCode, credentials),
+    resetPassword: (reset) => signInBy(resetPassword, reset),
     async signOut() {
       if (!current) return;
       await owed.owe(current.address, current.refreshToken);

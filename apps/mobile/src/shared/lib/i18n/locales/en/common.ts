@@ -113,6 +113,7 @@ export const refusal: Record<RefusalCode, string> = {
   too_large: "This is too large",
   unsupported_type: "Only photos, PDFs and office documents can be attached",
   invalid: "This breaks a rule",
+  no_mail: "This server sends no email – ask your administrator for a password link",
   rate_limited: "Too many attempts – try again in {{minutes}} min",
   internal: "Something went wrong on the server",
   unavailable: "The server is busy – try again shortly",
