@@ -99,6 +99,54 @@ describeContract("follow-ups", (backend) => {
     });
   });
 
+  test("it has exactly one parent, and each parent's first is fresh", async () => {
+    const account = await mei.create("/accounts", { name: "Norvanta", phone: "+918123400000" });
+    const deal = await mei.create("/deals", { name: "May summit", account_id: account.id });
+    const referred = await mei.create("/deals", { name: "Wedding", lead_id: lead.id });
+    const on = (parent) => plan({ lead_id: null, ...parent });
+    const shown = ({ kind, parent_name, parent_detail, parent_phone }) => [
+      kind,
+      parent_name,
+      parent_detail,
+      parent_phone,
+    ];
+
+    expect(shown(await on({ deal_id: deal.id }))).toEqual([
+      "fresh",
+      "May summit",
+      "Norvanta",
+      account.phone,
+    ]);
+    expect(shown(await on({ deal_id: referred.id }))).toEqual([
+      "fresh",
+      "Wedding",
+      null,
+      lead.phone,
+    ]);
+    expect(shown(await on({ account_id: account.id }))).toEqual([
+      "fresh",
+      "Norvanta",
+      null,
+      account.phone,
+    ]);
+    expect((await on({ account_id: account.id })).kind).toBe("repeat");
+    expect((await plan()).kind).toBe("fresh");
+    expect(await problems(mei.post("/follow-ups", planned({ lead_id: null })))).toEqual({
+      lead_id: "required",
+    });
+    expect(await problems(mei.post("/follow-ups", planned({ deal_id: deal.id })))).toEqual({
+      deal_id: "invalid",
+    });
+
+    await mei.edit("/accounts", account, { archived: true });
+    await mei.edit("/deals", referred, { archived: true });
+    expect((await mei.list("/follow-ups")).map(({ parent_name }) => parent_name).sort()).toEqual([
+      "May summit",
+      "Priya Raman",
+    ]);
+    expect(await mei.list("/follow-ups", { account_id: account.id })).toHaveLength(2);
+  });
+
   test("lists show what is still to do first, soonest first, then the rest, latest first", async () => {
     await plan({ notes: "long done", status: "done", next_at: inHours(-90) });
     await plan({ notes: "later", next_at: inHours(50) });

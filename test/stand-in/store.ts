@@ -18,6 +18,7 @@ import {
   newAssignees,
   notFound,
   type Organization,
+  parentOf,
   profiles,
   type RecordKind,
   requireAssignable,
@@ -122,7 +123,9 @@ export class Store {
 
   private decideKind(followUp: FollowUp) {
     const others = [...this.table(followUps.entity).values()] as FollowUp[];
-    followUp.kind = followUpKind(others.some((other) => other.lead_id === followUp.lead_id));
+    followUp.kind = followUpKind(
+      others.some((other) => parentOf(other).id === parentOf(followUp).id),
+    );
   }
 
   private put<R extends TrackedRecord>(

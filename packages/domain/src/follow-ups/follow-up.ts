@@ -1,6 +1,5 @@
 import * as z from "zod";
 
-import { leads } from "../leads/lead";
 import { profiles } from "../people/profile";
 import {
   baseFields,
@@ -14,12 +13,19 @@ import { latestFirst } from "../records/order";
 import type { FieldProblems } from "../refusal";
 import { flag, id, instant, limits, optionalInstant, optionalText } from "../values/schemas";
 import { searchText } from "../values/search";
+import { checkParent, parentFields, parentLabels, parentsIn } from "./parent";
 
 export const followUpStatuses = ["pending", "done", "rescheduled", "cancelled"] as const;
+export const outcomes = ["spoke", "no_answer", "call_back", "not_interested"] as const;
+export type Outcome = (typeof outcomes)[number];
 
 const fields = {
-  lead_id: id,
+  lead_id: id.nullable(),
+  account_id: id.nullable(),
+  deal_id: id.nullable(),
   status: z.enum(followUpStatuses),
+  /** How it went. Only one that is done has it. */
+  outcome: z.enum(outcomes).nullable(),
   next_at: instant,
   assigned_to: id,
   notes: optionalText(limits.longText),
@@ -37,7 +43,7 @@ const record = z
     ...columns,
     assigned_to_name: z.string(),
     parent_name: z.string(),
-    /** The lead's company, or its category when it has none. */
+    /** A lead's company, or its category when it has none. A deal's account. */
     parent_detail: z.string().nullable(),
     parent_phone: z.string().nullable(),
     parent_archived: z.boolean(),
@@ -47,6 +53,8 @@ const record = z
 const filters = z.object({
   ...baseFilters,
   lead_id: id.optional(),
+  account_id: id.optional(),
+  deal_id: id.optional(),
   kind: columns.kind.optional(),
   status: fields.status.optional(),
   assigned_to: id.optional(),
@@ -60,14 +68,14 @@ export type FollowUp = z.infer<typeof record>;
 export type FollowUpFields = ValuesOf<typeof fields>;
 export type FollowUpFilters = z.infer<typeof filters>;
 
-export const exactFollowUpFilters = ["lead_id", "kind", "status", "assigned_to"] as const;
+export const exactFollowUpFilters = [...parentFields, "kind", "status", "assigned_to"] as const;
 
 export function isToDo({ status }: Partial<Pick<FollowUp, "status">>): boolean {
   return status === "pending" || status === "rescheduled";
 }
 
-export function followUpKind(leadHasOne: boolean): FollowUp["kind"] {
-  return leadHasOne ? "repeat" : "fresh";
+export function followUpKind(parentHasOne: boolean): FollowUp["kind"] {
+  return parentHasOne ? "repeat" : "fresh";
 }
 
 type Draft = Partial<FollowUpFields>;
@@ -98,26 +106,21 @@ export const followUps: RecordKind<FollowUp, FollowUpFields, FollowUpFilters> = 
   columns,
   record,
   filters,
-  links: { lead_id: "lead" },
+  links: { lead_id: "lead", account_id: "account", deal_id: "deal" },
   defaults: ({ profile }) => ({ status: "pending", assigned_to: profile.id, is_visit: false }),
   check: (draft, previous, { savedAt }) => ({
     ...checkPlan(draft, previous, savedAt),
     ...checkCheckIn(draft, previous),
-    ...(previous && draft.lead_id !== previous.lead_id && { lead_id: "locked" }),
+    ...checkParent(draft, previous),
   }),
-  derive: ({ checkin_at, checkin_lat }, _previous, { savedAt }) => ({
+  derive: ({ checkin_at, checkin_lat, status, outcome }, _previous, { savedAt }) => ({
+    outcome: status === "done" ? outcome : null,
     checkin_at: checkin_at ?? (checkin_lat === null ? null : savedAt),
   }),
-  labels: (followUp, lookup) => {
-    const lead = lookup(leads, followUp.lead_id);
-    return {
-      assigned_to_name: lookup(profiles, followUp.assigned_to)?.full_name,
-      parent_name: lead && leads.title(lead),
-      parent_detail: lead?.company_name ?? lead?.category,
-      parent_phone: lead?.phone,
-      parent_archived: lead?.archived,
-    };
-  },
+  labels: (followUp, lookup) => ({
+    assigned_to_name: lookup(profiles, followUp.assigned_to)?.full_name,
+    ...parentLabels(followUp, lookup),
+  }),
   assignees: (followUp) => [followUp.assigned_to],
   due: (followUp) => (isToDo(followUp) ? followUp.next_at : null),
   title: (followUp) => followUp.parent_name,
@@ -129,6 +132,6 @@ export const followUps: RecordKind<FollowUp, FollowUpFields, FollowUpFilters> = 
     (wanted.open === undefined || wanted.open === isToDo(followUp)) &&
     (!wanted.from || followUp.next_at >= wanted.from) &&
     (!wanted.before || followUp.next_at < wanted.before) &&
-    // An archived lead keeps its history, but takes its follow-ups out of everyone's day.
-    (wanted.lead_id !== undefined || !followUp.parent_archived),
+    // An archived parent keeps its history, but takes its follow-ups out of everyone's day.
+    (!followUp.parent_archived || parentsIn(wanted).length > 0),
 };

@@ -8,6 +8,7 @@ import {
   fold,
 } from "@placecard/domain";
 
+import { silenceWhenArchived } from "../follow-ups/archived-parent";
 import { equalities, type RecordTable } from "../records/table";
 
 export const accountName = sql`(select name from accounts a where a.id = r.account_id)`;
@@ -16,6 +17,7 @@ export const accountTable: RecordTable<Account> = {
   kind: accounts,
   name: "accounts",
   where: () => [],
+  stored: silenceWhenArchived("account"),
 };
 
 export const contactTable: RecordTable<Contact, ContactFilters> = {

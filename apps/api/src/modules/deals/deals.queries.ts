@@ -8,6 +8,7 @@ import {
 } from "@placecard/domain";
 
 import { accountName } from "../accounts/accounts.queries";
+import { silenceWhenArchived } from "../follow-ups/archived-parent";
 import { matchingRows } from "../records/list.queries";
 import { equalities, profileName, type RecordTable, whether } from "../records/table";
 
@@ -21,6 +22,7 @@ export const dealTable: RecordTable<Deal, DealFilters> = {
     (select concat_ws(' ', first_name, last_name) from leads l where l.id = r.lead_id) as lead_name,
     ${profileName("owner_id")} as owner_name`,
   where: (filters) => [...equalities(exactDealFilters, filters), whether(filters.open, isOpen)],
+  stored: silenceWhenArchived("deal"),
 };
 
 export function summaryQuery(filters: DealFilters, words: string[]): Sql {

@@ -1,39 +1,47 @@
-import { type Queries, type Sql, sql } from "@placecard/database";
+import { type Queries, raw, type Sql, sql } from "@placecard/database";
 import {
   type DayBounds,
   exactFollowUpFilters,
   type FollowUp,
   type FollowUpFilters,
   followUps,
+  type Parent,
+  parentsIn,
 } from "@placecard/domain";
 
 import { equalities, profileName, type RecordTable, whether } from "../records/table";
 
 const toDo = sql`r.status in ('pending', 'rescheduled')`;
-const parentIsLive = sql`not exists (select from leads l where l.id = r.lead_id and l.archived)`;
+const parentIsLive = sql`
+  not exists (select from leads l where l.id = r.lead_id and l.archived)
+  and not exists (select from accounts a where a.id = r.account_id and a.archived)
+  and not exists (select from deals d where d.id = r.deal_id and d.archived)`;
 
 export const followUpRows: RecordTable<FollowUp, FollowUpFilters> = {
   kind: followUps,
   name: "follow_ups",
-  joins: sql`join leads l on l.id = r.lead_id`,
+  joins: sql`
+    left join deals d on d.id = r.deal_id
+    left join leads l on l.id = coalesce(r.lead_id, d.lead_id)
+    left join accounts a on a.id = coalesce(r.account_id, d.account_id)`,
   labels: sql`
     ${profileName("assigned_to")} as assigned_to_name,
-    concat_ws(' ', l.first_name, l.last_name) as parent_name,
-    coalesce(l.company_name, l.category) as parent_detail,
-    l.phone as parent_phone,
-    l.archived as parent_archived`,
+    coalesce(d.name, a.name, concat_ws(' ', l.first_name, l.last_name)) as parent_name,
+    case when r.deal_id is null then coalesce(l.company_name, l.category) else a.name end as parent_detail,
+    case when l.id is null then a.phone else l.phone end as parent_phone,
+    coalesce(d.archived, a.archived, l.archived) as parent_archived`,
   where: (filters) => [
     ...equalities(exactFollowUpFilters, filters),
     whether(filters.open, toDo),
     filters.from && sql`r.next_at >= ${filters.from}`,
     filters.before && sql`r.next_at < ${filters.before}`,
-    !filters.lead_id && parentIsLive,
+    parentsIn(filters).length === 0 && parentIsLive,
   ],
 };
 
-export async function leadHasFollowUp(queries: Queries, leadId: string): Promise<boolean> {
+export async function hasFollowUp(queries: Queries, { entity, id }: Parent): Promise<boolean> {
   return Boolean(
-    await queries.first(sql`select from follow_ups where lead_id = ${leadId} limit 1`),
+    await queries.first(sql`select from follow_ups where ${raw(`${entity}_id`)} = ${id} limit 1`),
   );
 }
 

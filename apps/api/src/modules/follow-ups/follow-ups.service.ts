@@ -1,18 +1,28 @@
-import { followUpKind } from "@placecard/domain";
+import { followUpKind, type Parent, parentOf } from "@placecard/domain";
 
+import { accountTable } from "../accounts/accounts.queries";
+import { dealTable } from "../deals/deals.queries";
 import { leadTable } from "../leads/leads.service";
 import { hold } from "../records/records.service";
-import { followUpRows, leadHasFollowUp } from "./follow-ups.queries";
+import type { Table } from "../records/table";
+import { followUpRows, hasFollowUp } from "./follow-ups.queries";
+
+const parentTables: Record<Parent["entity"], Table> = {
+  lead: leadTable,
+  account: accountTable,
+  deal: dealTable,
+};
 
 export const followUpTable: typeof followUpRows = {
   ...followUpRows,
   async complete(write, followUp, previous) {
     if (previous) return followUp;
-    // Under the lead's lock, two follow-ups that arrive at once give one fresh.
-    await hold(write, leadTable, followUp.lead_id);
+    const parent = parentOf(followUp);
+    // Under the parent's lock, two follow-ups that arrive at once give one fresh.
+    await hold(write, parentTables[parent.entity], parent.id);
     return {
       ...followUp,
-      kind: followUpKind(await leadHasFollowUp(write.queries, followUp.lead_id)),
+      kind: followUpKind(await hasFollowUp(write.queries, parent)),
     };
   },
 };

@@ -1,9 +1,7 @@
-import { withdrawFollowUpReminders } from "../notifications/notifications.queries";
+import { silenceWhenArchived } from "../follow-ups/archived-parent";
 import { leadRows } from "./leads.queries";
 
 export const leadTable: typeof leadRows = {
   ...leadRows,
-  async stored({ queries }, lead, previous) {
-    if (previous && lead.archived) await withdrawFollowUpReminders(queries, lead.id);
-  },
+  stored: silenceWhenArchived("lead"),
 };

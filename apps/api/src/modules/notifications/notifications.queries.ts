@@ -7,6 +7,7 @@ import {
   type NotificationFacts,
   type NotificationFilters,
   notifications,
+  type Parent,
 } from "@placecard/domain";
 
 import { insertRecords } from "../records/records.queries";
@@ -53,10 +54,13 @@ export async function withdrawReminders(
   );
 }
 
-export async function withdrawFollowUpReminders(queries: Queries, leadId: string): Promise<void> {
+export async function withdrawFollowUpReminders(
+  queries: Queries,
+  { entity, id }: Parent,
+): Promise<void> {
   await queries.rows(sql`
     select withdraw_notifications(array_agg(id), array_agg(assigned_to), '{due,overdue}', true)
-    from follow_ups where lead_id = ${leadId}`);
+    from follow_ups where ${raw(`${entity}_id`)} = ${id}`);
 }
 
 export async function setReadUntil(queries: Queries, until: string, now: string): Promise<void> {

@@ -23,7 +23,10 @@ export function useFollowUpForm(record: FollowUp | undefined): RecordForm<Follow
     savedMessage: t("follow_up.saved"),
     offer: (saved) =>
       saved.status === "done" && record?.status !== "done"
-        ? { label: t("follow_up.planNext"), onPress: () => planFollowUp(saved.lead_id) }
+        ? {
+            label: t("follow_up.planNext"),
+            onPress: () => planFollowUp(saved.lead_id ?? undefined),
+          }
         : undefined,
   });
 }

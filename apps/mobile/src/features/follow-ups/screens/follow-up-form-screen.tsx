@@ -1,4 +1,4 @@
-import { type FollowUp, followUps, followUpStatuses, leads } from "@placecard/domain";
+import { type FollowUp, followUps, followUpStatuses, leads, parentOf } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -26,7 +26,8 @@ import { useFollowUpForm } from "../lib/use-follow-up-form";
 
 /** A saved follow-up stays with its lead, so the lead is shown to open or call rather than to choose. */
 function ParentRow({ followUp }: { followUp: FollowUp }): ReactNode {
-  const { parent_name: name, parent_detail, parent_phone, lead_id } = followUp;
+  const { parent_name: name, parent_detail, parent_phone } = followUp;
+  const parent = parentOf(followUp);
   return (
     <View className="-mt-3 border-b border-rule">
       <Row
@@ -35,7 +36,7 @@ function ParentRow({ followUp }: { followUp: FollowUp }): ReactNode {
         note={parent_detail}
         control={<CallButton name={name} phone={parent_phone} />}
         last
-        onPress={() => openRecord("lead", lead_id)}
+        onPress={() => openRecord(parent.entity, parent.id)}
       />
     </View>
   );

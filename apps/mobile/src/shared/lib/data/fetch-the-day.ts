@@ -12,6 +12,7 @@ import {
   type ListedKind,
   notifications,
   PAGE_SIZE,
+  parentOf,
   profiles,
   tasks,
   taskSummary,
@@ -45,18 +46,26 @@ export async function fetchTheDay({ client, queryClient, identity }: Workspace):
 
   await fetchList(profiles, {});
   const planned = await fetchList(followUps, { assigned_to: me, open: true });
-  const todo = await fetchList(tasks, { assigned_to: me, open: true });
-  const own = new Set(
-    (await fetchList(leads, { assigned_to: me, open: true })).map(({ id }) => id),
-  );
-  const others = [...new Set(planned.map(({ lead_id }) => lead_id))]
-    .filter((id) => !own.has(id))
-    .sort();
-  for (let start = 0; start < others.length; start += PAGE_SIZE) {
-    await fetchList(leads, { ids: others.slice(start, start + PAGE_SIZE).join() });
+
+  /** The list, and whatever else of its kind the user has a follow-up on. */
+  async function fetchParents<R extends BaseRecord, Filters extends BaseFilters>(
+    kind: ListedKind<R, Filters>,
+    filters: NoInfer<Filters>,
+  ): Promise<void> {
+    const held = new Set((await fetchList(kind, filters)).map(({ id }) => id));
+    const missing = planned
+      .map(parentOf)
+      .filter(({ entity, id }) => entity === kind.entity && !held.has(id));
+    const ids = [...new Set(missing.map(({ id }) => id))].sort();
+    for (let start = 0; start < ids.length; start += PAGE_SIZE) {
+      await fetchList<R, BaseFilters>(kind, { ids: ids.slice(start, start + PAGE_SIZE).join() });
+    }
   }
-  await fetchList(deals, { owner_id: me, open: true });
-  await fetchList(accounts, {});
+
+  const todo = await fetchList(tasks, { assigned_to: me, open: true });
+  await fetchParents(leads, { assigned_to: me, open: true });
+  await fetchParents(deals, { owner_id: me, open: true });
+  await fetchParents(accounts, {});
   await fetchList(contacts, {});
 
   // What the other screens open on.

@@ -1,0 +1,3 @@
+export * from "./follow-up";
+export * from "./parent";
+export * from "./summary";
