@@ -133,9 +133,11 @@ jest.mock("expo-file-system", () => {
 jest.mock("expo-image-manipulator", () => {
   const picture = ({ width }) => ({
     resize: picture,
+    release() {},
     renderAsync: async () => ({
       width,
       height: width * 0.75,
+      release() {},
       async saveAsync() {
         jest.requireMock("expo-file-system").disk.set("file:///cache/scaled.jpg", width);
         return { uri: "file:///cache/scaled.jpg" };

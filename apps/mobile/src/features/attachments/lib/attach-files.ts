@@ -21,9 +21,8 @@ import { type PickedFile, scaledDown } from "./pick-files";
 async function attachOne(
   { writes, records, outbox, device: { cabinet } }: Workspace,
   taskId: string,
-  picked: PickedFile,
+  { name, uri }: PickedFile,
 ): Promise<void> {
-  const { name, uri } = await scaledDown(picked, await cabinet.sizeOf(picked.uri));
   const size_bytes = await cabinet.sizeOf(uri);
   const file_name = parseOrRefuse(fileName, name);
   const mime_type = attachmentTypeOf(file_name, size_bytes);
@@ -50,11 +49,28 @@ async function attachOne(
         body: { id: after.id, name: file_name },
       },
       fileType: mime_type,
+      // A removal may be what makes room for this one.
+      after: records
+        .all(attachments)
+        .filter(({ task_id, archived }) => task_id === taskId && archived)
+        .map(({ id }) => id),
     })
     .catch(async (error: unknown) => {
       await cabinet.drop(after.id);
       throw error;
     });
+}
+
+async function scaleAndAttach(
+  workspace: Workspace,
+  taskId: string,
+  picked: PickedFile,
+): Promise<void> {
+  const { cabinet } = workspace.device;
+  const scaled = await scaledDown(picked, await cabinet.sizeOf(picked.uri));
+  await attachOne(workspace, taskId, scaled).finally(() =>
+    [picked, scaled].forEach(({ uri }) => cabinet.discard(uri)),
+  );
 }
 
 /** Queues each file that may be attached, and says why for each that may not. */
@@ -65,7 +81,7 @@ export async function attachFiles(
 ): Promise<void> {
   const refusals: string[] = [];
   for (const file of files) {
-    await attachOne(workspace, taskId, file).catch((error: unknown) => {
+    await scaleAndAttach(workspace, taskId, file).catch((error: unknown) => {
       refusals.push(t("attachment.refused", { name: file.name, reason: failureText(error) }));
     });
   }

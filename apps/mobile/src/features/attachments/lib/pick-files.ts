@@ -62,20 +62,27 @@ export async function photosTakenMeanwhile(): Promise<PickedFile[]> {
 export async function scaledDown(file: PickedFile, bytes: number): Promise<PickedFile> {
   const type = attachmentTypes.get(extensionOf(file.name));
   if (!type?.startsWith("image/")) return file;
+  // A decoded photo takes tens of megabytes that the garbage collector does not know of.
+  const held: { release(): void }[] = [];
+  const holding = <T extends (typeof held)[number]>(object: T): T => (held.push(object), object);
   try {
-    const context = ImageManipulator.manipulate(file.uri);
-    const { width, height } = await context.renderAsync();
+    const context = holding(ImageManipulator.manipulate(file.uri));
+    const { width, height } = holding(await context.renderAsync());
     const side = attachmentLimits.photoSide;
     const oversized = Math.max(width, height) > side;
     if (!oversized && bytes <= attachmentLimits.bytes && type !== "image/heic") return file;
-    const image = await (
-      oversized ? context.resize(width > height ? { width: side } : { height: side }) : context
-    ).renderAsync();
+    const image = holding(
+      await (
+        oversized ? context.resize(width > height ? { width: side } : { height: side }) : context
+      ).renderAsync(),
+    );
     return {
       name: renamed(file.name, "jpg"),
       uri: (await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY })).uri,
     };
   } catch {
     return file;
+  } finally {
+    held.forEach((object) => object.release());
   }
 }

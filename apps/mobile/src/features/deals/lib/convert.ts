@@ -56,6 +56,7 @@ export async function convert(
   await outbox.add({
     ...entry,
     action: "convert",
+    after: [lead.id],
     request: { method: convertLead.method, path: pathTo(convertLead, lead.id), body },
     effects: [
       ...entry.effects,

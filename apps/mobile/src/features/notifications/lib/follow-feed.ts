@@ -1,4 +1,4 @@
-import { feedNews, type Notification } from "@placecard/domain";
+import { FEED_NEWS_SIZE, feedNews, type Notification } from "@placecard/domain";
 
 import { type ApiClient, call } from "@/shared/lib/api/api-client";
 
@@ -11,12 +11,19 @@ export async function followFeed(
   onNews: (unread: Notification[], first: boolean) => void,
 ): Promise<void> {
   let since: string | undefined;
+  // Behind a full answer wait older entries. They come into sight as others are read, and are no news.
+  let floor = "";
   while (!signal.aborted) {
     const asked = Date.now();
     const news = await call(client, feedNews, { query: { since }, signal }).catch(() => null);
     if (signal.aborted) return;
     if (news && news.stamp !== since) {
-      onNews(news.items, since === undefined);
+      onNews(
+        news.items.filter(({ created_at }) => created_at > floor),
+        since === undefined,
+      );
+      if (news.items.length === FEED_NEWS_SIZE)
+        floor = [floor, news.items.at(-1)?.created_at ?? ""].sort()[1] ?? "";
       since = news.stamp;
     } else {
       // Only after an answer that came early: without signal, or from a server that is stopping.

@@ -1,22 +1,27 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import Upload from "lucide-react-native/icons/upload";
+import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { RefusalSheet } from "@/shared/components/records/refusal-sheet";
 import { IconWell } from "@/shared/components/ui/avatar";
 import { Bar } from "@/shared/components/ui/bar";
+import { IconButton } from "@/shared/components/ui/button";
+import { ConfirmSheet } from "@/shared/components/ui/confirm-sheet";
 import { Row } from "@/shared/components/ui/row";
 import { useSheet } from "@/shared/components/ui/sheet";
 import { Stress, Text } from "@/shared/components/ui/text";
+import { showFailure } from "@/shared/components/ui/toasts";
 import { momentText } from "@/shared/lib/format/dates";
 import { dotted } from "@/shared/lib/format/text";
 import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { refusalReason } from "@/shared/lib/i18n/record-words";
 import { hasForm, openRecord } from "@/shared/lib/navigation/record-routes";
-import type { OutboxEntry } from "@/shared/lib/sync/entry";
+import { useWorkspace } from "@/shared/lib/session/use-session";
+import { type OutboxEntry, withDependents } from "@/shared/lib/sync/entry";
 import { useUploadShare } from "@/shared/lib/sync/use-outbox";
 
 type EntryRowProps = { entry: OutboxEntry; last: boolean };
@@ -24,26 +29,48 @@ type EntryRowProps = { entry: OutboxEntry; last: boolean };
 export function WaitingRow({ entry, last }: EntryRowProps): ReactNode {
   const { entity, id, title } = entry.subject;
   const share = useUploadShare(entry);
+  const { outbox } = useWorkspace();
+  const sheet = useSheet();
+  const lost = sheet.open
+    ? withDependents(outbox.entries(), entry).map(({ key }) => key)
+    : [entry.key];
   const action = t(`sync.actions.${entry.action}`);
   const what = title && dotted(t(`${entity}.one`, { defaultValue: "" }), action);
   return (
-    <Row
-      start={<IconWell icon={entry.fileType ? Upload : Clock} tone="caution" />}
-      title={title || action}
-      note={dotted(what, momentText(new Date(entry.savedAt), useToday()))}
-      end={
-        share !== null && (
-          <View className="gap-1">
-            <Text variant="tag" tone="quiet">
-              {t("sync.uploading", { percent: Math.round(share * 100) })}
-            </Text>
-            <Bar share={share} fill="bg-accent" />
-          </View>
-        )
-      }
-      last={last}
-      onPress={hasForm(entity) ? () => openRecord(entity, id) : undefined}
-    />
+    <>
+      <Row
+        start={<IconWell icon={entry.fileType ? Upload : Clock} tone="caution" />}
+        title={title || action}
+        note={dotted(what, momentText(new Date(entry.savedAt), useToday()))}
+        end={
+          share !== null && (
+            <View className="gap-1">
+              <Text variant="tag" tone="quiet">
+                {t("sync.uploading", { percent: Math.round(share * 100) })}
+              </Text>
+              <Bar share={share} fill="bg-accent" />
+            </View>
+          )
+        }
+        last={last}
+        onPress={hasForm(entity) ? () => openRecord(entity, id) : undefined}
+        control={
+          <IconButton
+            icon={X}
+            label={t("sync.discardChanges", { count: 1 })}
+            onPress={sheet.show}
+          />
+        }
+      />
+      <ConfirmSheet
+        {...sheet}
+        title={t("form.discardTitle")}
+        note={title || action}
+        cancel={t("common.notNow")}
+        confirm={t("sync.discardChanges", { count: lost.length })}
+        onConfirm={() => void outbox.remove(lost).catch(showFailure)}
+      />
+    </>
   );
 }
 

@@ -21,7 +21,7 @@ export function useDraft(): FormDraft {
   const { name, params } = useRoute();
   const route = { pathname: `/${name}`, params: ownParams(params) };
   const [restored, setRestored] = useState(() => drafts.at(route));
-  const [id] = useState(() => restored?.id ?? device.newId());
+  const [id, setId] = useState(() => restored?.id ?? device.newId());
   // With storage full the form is still on screen, and its Save says what is wrong.
   const quietly = (step: Promise<void>): void => void step.catch(() => undefined);
 
@@ -43,6 +43,8 @@ export function useDraft(): FormDraft {
     },
     drop() {
       setRestored(undefined);
+      // Another tab may still be filling in the same draft.
+      setId(device.newId());
       quietly(drafts.remove(route));
     },
   };

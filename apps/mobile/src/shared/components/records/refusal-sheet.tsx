@@ -75,8 +75,8 @@ function Comparison({
 export function RefusalSheet({ entry, ...sheet }: SheetState & { entry: OutboxEntry }): ReactNode {
   const { outbox } = useWorkspace();
   const { entity, id, title } = entry.subject;
-  const theirs =
-    entry.refusal?.error.code === "conflict" ? (entry.refusal.current as TrackedRecord) : null;
+  const current = entry.refusal?.current as TrackedRecord | undefined;
+  const theirs = current?.id === id ? current : null;
   const lost = withDependents(outbox.entries(), entry).map(({ key }) => key);
 
   const closing = (step: () => Promise<void> | void) => (): void => {

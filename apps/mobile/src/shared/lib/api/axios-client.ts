@@ -23,10 +23,9 @@ import {
   type TokenSource,
   Unreachable,
 } from "./api-client";
+import { type StallWatch, watchForStall } from "./stall-watch";
 
 const TIMEOUT_MS = 20_000;
-/** Ten megabytes over one bar of signal. */
-const FILE_TIMEOUT_MS = 10 * 60_000;
 
 const isOurs = (response: AxiosResponse): boolean => API_HEADER in response.headers;
 const refusesToken = (response: AxiosResponse): boolean =>
@@ -73,28 +72,29 @@ function readAnswer<T>(response: AxiosResponse): ApiAnswer<T> {
   });
 }
 
-function configOf({
-  method,
-  path,
-  query,
-  body,
-  idempotencyKey,
-  signal,
-  binary,
-  onProgress,
-}: ApiRequest): AxiosRequestConfig {
-  return {
+function configOf(
+  { method, path, query, body, idempotencyKey, signal, binary, onProgress }: ApiRequest,
+  transfer: StallWatch | null,
+): AxiosRequestConfig {
+  const config = {
     method,
     url: path,
     params: query,
     data: body,
     headers: { [IDEMPOTENCY_HEADER]: idempotencyKey },
     signal,
-    ...(binary && { responseType: "arraybuffer", timeout: FILE_TIMEOUT_MS }),
-    ...(onProgress && {
-      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-      timeout: FILE_TIMEOUT_MS,
-    }),
+  };
+  if (!transfer) return config;
+  return {
+    ...config,
+    timeout: 0,
+    signal: transfer.signal,
+    responseType: binary && "arraybuffer",
+    onDownloadProgress: transfer.moved,
+    onUploadProgress({ progress = 0 }) {
+      transfer.moved();
+      onProgress?.(progress);
+    },
   };
 }
 
@@ -115,15 +115,21 @@ export function createAxiosClient(
 
   return {
     async send<T>(request: ApiRequest) {
+      const transfer =
+        (request.binary ?? request.onProgress) ? watchForStall(TIMEOUT_MS, request.signal) : null;
       try {
-        const answer = readAnswer<T>(await http.request(configOf(request)));
+        const answer = readAnswer<T>(await http.request(configOf(request, transfer)));
         onReach?.(true);
         return answer;
       } catch (thrown) {
-        if (isCancel(thrown)) throw thrown;
-        const error = isAxiosError(thrown) ? new Unreachable(thrown.code === "ETIMEDOUT") : thrown;
+        if (isCancel(thrown) && !transfer?.stalled()) throw thrown;
+        const error = isAxiosError(thrown)
+          ? new Unreachable(thrown.code === "ETIMEDOUT" || isCancel(thrown))
+          : thrown;
         onReach?.(!(error instanceof Unreachable));
         throw error;
+      } finally {
+        transfer?.stop();
       }
     },
   };

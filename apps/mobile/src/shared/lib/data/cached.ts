@@ -34,6 +34,23 @@ export function recordsIn(key: DataKey, data: unknown, entity: Entity): BaseReco
     : [data as BaseRecord];
 }
 
+/** For a saved list of this kind: whether it would hold a record, were the record still as given. */
+export function coverageOf(
+  key: DataKey,
+  data: unknown,
+  entity: Entity,
+): ((record: BaseRecord) => boolean) | null {
+  const lastPage =
+    key[0] === "list" &&
+    key[1] === entity &&
+    !key[2].q &&
+    (data as Pages | undefined)?.pages.at(-1);
+  if (!lastPage) return null;
+  // The region only matters to a search.
+  const belongs = listFilter(kinds[entity], (key as ListKey)[2], "US");
+  return (record) => belongs(record) && reachedBy(kinds[entity], lastPage, record);
+}
+
 /** Whether a list with more to come now ends elsewhere, which leaves its cursor behind. */
 export function endMoved(key: DataKey, before: unknown, after: unknown): boolean {
   if (key[0] !== "list" || !before) return false;

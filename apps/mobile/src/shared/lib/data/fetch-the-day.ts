@@ -4,7 +4,9 @@ import {
   type BaseRecord,
   bookings,
   contacts,
+  dayIn,
   deals,
+  dealStages,
   dealSummary,
   eventChanges,
   followUps,
@@ -13,17 +15,39 @@ import {
   notifications,
   PAGE_SIZE,
   parentOf,
+  periodFilters,
   profiles,
+  Refusal,
   tasks,
   taskSummary,
 } from "@placecard/domain";
 
+import { Unreachable } from "../api/api-client";
 import type { Workspace } from "../session/workspace";
 import { listQuery, type Pages, viewQuery } from "./queries";
 
 /** Up to 300 records of each list. */
 const MOST_PAGES = 10;
 const MOST_SHEETS = 5;
+
+const MOST_TRIES = 5;
+
+/** A write that lands cancels the fetches that it outdates, and a busy server refuses one now and then. */
+async function insisting<T>(step: () => Promise<T>): Promise<T> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await step();
+    } catch (error) {
+      if (
+        error instanceof Unreachable ||
+        (error instanceof Refusal && error.status < 500) ||
+        tries === MOST_TRIES
+      )
+        throw error;
+      await new Promise((resolve) => setTimeout(resolve, 500 * tries));
+    }
+  }
+}
 
 /** Brings what the user will need to the device while there is signal. One request at a time, so that screens get the line first. */
 export async function fetchTheDay({ client, queryClient, identity }: Workspace): Promise<void> {
@@ -37,10 +61,12 @@ export async function fetchTheDay({ client, queryClient, identity }: Workspace):
     const options = listQuery(client, kind, filters);
     // Never fewer pages than the user has scrolled through.
     const held = queryClient.getQueryData<Pages<R>>(options.queryKey)?.pages.length ?? 0;
-    const { pages } = await queryClient.fetchInfiniteQuery({
-      ...options,
-      pages: Math.max(wanted, held),
-    });
+    const { pages } = await insisting(() =>
+      queryClient.fetchInfiniteQuery({
+        ...options,
+        pages: Math.max(wanted, held),
+      }),
+    );
     return pages.flatMap(({ items }) => items);
   }
 
@@ -73,8 +99,14 @@ export async function fetchTheDay({ client, queryClient, identity }: Workspace):
   await fetchList(followUps, { kind: "fresh" }, 1);
   await fetchList(tasks, { open: true }, 1);
   await fetchList(notifications, {}, 1);
-  await queryClient.fetchQuery(viewQuery(client, taskSummary, { open: true }));
-  await queryClient.fetchQuery(viewQuery(client, dealSummary, {}));
+  for (const stage of dealStages) await fetchList(deals, { stage }, 1);
+  // Tomorrow's dashboard is counted from these, if the day starts without signal.
+  await fetchList(
+    tasks,
+    periodFilters("month", dayIn(identity.getState().organization.time_zone, new Date())),
+  );
+  await insisting(() => queryClient.fetchQuery(viewQuery(client, taskSummary, { open: true })));
+  await insisting(() => queryClient.fetchQuery(viewQuery(client, dealSummary, {})));
 
   // The event sheets behind the user's next tasks, since a hall or a kitchen often has no signal.
   const soonest = [...todo].sort((a, b) => (a.due_date < b.due_date ? -1 : 1));

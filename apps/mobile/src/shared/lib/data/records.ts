@@ -4,9 +4,10 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { OutboxEntry } from "../sync/entry";
 import type { Outbox } from "../sync/outbox";
-import { entitiesOf, recordsIn } from "./cached";
+import { coverageOf, entitiesOf, recordsIn } from "./cached";
 import type { DataKey } from "./queries";
 
+type Index = Map<string, BaseRecord>;
 type Kind<R extends BaseRecord> = Pick<ListedKind<R>, "entity" | "record">;
 
 /** Every record on the device, whichever list brought it, and what the outbox does to them. */
@@ -15,6 +16,8 @@ export type Records = {
   store: StoreApi<{ pending: Change[] }>;
   /** The newest copy that the server gave of each record. The same map until one changes. */
   saved<R extends BaseRecord>(kind: Kind<R>): ReadonlyMap<string, R>;
+  /** Those of `saved` that may stand in a list: a later list that lacks a record shows that its copy is out of date. */
+  listable<R extends BaseRecord>(kind: Kind<R>): ReadonlyMap<string, R>;
   /** These two give records as screens show them, with unsent changes laid over. */
   lookup: Lookup;
   all<R extends BaseRecord>(kind: Kind<R>): R[];
@@ -23,24 +26,26 @@ export type Records = {
 
 export function trackRecords(queryClient: QueryClient, outbox: Outbox): Records {
   const cache = queryClient.getQueryCache();
-  const indexes = new Map<Entity, Map<string, BaseRecord>>();
+  const indexes = { saved: new Map<Entity, Index>(), listable: new Map<Entity, Index>() };
   let pendingById = new Map<string, Change>();
   const store = createStore(() => ({ pending: [] as Change[] }));
 
-  function indexOf(entity: Entity): Map<string, BaseRecord> {
-    let index = indexes.get(entity);
+  function indexOf(entity: Entity, which: keyof typeof indexes = "saved"): Index {
+    let index = indexes[which].get(entity);
     if (index) return index;
     index = new Map();
     // Oldest first: of two copies of one version, the later has the fresher labels.
     for (const { queryKey, state } of cache
       .getAll()
       .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt)) {
+      const covers = which === "listable" && coverageOf(queryKey as DataKey, state.data, entity);
+      if (covers) for (const record of index.values()) if (covers(record)) index.delete(record.id);
       for (const record of state.data ? recordsIn(queryKey as DataKey, state.data, entity) : []) {
         if (record.updated_at >= (index.get(record.id)?.updated_at ?? ""))
           index.set(record.id, record);
       }
     }
-    indexes.set(entity, index);
+    indexes[which].set(entity, index);
     return index;
   }
 
@@ -77,7 +82,8 @@ export function trackRecords(queryClient: QueryClient, outbox: Outbox): Records 
     outbox.store.subscribe(publish),
     cache.subscribe((event) => {
       if (event.type !== "updated" || event.action.type !== "success") return;
-      for (const entity of entitiesOf(event.query.queryKey as DataKey)) indexes.delete(entity);
+      for (const entity of entitiesOf(event.query.queryKey as DataKey))
+        for (const index of Object.values(indexes)) index.delete(entity);
       publish();
     }),
   ];
@@ -89,6 +95,8 @@ export function trackRecords(queryClient: QueryClient, outbox: Outbox): Records 
   return {
     store,
     saved,
+    listable: <R extends BaseRecord>(kind: Kind<R>) =>
+      indexOf(kind.entity, "listable") as Map<string, R>,
     lookup<R extends BaseRecord>(kind: Kind<R>, id: string | null) {
       const change = pendingById.get(id ?? "");
       return change?.entity === kind.entity ? (change.after as R) : saved(kind).get(id ?? "");

@@ -54,7 +54,7 @@ export function useList<R extends BaseRecord, Filters extends BaseFilters>(
   });
   const pages = query.data?.pages;
   const needsSaved = !pages || (offline && query.hasNextPage);
-  const saved = useStore(records.store, () => (needsSaved ? records.saved(kind) : null));
+  const saved = useStore(records.store, () => (needsSaved ? records.listable(kind) : null));
   const pending = useStore(
     records.store,
     useShallow((state) => changesTo(kind, state.pending)),

@@ -15,22 +15,34 @@ export function useView<Answer, Query>(
   view: View<Answer, Query>,
   wanted: NoInfer<Query>,
 ): ReadState & { answer: Answer | undefined } {
-  const { client, records } = useWorkspace();
+  const { client, records, outbox, unanswered } = useWorkspace();
   const identity = useIdentity();
   const query = useStable(wanted);
+
+  const typed = useSearchPause((query as BaseFilters | null)?.q);
+  const inDoubt = (): boolean =>
+    outbox
+      .entries()
+      .some(
+        ({ key, refusal, effects }) =>
+          key === unanswered.getState().key &&
+          !refusal &&
+          effects.some(({ entity }) => view.reads.includes(entity)),
+      );
 
   const options = viewQuery(client, view, query);
   const result = useQuery({
     ...options,
     ...lifetimeOf(options.queryKey),
-    enabled: useSearchPause((query as BaseFilters | null)?.q),
+    // An answer that may already hold a write would count it twice under the overlay.
+    enabled: ({ state }) => typed && !(state.data && inDoubt()),
   });
   const fetched = result.data as Answer | undefined;
   const needsSaved = useOffline() && fetched === undefined;
   const saved = useStore(
     records.store,
     useShallow(() =>
-      needsSaved ? view.reads.map((entity) => records.saved(kinds[entity])) : null,
+      needsSaved ? view.reads.map((entity) => records.listable(kinds[entity])) : null,
     ),
   );
   const pending = useStore(

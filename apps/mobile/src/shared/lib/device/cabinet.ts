@@ -1,7 +1,12 @@
 import { Directory, File, Paths } from "expo-file-system";
+import { startActivityAsync } from "expo-intent-launcher";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import type { Cabinet } from "./device";
+
+/** Android's FLAG_GRANT_READ_URI_PERMISSION. */
+const GRANT_READ = 1;
 
 // By name and not by path: iOS moves an app's folders when it is updated.
 const unsentFile = (id: string): File => new File(Paths.document, "unsent", id);
@@ -16,6 +21,11 @@ export const cabinet: Cabinet = {
   sizeOf: async (uri) => new File(uri).size,
 
   keep: async (id, uri) => new File(uri).copy(withFolder(unsentFile(id))),
+  discard(uri) {
+    const file = new File(uri);
+    // Never the user's own original.
+    if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+  },
   keptUri: async (id) => (unsentFile(id).exists ? unsentFile(id).uri : null),
   async formPart(id, type) {
     const uri = await cabinet.keptUri(id);
@@ -41,5 +51,13 @@ export const cabinet: Cabinet = {
   async forgetDownloads() {
     if (downloads().exists) downloads().delete();
   },
-  open: (uri, { name, type }) => shareAsync(uri, { mimeType: type, dialogTitle: name }),
+  async open(uri, { name, type }) {
+    // iOS's share sheet previews a file. Android's only sends it, and viewers answer another intent.
+    if (Platform.OS !== "android") return shareAsync(uri, { mimeType: type, dialogTitle: name });
+    await startActivityAsync("android.intent.action.VIEW", {
+      data: new File(uri).contentUri,
+      type,
+      flags: GRANT_READ,
+    });
+  },
 };

@@ -23,6 +23,7 @@ export const cabinet: Cabinet = {
 
   // As bytes: a picked File only points at the user's disk, where it may be moved or changed.
   keep: async (id, uri) => set(id, await (await blobAt(uri)).arrayBuffer()),
+  discard: (uri) => URL.revokeObjectURL(uri),
   async keptUri(id) {
     const blob = await cabinet.formPart(id, "application/octet-stream");
     return blob && uriFor(id, blob);

@@ -22,6 +22,8 @@ export type Cabinet = {
   sizeOf(uri: string): Promise<number>;
   /** Copies a picked file, which the system may remove at any time. */
   keep(id: string, uri: string): Promise<void>;
+  /** Removes what a picker or a resize left behind. */
+  discard(uri: string): void;
   keptUri(id: string): Promise<string | null>;
   formPart(id: string, type: string): Promise<Blob | null>;
   drop(id: string): Promise<void>;

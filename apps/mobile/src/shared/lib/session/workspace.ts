@@ -9,7 +9,7 @@ import { type Records, trackRecords } from "../data/records";
 import { keepPages } from "../data/saved-pages";
 import type { Device } from "../device/device";
 import { openShelf, type Shelf } from "../device/shelf";
-import { createDelivery, type Uploading } from "../sync/delivery";
+import { createDelivery, type Delivery } from "../sync/delivery";
 import { type Drafts, openDrafts } from "../sync/drafts";
 import type { OutboxEntry } from "../sync/entry";
 import { openOutbox, type Outbox } from "../sync/outbox";
@@ -27,7 +27,8 @@ export type Workspace = {
   queryClient: QueryClient;
   records: Records;
   outbox: Outbox;
-  uploading: StoreApi<Uploading>;
+  uploading: Delivery["uploading"];
+  unanswered: Delivery["unanswered"];
   drafts: Drafts;
   writes: Writes;
   /** Sends what waits, now. */
@@ -86,7 +87,7 @@ export async function openWorkspace({
   if (outbox.entries().length === 0) void ownVersions.forgetOld();
 
   const landing = createLanding(queryClient, records, identity.getState);
-  const { deliver, uploading } = createDelivery({
+  const { deliver, uploading, unanswered } = createDelivery({
     outbox,
     client,
     cabinet,
@@ -141,6 +142,7 @@ export async function openWorkspace({
     records,
     outbox,
     uploading,
+    unanswered,
     drafts,
     writes: createWrites({ outbox, records, identity: identity.getState, newId }),
     async sync() {

@@ -1,4 +1,4 @@
-import { Refusal } from "@placecard/domain";
+import { differences, Refusal, type Values } from "@placecard/domain";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { ApiAnswer, ApiClient } from "../api/api-client";
@@ -14,6 +14,8 @@ export type Delivery = {
   /** Takes one entry to the server. Throws when it should be tried again. */
   deliver(entry: OutboxEntry): Promise<void>;
   uploading: StoreApi<Uploading>;
+  /** The entry that was sent last. While it is in the outbox and not refused, the server may or may not have it. */
+  unanswered: StoreApi<{ key: string | null }>;
 };
 
 type Options = {
@@ -32,6 +34,31 @@ function isFinal(error: unknown): error is Refusal {
   return error instanceof Refusal && ![401, 429, 500, 503].includes(error.status);
 }
 
+/** A colleague made the very same change, as when two people tick one task. */
+function isAlreadySo(
+  { request, fileType }: OutboxEntry,
+  { details: { current } }: Refusal,
+): boolean {
+  return (
+    Boolean(current) &&
+    !fileType &&
+    Object.keys(differences(current as object, request.body ?? {})).length === 0
+  );
+}
+
+/** The records that the entry expected to make, where the answer links to one that was there already. */
+function foundInstead(
+  { effects }: OutboxEntry,
+  { data, touched }: ApiAnswer,
+): [guessed: string, real: string][] {
+  return effects.flatMap(({ entity, id, before }) => {
+    const real = (data as Values | undefined)?.[`${entity}_id`];
+    return !before && typeof real === "string" && !touched.some((touch) => touch.id === id)
+      ? [[id, real]]
+      : [];
+  });
+}
+
 export function createDelivery({
   outbox,
   client,
@@ -41,6 +68,7 @@ export function createDelivery({
   onRefused,
   stopped,
 }: Options): Delivery {
+  const unanswered = createStore(() => ({ key: null as string | null }));
   const uploading = createStore<Uploading>(() => ({ key: null, share: 0 }));
 
   async function send({
@@ -71,19 +99,24 @@ export function createDelivery({
 
   async function deliver(entry: OutboxEntry): Promise<void> {
     try {
+      if (!entry.fileType) unanswered.setState({ key: entry.key });
       const answer = await send(entry);
       // After a kill anywhere below, the entry is sent again and gets the same answer.
       await ownVersions.note(entry, answer.touched);
       await onAccepted(entry, answer);
+      for (const [guessed, real] of foundInstead(entry, answer))
+        await outbox.repoint(guessed, real, entry.key);
       await outbox.remove([entry.key]);
     } catch (error) {
       if (!isFinal(error)) throw error;
       // A notification that is gone has nothing left to mark, and nobody typed anything.
       if (entry.action === "read") return outbox.remove([entry.key]);
+      if (isAlreadySo(entry, error))
+        return onRefused(entry, error).then(() => outbox.remove([entry.key]));
       await onRefused(entry, error);
       await outbox.setRefusal(entry.key, error.toJSON());
     }
   }
 
-  return { deliver, uploading };
+  return { deliver, uploading, unanswered };
 }

@@ -26,6 +26,8 @@ export type OutboxEntry = {
   base?: string;
   /** Other records that must exist first. */
   needs: string[];
+  /** Other records whose earlier writes must have arrived, since this one builds on them. */
+  after?: string[];
   effects: Effect[];
   /** Entries that this one took the place of. */
   replaces?: string[];
@@ -51,7 +53,8 @@ export function sendable(entries: OutboxEntry[]): OutboxEntry[] {
   return entries.filter((entry) => {
     const { id } = entry.subject;
     const waits =
-      busy.has(id) || [id, ...entry.needs].some((need) => (makers.get(need) ?? entry) !== entry);
+      [id, ...(entry.after ?? [])].some((each) => busy.has(each)) ||
+      [id, ...entry.needs].some((need) => (makers.get(need) ?? entry) !== entry);
     busy.add(id);
     return !waits && !entry.refusal;
   });
@@ -63,9 +66,11 @@ export function redoable(entries: OutboxEntry[], id: string): OutboxEntry[] {
   return own[0]?.refusal ? own : [];
 }
 
-/** A refused entry with all those that could never be sent without it. */
+/** An entry with all those that could never be sent without it. */
 export function withDependents(entries: OutboxEntry[], first: OutboxEntry): OutboxEntry[] {
-  const found = new Set(redoable(entries, first.subject.id));
+  const found = new Set(
+    entries.filter(({ subject, order }) => subject.id === first.subject.id && order >= first.order),
+  );
   for (const entry of found) {
     const made = madeBy(entry);
     for (const other of entries) {

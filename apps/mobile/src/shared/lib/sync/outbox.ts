@@ -12,6 +12,8 @@ export type Outbox = {
   /** Parks an entry with the server's reason, or without one lets it go again. */
   setRefusal(key: string, refusal: OutboxEntry["refusal"]): Promise<void>;
   remove(keys: string[]): Promise<void>;
+  /** Puts one record's id in the place of another's, in every entry but the one named. */
+  repoint(from: string, to: string, exceptKey: string): Promise<void>;
   /** Reads storage again, for what another tab did. */
   reload(): Promise<void>;
 };
@@ -70,6 +72,12 @@ export async function openOutbox({ shelf, newId, makeRoom, dropFile }: Options):
         await shelf.remove(keys);
         store.setState({ entries: without(keys) });
         await Promise.allSettled(uploads.map(({ subject }) => dropFile(subject.id)));
+      }),
+    repoint: (from, to, exceptKey) =>
+      inTurn(async () => {
+        for (const text of without([exceptKey]).map((entry) => JSON.stringify(entry))) {
+          if (text.includes(from)) await put(JSON.parse(text.replaceAll(from, to)) as OutboxEntry);
+        }
       }),
     reload: () =>
       inTurn(async () => {

@@ -5,12 +5,12 @@ import type { Outbox } from "./outbox";
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60_000;
-const NUDGE_EVERY_MS = 5000;
+const MOST_STRIKES = 2;
 
 export type Sender = {
   /** Tries now, without waiting out a back-off. Resolves when nothing more can be sent for the moment. */
   flush(): Promise<void>;
-  /** Like `flush`, but paced: where reads pass and one write does not, the signal seems to return all the time. */
+  /** For when the signal returns: like `flush`, unless that has already failed to help. */
   nudge(): Promise<void>;
 };
 
@@ -39,10 +39,19 @@ export function startSender({
   let running: Promise<void> | null = null;
   let backOff: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
-  let nudgedAt = 0;
+  let nudged = false;
+  /** How often each entry has failed although the server was within reach. */
+  const strikes = new Map<string, number>();
+  const strikesOf = (entry?: OutboxEntry): number => strikes.get(entry?.key ?? "") ?? 0;
+  const rounds = (entry: OutboxEntry): number => Math.floor(strikesOf(entry) / MOST_STRIKES);
 
-  const next = (): OutboxEntry | undefined =>
-    stopped.aborted ? undefined : sendable(outbox.entries()).find(takes);
+  /** An entry that keeps failing steps aside for those that do not depend on it. */
+  function next(): OutboxEntry | undefined {
+    if (stopped.aborted) return undefined;
+    return sendable(outbox.entries())
+      .filter(takes)
+      .sort((a, b) => rounds(a) - rounds(b))[0];
+  }
 
   function tryAgainIn(ms: number): void {
     clearTimeout(backOff);
@@ -55,14 +64,17 @@ export function startSender({
         await outbox.reload();
         for (let entry = next(); entry; entry = next()) {
           await deliver(entry);
-          failures = nudgedAt = 0;
+          [failures, nudged] = [0, false];
         }
       });
     } catch (error) {
+      const failed = next();
+      if (failed && (nudged || (error instanceof Refusal && error.status === 500)))
+        strikes.set(failed.key, strikesOf(failed) + 1);
       const asked = error instanceof Refusal ? (error.details.retryAfterSeconds ?? 0) * 1000 : 0;
       tryAgainIn(Math.max(asked, Math.min(LONGEST_WAIT_MS, FIRST_WAIT_MS * 2 ** failures++)));
     }
-    running = null;
+    [running, nudged] = [null, false];
     if (!stopped.aborted) onPause();
     wake();
   }
@@ -85,9 +97,9 @@ export function startSender({
   return {
     flush,
     async nudge() {
-      if (backOff && Date.now() - nudgedAt < NUDGE_EVERY_MS) return tryAgainIn(NUDGE_EVERY_MS);
-      if (backOff) nudgedAt = Date.now();
-      await flush();
+      if (!next()) return;
+      nudged = true;
+      if (strikesOf(next()) < MOST_STRIKES) await flush();
     },
   };
 }
