@@ -1,36 +1,12 @@
-import { cp, readdir, readFile, rm, writeFile } from "node:fs/promises";
+import { readdir, readFile, rm, writeFile } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 
-import { migrationsFolder } from "@placecard/database";
-import { build } from "esbuild";
 import { generateSW } from "workbox-build";
 
+import { buildServer } from "./build-server";
 import { expo } from "./expo";
-
-async function buildServer(): Promise<void> {
-  await build({
-    entryPoints: ["apps/api/src/main.ts"],
-    outdir: "dist/server",
-    bundle: true,
-    platform: "node",
-    target: "node20",
-    format: "esm",
-    sourcemap: true,
-    plugins: [
-      {
-        name: "bundle-only-our-workspaces",
-        setup(bundler) {
-          bundler.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
-            kind === "entry-point" || path.startsWith("@placecard/") ? null : { external: true },
-          );
-        },
-      },
-    ],
-  });
-  await cp(migrationsFolder, "dist/migrations", { recursive: true });
-}
 
 /** Compressed once here, at the best level, so that the server only has to pick a file. */
 async function compress(path: string): Promise<void> {
@@ -65,5 +41,5 @@ async function buildWebApp(): Promise<void> {
 }
 
 await rm("dist", { recursive: true, force: true });
-await Promise.all([buildServer(), buildWebApp()]);
+await Promise.all([buildServer("dist"), buildWebApp()]);
 console.log("Built the server and the web app in dist/. Run them with `npm start`.");

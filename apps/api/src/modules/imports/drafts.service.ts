@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { invalid, limits, parseOrRefuse, Refusal } from "@placecard/domain";
 import * as z from "zod";
 
@@ -26,6 +28,8 @@ import { importLimits, tooLarge } from "./sheets/sheet";
 
 /** Each holds one of the server's few connections for as long as it runs. */
 const MOST_AT_ONCE = 2;
+
+const PROGRESS_EVERY_MS = 500;
 
 const running = new WeakMap<Services, number>();
 
@@ -83,6 +87,7 @@ async function runDraft({ database, files, logger }: Services, run: Run): Promis
         reporting ??= database
           .inOrganization(orgId, (other) => saveProgress(other, id, soFar))
           .catch(() => undefined)
+          .then(() => sleep(PROGRESS_EVERY_MS))
           .finally(() => (reporting = undefined));
       });
     });

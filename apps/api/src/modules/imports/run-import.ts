@@ -20,7 +20,8 @@ export type JudgedRow = SheetRow & Verdict & { row: number };
 /** Hears of each batch of rows, with the counts so far. */
 export type Listener = (rows: JudgedRow[], counts: Counts) => void | Promise<void>;
 
-const BATCH_ROWS = 500;
+/** Few enough to be collected as young garbage. Larger batches swell the heap, and are no faster. */
+const BATCH_ROWS = 100;
 /** A few milliseconds of work, after which requests that are waiting get their turn. */
 const ROWS_PER_TURN = 50;
 
@@ -69,14 +70,16 @@ async function storeBatch(
   const created = rows.filter((row) => row.outcome === "created");
   const records = created.map(({ record }) => record);
   const accounts = created.flatMap(({ account }) => account ?? []);
-  await insertRecords(queries, accountTable, accounts);
-  await insertRecords(queries, plainTable(plan.kind.records), records);
-  await insertBatch(queries, id, {
-    firstRow: first.row,
-    recordIds: records.map((record) => record.id),
-    accountIds: accounts.map((account) => account.id),
-    refusedLines: refusedLines(plan.layout.headers, rows),
-  });
+  await Promise.all([
+    insertRecords(queries, accountTable, accounts),
+    insertRecords(queries, plainTable(plan.kind.records), records),
+    insertBatch(queries, id, {
+      firstRow: first.row,
+      recordIds: records.map((record) => record.id),
+      accountIds: accounts.map((account) => account.id),
+      refusedLines: refusedLines(plan.layout.headers, rows),
+    }),
+  ]);
 }
 
 /**
