@@ -81,15 +81,21 @@ begin
   perform retake_halls(new.org_id, array[new.id]);
   return null;
 end $$;
-create trigger follow_booking after insert or update on bookings
+create trigger follow_new_booking after insert on bookings
   for each row execute function follow_booking();
+create trigger follow_booking after update on bookings for each row
+  when ((old.deal_id, old.space_id, old.starts_at, old.ends_at, old.status, old.archived)
+    is distinct from (new.deal_id, new.space_id, new.starts_at, new.ends_at, new.status, new.archived))
+  execute function follow_booking();
 
+-- Events that are over keep the halls and buffers that they had.
 create function follow_space() returns trigger
 language plpgsql as $$
 begin
   perform retake_halls(new.org_id, array(
     select b.id from bookings b join spaces s on (s.org_id, s.id) = (b.org_id, b.space_id)
-    where b.org_id = new.org_id and (s.id = new.id or new.id = any (s.part_ids))
+    where b.org_id = new.org_id and b.ends_at > new.updated_at
+      and (s.id = new.id or new.id = any (s.part_ids))
   ));
   return null;
 end $$;

@@ -7,7 +7,11 @@ export function sqlStateOf(error: unknown): string | undefined {
   return error instanceof pg.DatabaseError ? error.code : undefined;
 }
 
-export const sqlStates = { foreignKeyViolation: "23503", uniqueViolation: "23505" } as const;
+export const sqlStates = {
+  foreignKeyViolation: "23503",
+  uniqueViolation: "23505",
+  exclusionViolation: "23P01",
+} as const;
 
 // Connection faults, deadlocks, exhausted resources, a database closed to connections, shutdowns,
 // timeouts, and a standby that is not yet promoted.

@@ -96,6 +96,8 @@ export type RecordKind<
   derive?(record: R, previous: R | null, context: WriteContext, given: Partial<Fields>): Partial<R>;
   /** The names that the record shows of the records that it links to. */
   labels(record: R, lookup: Lookup): Partial<R>;
+  /** What the server does to it when a record that it links to changes, for showing that at once. */
+  follows?(record: R, lookup: Lookup): Partial<R>;
   assignees(record: R): string[];
   /** The day or instant by which it is still to be done, for kinds that people are reminded of. */
   due?(record: R): string | null;

@@ -1,6 +1,7 @@
 import { TZDateMini } from "@date-fns/tz/date/mini";
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { addMonths } from "date-fns/addMonths";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { formatISO } from "date-fns/formatISO";
 
@@ -30,6 +31,15 @@ export function startOfDayIn(day: string, timeZone?: string): Date {
 
 export function instantAtStartOf(day: string, timeZone: string): string {
   return new Date(startOfDayIn(day, timeZone).getTime()).toISOString();
+}
+
+/** When a zone's clock shows an hour of a day, in milliseconds since 1970. */
+export function atHourIn(day: string, hour: number, timeZone: string): number {
+  return startOfDayIn(day, timeZone).setHours(hour);
+}
+
+export function plusMonths(day: string, months: number): string {
+  return dayOf(addMonths(startOfDayIn(day), months));
 }
 
 export function plusDays(day: string, days: number): string {

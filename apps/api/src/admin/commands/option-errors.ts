@@ -6,12 +6,16 @@ const ORGANIZATION_CURE = "give an id that list-organizations prints";
 const cures: Record<string, [option: string, cure: string]> = {
   name: [
     "--name",
-    `give up to ${limits.name} characters for a person, or ${limits.shortText} for a hotel`,
+    `give up to ${limits.name} characters for a person or a space, or ${limits.shortText} for a hotel`,
   ],
   time_zone: ["--time-zone", "give a zone's name, such as Asia/Kolkata"],
   currency: ["--currency", "give a three-letter currency code, such as INR"],
   region: ["--region", "give a two-letter country code, such as IN"],
   organization: ["--organization", ORGANIZATION_CURE],
+  capacity: ["--capacity", "give a number of guests, such as 300"],
+  part_ids: ["--parts", "give ids that add-space printed, with commas between them"],
+  setup_minutes: ["--setup", "give 0 to 1440 minutes"],
+  cleardown_minutes: ["--cleardown", "give 0 to 1440 minutes"],
   email: ["--email", "give one such as mei@example.com"],
   password: [
     "--password-stdin",

@@ -14,7 +14,7 @@ import { withDatabase } from "./with-database";
 
 type Flags = { organization: string };
 
-const organizationOption = (): Option =>
+export const organizationOption = (): Option =>
   new Option("--organization <id>")
     .makeOptionMandatory()
     .argParser((typed) => parseOrRefuse(id, typed, "organization"));

@@ -16,8 +16,9 @@ import { type FieldOf, useField } from "./use-field";
 /** A field that holds a calendar date. */
 export function FormDay<Fields extends BaseFields>({
   optional,
+  placeholder = t("dates.chooseDate"),
   ...field
-}: FieldOf<Fields> & { optional?: boolean }): ReactNode {
+}: FieldOf<Fields> & { optional?: boolean; placeholder?: string }): ReactNode {
   const { label, error, value, onChange } = useField<string, Fields>(field);
   const today = useHotelToday();
   const sheet = useSheet();
@@ -34,7 +35,7 @@ export function FormDay<Fields extends BaseFields>({
         error={error}
         icon={Calendar}
         value={value && calendarDayText(value, today)}
-        placeholder={t("dates.chooseDate")}
+        placeholder={placeholder}
         onPress={sheet.show}
       />
       <CalendarSheet

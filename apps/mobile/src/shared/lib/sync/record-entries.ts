@@ -27,7 +27,12 @@ function effectsOnLinked(records: Records, entity: Entity, record: TrackedRecord
     );
     return (fields.length > 0 ? records.all(other) : [])
       .filter((each) => fields.some((field) => (each as Values)[field] === record.id))
-      .map((each) => effectOf(other.entity, each, withLabels(other, each, lookup)))
+      .map((each) =>
+        effectOf(other.entity, each, {
+          ...withLabels(other, each, lookup),
+          ...other.follows?.(each, lookup),
+        }),
+      )
       .filter(({ patch }) => Object.keys(patch).length > 0);
   });
 }

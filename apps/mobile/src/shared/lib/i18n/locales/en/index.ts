@@ -1,5 +1,6 @@
 export * from "./common";
 export * from "./deals";
+export * from "./diary";
 export * from "./events";
 export * from "./follow-ups";
 export * from "./leads";

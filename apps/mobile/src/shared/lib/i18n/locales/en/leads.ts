@@ -1,3 +1,5 @@
+import { enquiry } from "./diary";
+
 export const lead = {
   one: "Lead",
   many: "Leads",
@@ -19,6 +21,7 @@ export const lead = {
     reference: "Reference",
   },
   fields: {
+    ...enquiry.fields,
     first_name: "First name",
     last_name: "Last name",
     phone: "Phone",
