@@ -22,6 +22,8 @@ create table contacts (
 );
 call complete_record_table('contacts');
 create index on contacts (org_id, account_id);
+create index on contacts (org_id, phone) where phone is not null;
+create index on contacts (org_id, whatsapp) where whatsapp is not null;
 
 create table deals (
   like record_template including all,

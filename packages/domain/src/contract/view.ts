@@ -12,6 +12,8 @@ export type Change<R = BaseRecord> = { entity: Entity; before: R | null; after: 
 export type View<Answer = unknown, Query = unknown> = Endpoint<Answer, Query, undefined> & {
   reads: Entity[];
   empty: NoInfer<Answer>;
+  /** It finds records and totals nothing, so a part of the answer may be shown until the rest comes. */
+  finds?: true;
   /** The records of a kind that it reads, where the answer holds any. */
   holds?(answer: NoInfer<Answer>, entity: Entity): BaseRecord[];
   apply(

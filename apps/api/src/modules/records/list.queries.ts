@@ -75,18 +75,23 @@ function searchedRows(table: Table, wanted: Sql, words: string[]): Sql {
     ) r where ${wanted}`;
 }
 
-/** One page of a list as JSON text, in a column named `json`. */
-export function pageQuery(table: Table, query: BaseFilters & Paging, words: string[]): Sql {
-  const { cursor, page = 1 } = query;
+/** A list's rows in its order, from the cursor on, to stand before a `limit`. */
+export function listedRows(table: Table, query: BaseFilters & Paging, words: string[]): Sql {
+  const { cursor } = query;
   const wanted = allOf([
     ...filterConditions(table, query),
     cursor && pastCursor(cursor),
     table.personal && sql`r.search like all (${likePatterns(words)})`,
   ]);
-  const rows =
-    words.length > 0 && !table.personal
-      ? searchedRows(table, wanted, words)
-      : sql`select r.* from ${raw(table.name)} r where ${wanted} order by r.sort_key, r.id`;
+  return words.length > 0 && !table.personal
+    ? searchedRows(table, wanted, words)
+    : sql`select r.* from ${raw(table.name)} r where ${wanted} order by r.sort_key, r.id`;
+}
+
+/** One page of a list as JSON text, in a column named `json`. */
+export function pageQuery(table: Table, query: BaseFilters & Paging, words: string[]): Sql {
+  const { cursor, page = 1 } = query;
+  const rows = listedRows(table, query, words);
   const size = raw(String(PAGE_SIZE));
   // A literal zero lets PostgreSQL keep one plan for the pages that the app asks for.
   const skipped = cursor || page === 1 ? raw("0") : (page - 1) * PAGE_SIZE;

@@ -43,6 +43,8 @@ export type FormFlow = {
 export type RecordForm<Fields extends BaseFields> = UseFormReturn<Fields> &
   FormFlow & {
     kind: RecordKind;
+    /** The id that the record has, or will have. */
+    recordId: string;
     /** Sets fields as the user would. */
     change(values: Partial<Fields>): void;
     /** Shows the problems of these fields, or of all, and tells whether there were none. */
@@ -188,6 +190,7 @@ export function useRecordForm<R extends TrackedRecord, Fields extends BaseFields
   return {
     ...form,
     kind,
+    recordId: seen?.id ?? draft.id,
     title,
     seen,
     touched,

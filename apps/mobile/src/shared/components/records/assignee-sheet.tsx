@@ -13,6 +13,7 @@ import { ColleagueAvatar } from "./colleague";
 
 type AssigneeSheetProps = SheetState & {
   title: string;
+  note?: string;
   entity: Entity;
   chosen: string[];
   /** Who has the record now. Anyone may leave it with them. */

@@ -34,8 +34,9 @@ export type Group = { title: string; note?: string };
 
 type Line<R> = { key: string } & (RowProps<R> | { group: Group });
 
-type ListScreenProps<R> = {
+export type ListScreenProps<R> = {
   title: string;
+  start?: ReactNode;
   actions?: ReactNode;
   list: List<R>;
   row: ComponentType<RowProps<R>>;
@@ -47,6 +48,8 @@ type ListScreenProps<R> = {
   /** Given while a search or a filter narrows the list. */
   onShowAll?(): void;
   create?: Action;
+  /** The floating button, where it is not `create`. */
+  floating?: Action;
   /** Scrolls away with the list. */
   header?: ReactNode;
   /** Search or segments, which stay above the list. */
@@ -76,6 +79,7 @@ const followTheTop = { disabled: true };
 /** The screen of every list: endless, refreshable, with its loading, empty and error states. */
 export function ListScreen<R extends BaseRecord>({
   title,
+  start,
   actions,
   list,
   row: Row,
@@ -84,6 +88,7 @@ export function ListScreen<R extends BaseRecord>({
   empty,
   onShowAll,
   create,
+  floating = create,
   header,
   children,
 }: ListScreenProps<R>): ReactNode {
@@ -134,6 +139,7 @@ export function ListScreen<R extends BaseRecord>({
   return (
     <Screen
       title={title}
+      start={start}
       actions={
         <>
           {refresher.button}
@@ -169,7 +175,7 @@ export function ListScreen<R extends BaseRecord>({
           </View>
         }
       />
-      {create && !inviting && <FloatingButton {...create} />}
+      {floating && !inviting && <FloatingButton {...floating} />}
     </Screen>
   );
 }

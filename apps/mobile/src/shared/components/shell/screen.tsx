@@ -67,7 +67,10 @@ export function Screen({
   );
 }
 
-type PageProps = Pick<ScrollViewProps, "refreshControl" | "children">;
+type PageProps = Pick<
+  ScrollViewProps,
+  "refreshControl" | "keyboardShouldPersistTaps" | "automaticallyAdjustKeyboardInsets" | "children"
+>;
 
 /** A screen's scrolling content, within the gutters and clear of the foot. */
 export function Page({ children, ...scroll }: PageProps): ReactNode {

@@ -17,6 +17,7 @@ type SearchBarProps = {
   label: string;
   placeholder: string;
   value: string;
+  autoFocus?: boolean;
   onChange(value: string): void;
   /** Adds the filter button. `count` is how many filters are on. */
   filters?: { count: number; onPress(): void };
@@ -26,6 +27,7 @@ export function SearchBar({
   label,
   placeholder,
   value,
+  autoFocus,
   onChange,
   filters,
 }: SearchBarProps): ReactNode {
@@ -44,6 +46,7 @@ export function SearchBar({
           aria-label={label}
           placeholder={placeholder}
           value={value}
+          autoFocus={autoFocus}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}

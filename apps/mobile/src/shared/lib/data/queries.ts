@@ -59,5 +59,6 @@ export function viewQuery<Answer, Query>(
 
 /** A search is over once it has been read, so it is neither saved nor kept for long. */
 export function isSearch([, , query]: DataKey): boolean {
-  return Boolean((query as BaseFilters | null)?.q);
+  const { q, phone } = (query ?? {}) as { q?: string; phone?: string };
+  return Boolean(q ?? phone);
 }

@@ -38,7 +38,7 @@ export function useView<Answer, Query>(
     enabled: ({ state }) => typed && !(state.data && inDoubt()),
   });
   const fetched = result.data as Answer | undefined;
-  const needsSaved = useOffline() && fetched === undefined;
+  const needsSaved = (useOffline() || view.finds) && fetched === undefined;
   const saved = useStore(
     records.store,
     useShallow(() =>
