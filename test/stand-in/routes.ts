@@ -30,6 +30,7 @@ import {
 } from "@placecard/domain";
 
 import { recordRoutes, type Route, route, workOut } from "./record-routes";
+import { targetRoutes } from "./targets";
 
 /** The routes that need a session. The first that matches answers. */
 export const routes: Route[] = [
@@ -126,5 +127,6 @@ export const routes: Route[] = [
     feed.choose(profile.id, chosen),
   ),
 
+  ...targetRoutes,
   ...recordRoutes,
 ];

@@ -23,6 +23,7 @@ import {
   type RecordKind,
   requireAssignable,
   requireRoomToAttach,
+  type SalesTarget,
   type Touch,
   type TrackedRecord,
   type Values,
@@ -39,6 +40,7 @@ export class Store {
   private tables = new Map<Entity, Map<string, BaseRecord>>();
   readonly organization: Organization;
   readonly feed = new Feed();
+  targets: SalesTarget[] = [];
   readonly files = new Map<string, Blob>();
   /** Whose request is being answered, for the feed is theirs alone. */
   viewerId = "";
@@ -128,6 +130,15 @@ export class Store {
     );
   }
 
+  private noteFirstContact({ lead_id }: FollowUp) {
+    if (!lead_id) return;
+    const [first_contact_at = null] = [...this.table("follow_up").values()]
+      .filter((each) => each.lead_id === lead_id && each.done_at && !each.archived)
+      .map(({ done_at }) => done_at)
+      .sort();
+    this.table("lead").set(lead_id, { ...this.table("lead").get(lead_id), first_contact_at });
+  }
+
   private put<R extends TrackedRecord>(
     write: Write,
     kind: RecordKind<R>,
@@ -148,6 +159,7 @@ export class Store {
       requireRoomToAttach(this.attachedTo(record.task_id).length);
     }
     this.table(kind.entity).set(record.id, record);
+    if (kind.entity === "follow_up") this.noteFirstContact(record as unknown as FollowUp);
     write.touched.push({
       id: record.id,
       before: previous?.updated_at ?? null,

@@ -51,6 +51,8 @@ create table leads (
   guests integer check (guests >= 0),
   guest_rooms integer check (guest_rooms >= 0),
   lost_reason text check (lost_reason in ('price', 'date_not_free', 'other_venue', 'cancelled', 'no_reply', 'other')),
+  closed_at timestamptz(3),
+  first_contact_at timestamptz(3),
   foreign key (org_id, assigned_to) references profiles
 );
 call complete_record_table('leads');

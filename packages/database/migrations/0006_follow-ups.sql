@@ -15,6 +15,7 @@ create table follow_ups (
   checkin_lat double precision check (checkin_lat between -90 and 90),
   checkin_lng double precision check (checkin_lng between -180 and 180),
   checkin_at timestamptz(3),
+  done_at timestamptz(3),
   check ((checkin_lat is null) = (checkin_lng is null)),
   check (num_nonnulls(lead_id, account_id, deal_id) = 1),
   foreign key (org_id, lead_id) references leads,

@@ -13,6 +13,8 @@ import { leads } from "./leads/lead";
 import { notifications, unreadCount } from "./notifications/notification";
 import { profiles } from "./people/profile";
 import type { Entity, ListedKind, RecordKind } from "./records/kind";
+import { report } from "./reports/report";
+import { salesTargets } from "./reports/targets";
 import { attachments } from "./tasks/attachment";
 import { taskSummary } from "./tasks/summary";
 import { tasks } from "./tasks/task";
@@ -37,4 +39,12 @@ export const recordKinds = Object.values(kinds).filter(
   (kind): kind is RecordKind => "fields" in kind,
 );
 
-export const views: View[] = [followUpSummary, taskSummary, dealSummary, dashboard, unreadCount];
+export const views: View[] = [
+  report,
+  salesTargets,
+  followUpSummary,
+  taskSummary,
+  dealSummary,
+  dashboard,
+  unreadCount,
+];

@@ -27,6 +27,7 @@ export * from "./records/list";
 export * from "./records/order";
 export * from "./records/write";
 export * from "./refusal";
+export * from "./reports";
 export * from "./tasks/attachment";
 export * from "./tasks/summary";
 export * from "./tasks/task";

@@ -18,6 +18,7 @@ import { serveFollowUps } from "./follow-ups.routes";
 import { serveNotifications } from "./notifications.routes";
 import { servePeople } from "./people.routes";
 import { serveRecords } from "./records.routes";
+import { serveReports } from "./reports.routes";
 import { serveTasks } from "./tasks.routes";
 
 export function apiRoutes(services: Services): OpenAPIHono<SessionEnv> {
@@ -46,6 +47,7 @@ export function apiRoutes(services: Services): OpenAPIHono<SessionEnv> {
   serveDeals(router);
   serveDiary(router);
   serveEvents(router);
+  serveReports(router);
   serveRecords(router, accountTable);
   serveRecords(router, contactTable);
   serveNotifications(router, services);

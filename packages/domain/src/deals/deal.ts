@@ -14,6 +14,7 @@ import {
 } from "../records/kind";
 import { matchesExactly } from "../records/list";
 import { latestFirst } from "../records/order";
+import { dealFigureFilters, inDealFigure } from "../reports/filters";
 import { percentOf } from "../values/money";
 import {
   flag,
@@ -77,6 +78,7 @@ const record = z
 
 const filters = z.object({
   ...baseFilters,
+  ...dealFigureFilters,
   stage: fields.stage.optional(),
   /** Neither won nor lost. */
   open: flag.optional(),
@@ -132,5 +134,6 @@ export const deals: RecordKind<Deal, DealFields, DealFilters> = {
   sortKey: (deal) => latestFirst(deal.created_at),
   matches: (deal, wanted) =>
     matchesExactly(exactDealFilters, deal, wanted) &&
+    inDealFigure(deal, wanted) &&
     (wanted.open === undefined || wanted.open === isOpenStage(deal.stage)),
 };

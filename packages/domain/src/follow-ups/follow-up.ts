@@ -11,6 +11,7 @@ import {
 import { matchesExactly } from "../records/list";
 import { latestFirst } from "../records/order";
 import type { FieldProblems } from "../refusal";
+import { followUpFigureFilters, inFollowUpFigure } from "../reports/filters";
 import { flag, id, instant, limits, optionalInstant, optionalText } from "../values/schemas";
 import { searchText } from "../values/search";
 import { checkParent, parentFields, parentLabels, parentsIn } from "./parent";
@@ -36,7 +37,13 @@ const fields = {
   ...baseFields,
 };
 
-const columns = { ...trackedColumns, ...fields, kind: z.enum(["fresh", "repeat"]) };
+const columns = {
+  ...trackedColumns,
+  ...fields,
+  kind: z.enum(["fresh", "repeat"]),
+  /** When the call or the visit took place. */
+  done_at: optionalInstant,
+};
 
 const record = z
   .object({
@@ -52,6 +59,7 @@ const record = z
 
 const filters = z.object({
   ...baseFilters,
+  ...followUpFigureFilters,
   lead_id: id.optional(),
   account_id: id.optional(),
   deal_id: id.optional(),
@@ -76,6 +84,18 @@ export function isToDo({ status }: Partial<Pick<FollowUp, "status">>): boolean {
 
 export function followUpKind(parentHasOne: boolean): FollowUp["kind"] {
   return parentHasOne ? "repeat" : "fresh";
+}
+
+/** An archived parent keeps its history, but takes its follow-ups out of everyone's day. */
+export function asksForHistory(wanted: FollowUpFilters): boolean {
+  return parentsIn(wanted).length > 0 || Boolean(wanted.done_from ?? wanted.done_before);
+}
+
+/** A call is often made long after it was due, so its planned time counts only if this write set it. */
+function doneAt(followUp: FollowUp, previous: FollowUp | null, savedAt: string): string | null {
+  if (followUp.status !== "done") return null;
+  const backdated = followUp.next_at !== previous?.next_at && followUp.next_at <= savedAt;
+  return backdated ? followUp.next_at : (previous?.done_at ?? savedAt);
 }
 
 type Draft = Partial<FollowUpFields>;
@@ -113,10 +133,14 @@ export const followUps: RecordKind<FollowUp, FollowUpFields, FollowUpFilters> = 
     ...checkCheckIn(draft, previous),
     ...checkParent(draft, previous),
   }),
-  derive: ({ checkin_at, checkin_lat, status, outcome }, _previous, { savedAt }) => ({
-    outcome: status === "done" ? outcome : null,
-    checkin_at: checkin_at ?? (checkin_lat === null ? null : savedAt),
-  }),
+  derive(followUp, previous, { savedAt }) {
+    const checkin_at = followUp.checkin_at ?? (followUp.checkin_lat === null ? null : savedAt);
+    return {
+      outcome: followUp.status === "done" ? followUp.outcome : null,
+      checkin_at,
+      done_at: checkin_at ?? doneAt(followUp, previous, savedAt),
+    };
+  },
   labels: (followUp, lookup) => ({
     assigned_to_name: lookup(profiles, followUp.assigned_to)?.full_name,
     ...parentLabels(followUp, lookup),
@@ -129,9 +153,9 @@ export const followUps: RecordKind<FollowUp, FollowUpFields, FollowUpFilters> = 
     isToDo(followUp) ? `0${followUp.next_at}` : `1${latestFirst(followUp.next_at)}`,
   matches: (followUp, wanted) =>
     matchesExactly(exactFollowUpFilters, followUp, wanted) &&
+    inFollowUpFigure(followUp, wanted) &&
     (wanted.open === undefined || wanted.open === isToDo(followUp)) &&
     (!wanted.from || followUp.next_at >= wanted.from) &&
     (!wanted.before || followUp.next_at < wanted.before) &&
-    // An archived parent keeps its history, but takes its follow-ups out of everyone's day.
-    (!followUp.parent_archived || parentsIn(wanted).length > 0),
+    (!followUp.parent_archived || asksForHistory(wanted)),
 };

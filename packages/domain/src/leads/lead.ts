@@ -11,11 +11,13 @@ import {
 } from "../records/kind";
 import { matchesExactly } from "../records/list";
 import { latestFirst } from "../records/order";
+import { inLeadFigure, leadFigureFilters } from "../reports/filters";
 import {
   email,
   flag,
   id,
   limits,
+  optionalInstant,
   optionalPhone,
   optionalText,
   orBlank,
@@ -51,7 +53,14 @@ const fields = {
   ...baseFields,
 };
 
-const columns = { ...trackedColumns, ...fields };
+const columns = {
+  ...trackedColumns,
+  ...fields,
+  /** When it was converted or lost. */
+  closed_at: optionalInstant,
+  /** The earliest `done_at` of its follow-ups, which the database keeps. */
+  first_contact_at: optionalInstant,
+};
 
 const record = z
   .object({ ...columns, assigned_to_name: z.string().nullable() })
@@ -59,6 +68,7 @@ const record = z
 
 const filters = z.object({
   ...baseFilters,
+  ...leadFigureFilters,
   status: fields.status.optional(),
   /** Neither converted nor lost. */
   open: flag.optional(),
@@ -88,7 +98,14 @@ export const leads: RecordKind<Lead, LeadFields, LeadFilters> = {
   record,
   filters,
   defaults: ({ profile }) => ({ status: "new", assigned_to: profile.id }),
-  derive: ({ status, lost_reason }) => ({ lost_reason: status === "lost" ? lost_reason : null }),
+  derive(lead, previous, { savedAt }) {
+    const closedAt = previous?.status === lead.status ? previous.closed_at : savedAt;
+    return {
+      lost_reason: lead.status === "lost" ? lead.lost_reason : null,
+      closed_at: isOpenLead(lead) ? null : closedAt,
+      first_contact_at: previous?.first_contact_at ?? null,
+    };
+  },
   labels: (lead, lookup) => ({
     assigned_to_name: lead.assigned_to && lookup(profiles, lead.assigned_to)?.full_name,
   }),
@@ -99,6 +116,7 @@ export const leads: RecordKind<Lead, LeadFields, LeadFilters> = {
   sortKey: (lead) => latestFirst(lead.created_at),
   matches: (lead, wanted) =>
     matchesExactly(exactLeadFilters, lead, wanted) &&
+    inLeadFigure(lead, wanted) &&
     (wanted.open === undefined || wanted.open === isOpenLead(lead)) &&
     (!wanted.classification ||
       [lead.rating, lead.source, lead.category].includes(wanted.classification)),

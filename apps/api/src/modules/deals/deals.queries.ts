@@ -11,6 +11,7 @@ import { accountName } from "../accounts/accounts.queries";
 import { silenceWhenArchived } from "../follow-ups/archived-parent";
 import { matchingRows } from "../records/list.queries";
 import { equalities, profileName, type RecordTable, whether } from "../records/table";
+import { dealFigureConditions } from "../reports/figure-filters";
 
 const isOpen = sql`stage not in ('won', 'lost')`;
 
@@ -21,7 +22,11 @@ export const dealTable: RecordTable<Deal, DealFilters> = {
     ${accountName} as account_name,
     (select concat_ws(' ', first_name, last_name) from leads l where l.id = r.lead_id) as lead_name,
     ${profileName("owner_id")} as owner_name`,
-  where: (filters) => [...equalities(exactDealFilters, filters), whether(filters.open, isOpen)],
+  where: (filters) => [
+    ...equalities(exactDealFilters, filters),
+    ...dealFigureConditions(filters),
+    whether(filters.open, isOpen),
+  ],
   stored: silenceWhenArchived("deal"),
 };
 

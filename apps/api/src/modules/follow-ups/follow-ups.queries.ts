@@ -1,15 +1,16 @@
 import { type Queries, raw, type Sql, sql } from "@placecard/database";
 import {
+  asksForHistory,
   type DayBounds,
   exactFollowUpFilters,
   type FollowUp,
   type FollowUpFilters,
   followUps,
   type Parent,
-  parentsIn,
 } from "@placecard/domain";
 
 import { equalities, profileName, type RecordTable, whether } from "../records/table";
+import { followUpFigureConditions } from "../reports/figure-filters";
 
 const toDo = sql`r.status in ('pending', 'rescheduled')`;
 const parentIsLive = sql`
@@ -32,10 +33,11 @@ export const followUpRows: RecordTable<FollowUp, FollowUpFilters> = {
     coalesce(d.archived, a.archived, l.archived) as parent_archived`,
   where: (filters) => [
     ...equalities(exactFollowUpFilters, filters),
+    ...followUpFigureConditions(filters),
     whether(filters.open, toDo),
     filters.from && sql`r.next_at >= ${filters.from}`,
     filters.before && sql`r.next_at < ${filters.before}`,
-    parentsIn(filters).length === 0 && parentIsLive,
+    !asksForHistory(filters) && parentIsLive,
   ],
 };
 

@@ -110,6 +110,9 @@ export async function openJudge(
         values,
         context,
       );
+      // A lead that came in as lost, on no known day, must not count as lost today.
+      if (records.entity === "lead" && !values.closed_at)
+        Object.assign(record, { closed_at: null });
       return Object.assign(record, { created_by: author, updated_by: author, updated_at: now });
     } catch (error) {
       throw error instanceof Refusal ? inWords(error, values, subject) : error;
