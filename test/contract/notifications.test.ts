@@ -81,6 +81,8 @@ describeContract("notifications", (backend) => {
     await assign();
     expect(await feed(mei)).toHaveLength(1);
 
+    await (await signIn(backend, mei)).post("/auth/logout");
+    expect((await mei.read("/preferences")).push_token).toBe("abc");
     await mei.post("/auth/logout");
     expect(await (await signIn(backend, mei)).read("/preferences")).toMatchObject({
       theme: "dark",

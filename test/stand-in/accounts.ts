@@ -89,7 +89,12 @@ export class Accounts {
     const account = this.sessions.get(refreshToken ?? "");
     const profile = this.activeProfile(account);
     if (!account || !profile) throw unauthenticated();
-    return { store: account.store, profile, organization: account.store.organization };
+    return {
+      store: account.store,
+      profile,
+      organization: account.store.organization,
+      refreshToken,
+    };
   }
 
   signIn({ email, password }: Credentials) {
@@ -113,7 +118,8 @@ export class Accounts {
   signOut(token: string) {
     const refreshToken = this.accessTokens.get(token) ?? token;
     const account = this.sessions.get(refreshToken);
-    account?.store.feed.choose(account.id, { push_token: null });
+    if (account?.store.feed.pushSessions.get(account.id) === refreshToken)
+      account.store.feed.choose(account.id, { push_token: null });
     this.sessions.delete(refreshToken);
   }
 

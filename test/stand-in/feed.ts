@@ -17,6 +17,7 @@ import {
 /** One organization's notifications and preferences. */
 export class Feed {
   entries: Notification[] = [];
+  readonly pushSessions = new Map<string, string>();
   readonly chosen = new Map<string, Partial<Preferences>>();
   /** Hears of each assignment, with its user's push token. */
   onPush = (_token: string | null, _entry: Notification) => {};
@@ -24,7 +25,8 @@ export class Feed {
 
   preferencesOf = (userId: string) => ({ ...preferences.empty, ...this.chosen.get(userId) });
 
-  choose(userId: string, values: Partial<Preferences>) {
+  choose(userId: string, values: Partial<Preferences>, session?: string) {
+    if (values.push_token) this.pushSessions.set(userId, session);
     this.chosen.set(userId, { ...this.chosen.get(userId), ...values });
     return this.preferencesOf(userId);
   }

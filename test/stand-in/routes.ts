@@ -123,8 +123,8 @@ export const routes: Route[] = [
   }),
 
   route(preferences, ({ feed }, _input, { profile }) => feed.preferencesOf(profile.id)),
-  route(savePreferences, ({ feed }, { body: { saved_at, ...chosen } }, { profile }) =>
-    feed.choose(profile.id, chosen),
+  route(savePreferences, ({ feed }, { body: { saved_at, ...chosen } }, { profile, refreshToken }) =>
+    feed.choose(profile.id, chosen, refreshToken),
   ),
 
   ...targetRoutes,

@@ -80,6 +80,7 @@ begin
   select
     set_config('placecard.org_id', p.org_id::text, true),
     set_config('placecard.user_id', p.id::text, true),
+    set_config('placecard.session_id', s.id::text, true),
     json_build_object(
       'profile', json_build_object('id', p.id, 'role', p.role),
       'organization', o

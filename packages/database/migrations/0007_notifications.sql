@@ -69,6 +69,8 @@ create table preferences (
   user_id uuid not null default current_user_id(),
   -- Only what the user has set. The domain has the defaults.
   chosen jsonb not null,
+  -- The session that set the push token. Signing out elsewhere leaves the token alone.
+  push_session uuid,
   primary key (org_id, user_id),
   foreign key (org_id, user_id) references profiles
 );

@@ -9,6 +9,7 @@ export const problemTexts = {
   invalid_phone: "is not a possible phone number",
   not_in_future: "must be in the future",
   before_start: "is before the start date",
+  wrong_content: "does not hold what its name says",
   empty_file: "is empty",
   file_too_large: "is larger than 10 MB",
   too_many_files: "would be one more than the 10 that a task may have",

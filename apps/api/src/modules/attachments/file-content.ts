@@ -23,5 +23,7 @@ async function isOfType(path: string, type: string): Promise<boolean> {
 
 export async function requireContentOfType(path: string, type: string): Promise<void> {
   if (!(await isOfType(path, type)))
-    throw new Refusal("unsupported_type", "The file's content is not what its name says");
+    throw new Refusal("unsupported_type", "The file's content is not what its name says", {
+      fields: { file: "wrong_content" },
+    });
 }

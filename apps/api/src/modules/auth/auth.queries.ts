@@ -49,11 +49,11 @@ export async function shortenSession(system: Queries, token: string): Promise<vo
   );
 }
 
-/** Also clears the user's push token, so that the phone's next user gets none of their alerts. */
+/** Also clears a push token that they set, so that the phone's next user gets none of their alerts. */
 async function deleteSessions(system: Queries, which: Sql): Promise<void> {
   await system.rows(sql`
-    with ended as (delete from auth_sessions where ${which} returning "userId")
-    update preferences set chosen = chosen - 'push_token' from ended where user_id = "userId"`);
+    with ended as (delete from auth_sessions where ${which} returning id)
+    update preferences set chosen = chosen - 'push_token' from ended where push_session = ended.id`);
 }
 
 export function deleteSession(system: Queries, sessionId: string): Promise<void> {

@@ -11,8 +11,13 @@ export async function mergePreferences(
   chosen: Partial<Preferences>,
 ): Promise<Preferences> {
   const row = await queries.first<{ chosen: Partial<Preferences> }>(sql`
-    insert into preferences as p (chosen) values (${JSON.stringify(chosen)})
-    on conflict (org_id, user_id) do update set chosen = p.chosen || excluded.chosen
+    insert into preferences as p (chosen, push_session)
+    values (
+      ${JSON.stringify(chosen)},
+      case when ${Boolean(chosen.push_token)} then current_setting('placecard.session_id')::uuid end
+    )
+    on conflict (org_id, user_id) do update
+    set chosen = p.chosen || excluded.chosen, push_session = coalesce(excluded.push_session, p.push_session)
     returning chosen`);
   return { ...preferences.empty, ...row?.chosen };
 }

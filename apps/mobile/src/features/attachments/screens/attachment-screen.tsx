@@ -28,6 +28,7 @@ import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { goBack } from "@/shared/lib/navigation/go-back";
 import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
+import { useUnsentWrite } from "@/shared/lib/sync/use-outbox";
 
 import { Zoomable } from "../components/zoomable";
 import { contentOf, thumbnailOf, useAttachedTo } from "../lib/attached";
@@ -77,6 +78,7 @@ function Actions({ attachment }: Props): ReactNode {
   const workspace = useWorkspace();
   const identity = useIdentity();
   const mayRemove = attachments.mayEdit?.(attachment, identity);
+  const unsent = useUnsentWrite(attachment.id);
   const quickEdit = useQuickEdit(attachments);
   const [opening, setOpening] = useState(false);
 
@@ -90,6 +92,9 @@ function Actions({ attachment }: Props): ReactNode {
   }
 
   async function remove(): Promise<void> {
+    // The server never took this one, so there is nothing to archive.
+    if (unsent?.fileType && unsent.refusal)
+      return workspace.outbox.remove([unsent.key]).then(goBack, showFailure);
     if (
       await quickEdit(
         attachment,

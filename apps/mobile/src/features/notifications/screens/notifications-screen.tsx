@@ -1,4 +1,4 @@
-import { isReminder, type Notification, notifications, unreadCount } from "@placecard/domain";
+import { isReminder, type Notification, notifications } from "@placecard/domain";
 import Bell from "lucide-react-native/icons/bell";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import type { ReactNode } from "react";
@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { type Group, ListScreen } from "@/shared/components/records/list-screen";
 import { IconButton } from "@/shared/components/ui/button";
 import { useList } from "@/shared/lib/data/use-list";
-import { useView } from "@/shared/lib/data/use-view";
+import { useUnread } from "@/shared/lib/data/use-unread";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useWorkspace } from "@/shared/lib/session/use-session";
 
@@ -21,7 +21,7 @@ function groupOf(entry: Notification): Group {
 
 export function NotificationsScreen(): ReactNode {
   const workspace = useWorkspace();
-  const unread = useView(unreadCount, undefined).answer?.unread ?? 0;
+  const unread = useUnread();
   return (
     <ListScreen
       title={t("notification.many")}

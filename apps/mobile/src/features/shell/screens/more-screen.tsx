@@ -1,4 +1,4 @@
-import { dealSummary, unreadCount } from "@placecard/domain";
+import { dealSummary } from "@placecard/domain";
 import { type Href, router } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import BookUser from "lucide-react-native/icons/book-user";
@@ -14,6 +14,7 @@ import { IconWell } from "@/shared/components/ui/avatar";
 import type { Glyph } from "@/shared/components/ui/icon";
 import { Row } from "@/shared/components/ui/row";
 import { Stress, type Tone } from "@/shared/components/ui/text";
+import { useUnread } from "@/shared/lib/data/use-unread";
 import { useView } from "@/shared/lib/data/use-view";
 import { dotted } from "@/shared/lib/format/text";
 import { t } from "@/shared/lib/i18n/i18n";
@@ -44,7 +45,7 @@ function Place({ href, icon, value, tone = "quiet", ...row }: PlaceProps): React
 export function MoreScreen(): ReactNode {
   const { profile, organization } = useIdentity();
   const openDeals = useView(dealSummary, {}).answer?.count ?? 0;
-  const unread = useView(unreadCount, undefined).answer?.unread ?? 0;
+  const unread = useUnread();
   const entries = useOutboxEntries();
   const refused = entries.filter(({ refusal }) => refusal).length;
 

@@ -11,7 +11,7 @@ import {
 import { router, useLocalSearchParams } from "expo-router";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import ListChecks from "lucide-react-native/icons/list-checks";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 
 import { ListScreen } from "@/shared/components/records/list-screen";
@@ -36,6 +36,8 @@ function TaskList(): ReactNode {
   const { profile } = useIdentity();
   const today = useHotelToday();
   const filtering = useFiltering<TaskFilters>();
+  const startAfresh = useEffectEvent(() => due && filtering.showAll?.());
+  useEffect(() => void startAfresh(), [due, whose]);
   const chosen = filtering.filters;
   const filters: TaskFilters = due
     ? {

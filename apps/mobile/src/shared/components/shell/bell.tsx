@@ -1,17 +1,16 @@
-import { unreadCount } from "@placecard/domain";
 import { router } from "expo-router";
 import BellIcon from "lucide-react-native/icons/bell";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { useView } from "@/shared/lib/data/use-view";
+import { useUnread } from "@/shared/lib/data/use-unread";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { IconButton } from "../ui/button";
 import { Text } from "../ui/text";
 
 export function Bell(): ReactNode {
-  const count = useView(unreadCount, undefined).answer?.unread ?? 0;
+  const count = useUnread();
   return (
     <IconButton
       icon={BellIcon}

@@ -1,8 +1,7 @@
+import { initialsOf } from "@placecard/domain";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-
-import { initialsOf } from "@/shared/lib/format/text";
 
 import { statusFills, type StatusTone } from "./badge";
 import { type Glyph, Icon } from "./icon";

@@ -93,6 +93,7 @@ export const problem: Record<Problem, string> = {
   invalid_phone: "Check the number – start with + for another country",
   not_in_future: "Choose a time in the future",
   before_start: "The due date must be on or after the start date",
+  wrong_content: "This file is not of the type that its name ends with",
   empty_file: "This file is empty",
   file_too_large: "This file is larger than 10 MB",
   too_many_files: "A task can have 10 attachments at most",
