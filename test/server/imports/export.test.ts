@@ -50,6 +50,10 @@ test("importing an export gives the same records", async () => {
       reference_name: "'@Bo",
       reference_phone: "+390212345678",
       status: "lost",
+      lost_reason: "date_not_free",
+      event_date: "2027-02-01",
+      guests: 200,
+      guest_rooms: 0,
       notes,
     }),
   );
@@ -77,6 +81,9 @@ test("importing an export gives the same records", async () => {
     account_id: account.id,
     lead_id: lead.id,
     stage: "won",
+    category: "Wedding",
+    guests: 80,
+    kitchen_notes: "007",
     amount: "1024.10",
     expected_close: "2027-02-01",
   });

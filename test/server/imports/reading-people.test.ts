@@ -133,6 +133,14 @@ test("a missing classification takes the chosen values, and an unknown word is k
   expect((await leadsIn(file, chosen)).created).toMatchObject([chosen, { rating: "hot" }, chosen]);
 });
 
+test("an enquiry brings its date and numbers", async () => {
+  const file =
+    'Guest,Phone,No. of guests,Event date,Rooms\nAnn,8123456781,"1,200 pax",25/03/2027,40';
+  expect((await leadsIn(file)).created).toMatchObject([
+    { first_name: "Ann", guests: 1200, event_date: "2027-03-25", guest_rooms: 40 },
+  ]);
+});
+
 test("an old code page is never garbled", async () => {
   const file = Buffer.from(CLEAN, "latin1");
   await expect(leadsIn(file)).rejects.toThrow(/Choose the encoding/);

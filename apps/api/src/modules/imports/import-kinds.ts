@@ -20,7 +20,7 @@ import {
   type Wordings,
 } from "./cells/choices";
 import { readDay } from "./cells/dates";
-import { readMoney, readPercent } from "./cells/numbers";
+import { readCount, readMoney, readPercent } from "./cells/numbers";
 import { firstEmail, splitName } from "./cells/people";
 import { bestPhone } from "./cells/phones";
 import { quoted, RowProblem } from "./cells/row-problem";
@@ -92,6 +92,16 @@ function choice<Value extends string>(
   return value;
 }
 
+/** A cell that cannot be read is passed on as it stands, for the rules to refuse by name. */
+function enquiry(row: MappedRow, { survey, organization }: Setting): Values {
+  const date = row.value("event_date");
+  const [guests, guest_rooms] = [row.value("guests"), row.value("guest_rooms")].map(
+    (cell) => cell && (readCount(cell) ?? cell),
+  );
+  const event_date = date && (readDay(date, survey.dateOrder, organization.time_zone) ?? date);
+  return { event_date, guests, guest_rooms };
+}
+
 function leadValues(row: MappedRow, setting: Setting): Values {
   const { organization, options } = setting;
   const notes = row.all("notes");
@@ -118,6 +128,7 @@ function leadValues(row: MappedRow, setting: Setting): Values {
     ),
     notes: notes.join("\n"),
     assigned_to: setting.owner(row),
+    ...enquiry(row, setting),
   };
 }
 
@@ -155,6 +166,8 @@ function dealValues(row: MappedRow, setting: Setting): Values {
     probability: probability && readPercent(probability, survey.fractions),
     expected_close: day,
     owner_id: setting.owner(row),
+    category: setting.category(row.text("category") ?? ""),
+    ...enquiry(row, setting),
   };
 }
 

@@ -130,6 +130,16 @@ export async function openJudge(
       values.closed_at = past(instantAtStartOf(values.expected_close, organization.time_zone));
   }
 
+  /** An export also brings the fields that no column can be chosen for, so a new field needs no work here. */
+  function addOtherFields(values: Values, cells: string[]): void {
+    for (const [name, schema] of Object.entries(kind.records.fields)) {
+      const cell = cells[layout.headers.indexOf(name)];
+      if (!cell || name in values || kind.records.links?.[name]) continue;
+      const readings = [cell, Number(cell), cell.toLowerCase() === "true"];
+      values[name] = readings.find((reading) => schema.safeParse(reading).success) ?? cell;
+    }
+  }
+
   function decide(cells: string[]): Verdict {
     if (!layout.sheet.name) requireWhole(cells, layout);
     row.cells = cells;
@@ -137,6 +147,7 @@ export async function openJudge(
     const archived = row.value("archived");
     values.archived = archived !== undefined && readChoice(archived, yesOrNo) === "yes";
     addHistory(values, cells);
+    if (layout.isExport) addOtherFields(values, cells);
 
     const name = row.value("account") && row.text("account");
     const accountId = name && accountIds?.get(fold(name));

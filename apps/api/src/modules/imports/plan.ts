@@ -17,7 +17,17 @@ export type Plan = {
 };
 
 /** Two columns of these cannot be joined, and choosing one would drop the other unseen. */
-const SINGLE = ["amount", "probability", "expected_close", "source", "rating", "status"] as const;
+const SINGLE = [
+  "amount",
+  "probability",
+  "expected_close",
+  "event_date",
+  "guests",
+  "guest_rooms",
+  "source",
+  "rating",
+  "status",
+] as const;
 
 /** The chosen columns, or else the guessed ones. */
 export function mappingOf(kind: ImportKind, layout: Layout, { columns }: ImportOptions): Mapping {

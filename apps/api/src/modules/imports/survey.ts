@@ -115,6 +115,7 @@ export async function surveyFile(
       if (tail && tail.rows.push(row) > LONGEST_FOOTER) tail = undefined;
     }
     dates.see(cells[mapping.indexOf("expected_close")], line);
+    dates.see(cells[mapping.indexOf("event_date")], line);
     amounts.see(cells[mapping.indexOf("amount")], line);
     const probability = cells[mapping.indexOf("probability")];
     if (probability && !probability.includes("%")) {

@@ -59,6 +59,15 @@ export function readMoney(cell: string, mark: DecimalMark, signs: string[]): str
   throw new RowProblem(`Amount ${quoted(cell)} ${cause}`);
 }
 
+/** A whole number, as in "1,200", "80.0" or "150 pax". */
+export function readCount(cell: string): number | null {
+  const [, digits] =
+    /^(\d{1,3}(?:[., ]\d{3})+|\d+)(?:[.,]00?)?(?: ?(?:pax|guests|people|rooms))?$/i.exec(
+      plainCharacters(cell),
+    ) ?? [];
+  return digits ? Number(digits.replace(/\D/g, "")) : null;
+}
+
 /** NaN when the cell holds no number. */
 export function percentIn(cell: string): number {
   const text = plainCharacters(cell).replace("%", "").replace(",", ".");

@@ -21,6 +21,9 @@ export const targetLabels = {
   reference_name: "Reference name",
   reference_phone: "Reference phone",
   notes: "Notes",
+  event_date: "Event date",
+  guests: "Guests",
+  guest_rooms: "Guest rooms",
   lead: "Lead",
   stage: "Stage",
   amount: "Amount",
@@ -97,6 +100,12 @@ const address = ["address", "street", "city", "state", "postcode", "country"].ma
 );
 const owner = ["owner email person? deal?", "owner name person? deal?", "owner person? deal?"];
 const archived = ["archived"];
+const enquiry: HeaderPatterns = {
+  category: ["category person? deal? event?", "event label"],
+  event_date: ["event date"],
+  guests: ["guests number? expected?"],
+  guest_rooms: ["rooms number?"],
+};
 
 export const leadHeaders: HeaderPatterns = {
   ...personName,
@@ -107,7 +116,7 @@ export const leadHeaders: HeaderPatterns = {
   address,
   industry: [`industry ${WHOSE}`],
   source: ["source person?"],
-  category: ["category person? event?", "event label"],
+  ...enquiry,
   rating: ["rating person?"],
   status: ["status person?", "stage person?"],
   reference_name: ["reference name", "reference"],
@@ -137,7 +146,8 @@ export const accountHeaders: HeaderPatterns = {
 export const dealHeaders: HeaderPatterns = {
   name: ["deal name", "deal title", "deal", "name", "title", "event name?"],
   account: [...company, "deal company name?", "client name?"],
-  lead: ["person name? deal?"],
+  lead: ["person name deal?", "person deal?"],
+  ...enquiry,
   stage: ["stage deal? name?", "status deal?"],
   amount: [
     "amount value? deal?",

@@ -60,6 +60,9 @@ export const vocabulary = {
   deal: `deal opportunity potential negocio oportunidad trato affaire opportunité transaction
     verkaufschance trattativa opportunità oportunidade сделка сделки 商机 商談`,
   event: `event booking evento événement veranstaltung`,
+  guests: `guests pax attendees headcount guestcount covers persons personen personnes personas
+    invitados invités gäste ospiti convidados`,
+  rooms: `rooms guestrooms bedrooms habitaciones chambres zimmer camere quartos`,
   stage: `stage phase etapa fase étape stufe этап стадия 阶段 フェーズ`,
   amount: `amount revenue price total budget importe monto valor montant valeur betrag wert umsatz
     importo valore bedrag kwota tutar сумма المبلغ राशि 金额 金額`,
