@@ -66,10 +66,13 @@ console.warn = (...parts) => String(parts[0]).includes("scrollable node handle")
 
 jest.mock("expo-notifications", () => {
   const tray = [];
+  const scheduled = new Map();
   const listeners = new Set();
   let lastTap = null;
   return {
     tray,
+    scheduled,
+    SchedulableTriggerInputTypes: { DATE: "date" },
     tapAlert(content) {
       lastTap = { notification: { request: { content } } };
       listeners.forEach((listener) => listener(lastTap));
@@ -78,15 +81,37 @@ jest.mock("expo-notifications", () => {
     setNotificationHandler() {},
     setNotificationChannelAsync: jest.fn(async () => {}),
     getPermissionsAsync: async () => ({ granted: true }),
-    scheduleNotificationAsync: async ({ content }) => tray.push(content),
+    scheduleNotificationAsync: async (request) =>
+      request.trigger?.date
+        ? scheduled.set(request.identifier, request)
+        : tray.push(request.content),
+    getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
+    cancelScheduledNotificationAsync: async (identifier) => scheduled.delete(identifier),
     dismissAllNotificationsAsync: async () => tray.splice(0),
-    cancelAllScheduledNotificationsAsync: async () => {},
+    cancelAllScheduledNotificationsAsync: async () => scheduled.clear(),
     getLastNotificationResponse: () => lastTap,
     clearLastNotificationResponse: () => (lastTap = null),
     addNotificationResponseReceivedListener(listener) {
       listeners.add(listener);
       return { remove: () => listeners.delete(listener) };
     },
+  };
+});
+
+jest.mock("expo-task-manager", () => {
+  const defined = new Map();
+  return { defined, defineTask: (name, run) => defined.set(name, run) };
+});
+
+jest.mock("expo-background-task", () => {
+  const registered = new Set();
+  return {
+    registered,
+    BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    getStatusAsync: async () => 2,
+    registerTaskAsync: async (name) => registered.add(name),
+    unregisterTaskAsync: async (name) => registered.delete(name),
   };
 });
 

@@ -6,6 +6,9 @@ export type AlertTarget = Pick<Notification, "user_id"> &
 
 export type Alert = { title: string; body: string; target: AlertTarget };
 
+/** An alert for a later instant. */
+export type Reminder = Alert & { at: string };
+
 /** The system's own notifications. */
 export type Alerts = {
   allowed(): Promise<boolean>;
@@ -13,6 +16,8 @@ export type Alerts = {
   ask(insist: boolean): Promise<boolean>;
   /** False when the system did not show it, and the app should. */
   show(alert: Alert): Promise<boolean>;
+  /** Makes these the only reminders that wait. Where the system keeps none, `ring` gets them at their time. */
+  schedule(reminders: Reminder[], ring?: (due: Alert[]) => void): Promise<void>;
   /** Also hears of the tap that started the app. */
   onOpen(listener: (target: AlertTarget) => void): () => void;
   /** Takes back whatever is shown or scheduled. */

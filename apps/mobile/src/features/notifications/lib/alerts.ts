@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 
 import { t } from "@/shared/lib/i18n/i18n";
 
-import type { Alerts, AlertTarget } from "./alerts-type";
+import type { Alerts, AlertTarget, Reminder } from "./alerts-type";
 
 const channelId = "work";
 
@@ -17,6 +17,37 @@ Notifications.setNotificationHandler({
     shouldSetBadge: false,
   }),
 });
+
+// One change at a time, or a sign-out could be overtaken by the reminders of who signed out.
+let lastChange: Promise<unknown> = Promise.resolve();
+async function inTurn(change: () => Promise<unknown>): Promise<void> {
+  await (lastChange = lastChange.then(change, change));
+}
+
+/** Any change to a reminder gives it another name, so those that the system has need no comparing. */
+function nameOf({ target, at, title, body }: Reminder): string {
+  return [target.entity_id, at, title, body].join("|");
+}
+
+async function replaceScheduled(reminders: Reminder[]): Promise<void> {
+  const missing = new Map(reminders.map((reminder) => [nameOf(reminder), reminder]));
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!missing.delete(identifier))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  if (missing.size === 0 || !(await alerts.allowed())) return;
+  for (const [identifier, { at, title, body, target }] of missing) {
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title, body, data: target, sound: true },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: new Date(at),
+        channelId,
+      },
+    });
+  }
+}
 
 export const alerts: Alerts = {
   allowed: async () => (await Notifications.getPermissionsAsync()).granted,
@@ -46,6 +77,8 @@ export const alerts: Alerts = {
     return true;
   },
 
+  schedule: (reminders) => inTurn(() => replaceScheduled(reminders)),
+
   onOpen(listener) {
     function hear(response: Notifications.NotificationResponse | null): void {
       if (!response) return;
@@ -58,10 +91,11 @@ export const alerts: Alerts = {
     return () => subscription.remove();
   },
 
-  async clear() {
-    await Promise.all([
-      Notifications.dismissAllNotificationsAsync(),
-      Notifications.cancelAllScheduledNotificationsAsync(),
-    ]);
-  },
+  clear: () =>
+    inTurn(() =>
+      Promise.all([
+        Notifications.dismissAllNotificationsAsync(),
+        Notifications.cancelAllScheduledNotificationsAsync(),
+      ]),
+    ),
 };

@@ -2,6 +2,11 @@ import type { Alerts, AlertTarget } from "./alerts-type";
 
 const listeners = new Set<(target: AlertTarget) => void>();
 const shown = new Set<Notification>();
+const timers: ReturnType<typeof setTimeout>[] = [];
+const stopTimers = (): void => timers.splice(0).forEach(clearTimeout);
+
+/** A longer timeout would fire at once. Reminders are scheduled again each day. */
+const LONGEST_WAIT_MS = 2 ** 31 - 1;
 
 // Safari on an iPhone has no notifications for a page.
 const supported = "Notification" in window;
@@ -16,7 +21,7 @@ export const alerts: Alerts = {
   async show({ title, body, target }) {
     if (document.hasFocus() || !(await alerts.allowed())) return false;
     // The tag keeps two tabs from showing it twice.
-    const alert = new Notification(title, { body, tag: target.id ?? "feed" });
+    const alert = new Notification(title, { body, tag: target.id ?? target.entity_id ?? "feed" });
     shown.add(alert);
     alert.onclose = () => shown.delete(alert);
     alert.onclick = () => {
@@ -27,10 +32,22 @@ export const alerts: Alerts = {
     return true;
   },
 
+  async schedule(reminders, ring) {
+    stopTimers();
+    for (const at of new Set(reminders.map((reminder) => reminder.at))) {
+      const wait = Date.parse(at) - Date.now();
+      const due = reminders.filter((reminder) => reminder.at === at);
+      if (wait <= LONGEST_WAIT_MS) timers.push(setTimeout(() => ring?.(due), wait));
+    }
+  },
+
   onOpen(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);
   },
 
-  clear: async () => shown.forEach((alert) => alert.close()),
+  async clear() {
+    stopTimers();
+    shown.forEach((alert) => alert.close());
+  },
 };

@@ -1,17 +1,15 @@
-import { dayIn, type Entity, type Notification, wantsAlert } from "@placecard/domain";
+import type { Entity, Notification } from "@placecard/domain";
 import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
 
-import { showToast } from "@/shared/components/ui/toasts";
 import { reading } from "@/shared/lib/data/landing";
 import { usePreferences } from "@/shared/lib/data/use-preferences";
-import { t } from "@/shared/lib/i18n/i18n";
 import { useServices } from "@/shared/lib/session/services";
-import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
+import { useWorkspace } from "@/shared/lib/session/use-session";
 
 import { alerts } from "./alerts";
-import type { Alert } from "./alerts-type";
+import { announce, newlyHeard } from "./announce";
 import { followFeed } from "./follow-feed";
-import { wordsOf } from "./notification-words";
 import { openEntry } from "./reading";
 
 /** A change to an event's bookings is announced as one to its deal. */
@@ -21,56 +19,36 @@ const dealAndBookings: Entity[] = ["deal", "booking"];
 export function useAlerts(): void {
   const workspace = useWorkspace();
   const { push } = useServices();
-  const { organization } = useIdentity();
   const preferences = usePreferences();
 
-  const announce = useEffectEvent(async (entries: Notification[]) => {
-    const wanted = entries.filter(({ kind }) => wantsAlert(preferences, kind));
-    const words = wanted.map((entry) =>
-      wordsOf(entry, new Date(), dayIn(organization.time_zone, new Date())),
-    );
-    if (!wanted[0] || !words[0]) return;
-    const { id, user_id, entity, entity_id } = wanted[0];
-    const alert: Alert =
-      wanted.length === 1
-        ? { ...words[0], target: { id, user_id, entity, entity_id } }
-        : {
-            title: t("notification.several", { count: wanted.length }),
-            body: words
-              .slice(0, 3)
-              .map(({ title }) => title)
-              .join(", "),
-            target: { user_id },
-          };
-
-    if (await alerts.show(alert).catch(() => false)) return;
-    showToast(`${alert.title}\n${alert.body}`, {
-      label: t("common.open"),
-      onPress: () => openEntry(workspace, alert.target),
-    });
-  });
+  const alertTo = useEffectEvent((entries: Notification[]) =>
+    announce(workspace, preferences, entries),
+  );
 
   useEffect(() => {
-    const heard = new Set<string>();
-    function hear(entries: Notification[], silently = false): void {
-      const fresh = entries.filter(
-        ({ id, user_id }) => !heard.has(id) && user_id === workspace.identity.getState().profile.id,
-      );
-      fresh.forEach(({ id }) => heard.add(id));
+    const following = new AbortController();
+    async function hear(entries: Notification[], first = false): Promise<void> {
+      // What waits when the user opens the app needs no alert. iOS also mounts it for a background run.
+      const silently = first && AppState.currentState !== "background";
+      const fresh = await newlyHeard(workspace, entries);
+      if (following.signal.aborted) return;
       const about = fresh.flatMap(({ entity }) => (entity === "deal" ? dealAndBookings : entity));
       const stale = reading(
         silently ? ["notification"] : ["notification", "event_change", ...about],
       );
       void workspace.queryClient.invalidateQueries(stale, { cancelRefetch: !silently });
-      if (!silently) void announce(fresh);
+      if (!silently) await alertTo(fresh);
     }
 
-    const following = new AbortController();
-    void followFeed(workspace.client, following.signal, hear);
+    void followFeed(
+      workspace.client,
+      following.signal,
+      (unread, first) => void hear(unread, first),
+    );
     alerts.ask(false).catch(() => undefined);
     const stops = [
       () => following.abort(),
-      push?.onMessage((message) => hear([message])),
+      push?.onMessage((message) => void hear([message])),
       alerts.onOpen((target) => openEntry(workspace, target)),
     ];
     return () => stops.forEach((stop) => stop?.());

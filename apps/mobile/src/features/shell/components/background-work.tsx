@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from "react";
 
 import { useInterruptedPhoto } from "@/features/attachments/lib/use-attaching";
 import { useAlerts } from "@/features/notifications/lib/use-alerts";
+import { useReminders } from "@/features/notifications/lib/use-reminders";
 import { useMirroredPreferences } from "@/features/settings/lib/use-mirrored-preferences";
 import { fetchTheDay } from "@/shared/lib/data/fetch-the-day";
 import { useTeam } from "@/shared/lib/data/use-team";
@@ -37,6 +38,7 @@ export function BackgroundWork(): ReactNode {
   useTeam();
   useTheDayFetched();
   useAlerts();
+  useReminders();
   useMirroredPreferences();
   useInterruptedPhoto();
   return null;

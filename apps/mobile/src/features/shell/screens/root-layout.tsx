@@ -7,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
 import { alerts } from "@/features/notifications/lib/alerts";
+import { wantBackgroundTask } from "@/features/notifications/lib/background-task";
 import { ToastHost } from "@/shared/components/ui/toasts";
 import type { SessionControl } from "@/shared/lib/session/session";
 import { useRunningSession } from "@/shared/lib/session/use-running-session";
@@ -22,6 +23,7 @@ function GuardedRoutes({ session }: { session: SessionControl }): ReactNode {
   useEffect(hideSplash, []);
   useEffect(() => {
     if (!signedIn) void alerts.clear();
+    wantBackgroundTask(signedIn).catch(() => undefined);
   }, [signedIn]);
   return (
     <SessionContext value={session}>

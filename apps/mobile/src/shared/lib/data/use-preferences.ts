@@ -4,6 +4,8 @@ import { useShallow } from "zustand/react/shallow";
 
 import { useWorkspace } from "../session/use-session";
 import type { Workspace } from "../session/workspace";
+import type { OutboxEntry } from "../sync/entry";
+import { viewQuery } from "./queries";
 import { useView } from "./use-view";
 
 export function choosePreferences(
@@ -21,18 +23,28 @@ export function choosePreferences(
   });
 }
 
+function unsentChoices(entries: OutboxEntry[]): Partial<Preferences> {
+  return entries.reduce(
+    (all, { action, request }) => (action === "preferences" ? { ...all, ...request.body } : all),
+    {},
+  );
+}
+
+export async function fetchPreferences({
+  client,
+  queryClient,
+  outbox,
+}: Workspace): Promise<Preferences> {
+  const saved = await queryClient.fetchQuery(viewQuery(client, preferences, undefined));
+  return { ...saved, ...unsentChoices(outbox.entries()) };
+}
+
 /** The user's preferences with unsent choices laid over. `known` is false while they are only the defaults. */
 export function usePreferences(): Preferences & { known: boolean } {
   const { answer } = useView(preferences, undefined);
   const unsent = useStore(
     useWorkspace().outbox.store,
-    useShallow(({ entries }) =>
-      entries.reduce(
-        (all, { action, request }) =>
-          action === "preferences" ? { ...all, ...request.body } : all,
-        {},
-      ),
-    ),
+    useShallow(({ entries }) => unsentChoices(entries)),
   );
   return { ...preferences.empty, ...answer, ...unsent, known: answer !== undefined };
 }

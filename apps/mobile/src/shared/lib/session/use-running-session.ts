@@ -3,9 +3,9 @@ import { addNetworkStateListener } from "expo-network";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-import { thisDevice } from "../device/this-device";
+import { holdSession } from "./held-session";
 import { useServices } from "./services";
-import { type SessionControl, startSession } from "./session";
+import type { SessionControl } from "./session";
 
 /** Runs the session for as long as the app is mounted, and tells it what the device notices. Null until it has started. */
 export function useRunningSession(): SessionControl | null {
@@ -13,8 +13,9 @@ export function useRunningSession(): SessionControl | null {
   const [running, setRunning] = useState<SessionControl | null>(null);
 
   useEffect(() => {
-    const session = startSession({ connect, fixedAddress: address, device: thisDevice });
-    const unsubscribe = session.store.subscribe(({ started }) => started && setRunning(session));
+    const { session, started, release } = holdSession({ connect, address });
+    let held = true;
+    void started.then(() => held && setRunning(session));
     const network = addNetworkStateListener(({ isConnected }) => {
       if (isConnected === false) session.connection.report(false);
       else session.connection.check();
@@ -24,10 +25,10 @@ export function useRunningSession(): SessionControl | null {
       if (state === "active") void session.store.getState().workspace?.sync();
     });
     return () => {
-      unsubscribe();
+      held = false;
       network.remove();
       foreground.remove();
-      session.stop();
+      release();
     };
   }, [connect, address]);
 

@@ -33,6 +33,8 @@ export type Workspace = {
   writes: Writes;
   /** Sends what waits, now. */
   sync(): Promise<void>;
+  /** Writes what was just fetched to storage now, rather than shortly. */
+  savePages(): Promise<void>;
   /** Stops all work and leaves storage as it is. */
   close(): void;
   /** Removes the copies of the server's data. Unsent work and drafts stay for the user's return. */
@@ -148,6 +150,7 @@ export async function openWorkspace({
     async sync() {
       for (const sender of senders) await sender.flush();
     },
+    savePages: async () => pages?.flush(),
     close: () => stops.forEach((stop) => stop()),
     forget,
   };

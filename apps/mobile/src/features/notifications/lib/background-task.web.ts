@@ -1,0 +1,3 @@
+// A closed page cannot run.
+export const defineBackgroundTask = (): void => undefined;
+export const wantBackgroundTask = (): Promise<void> => Promise.resolve();
