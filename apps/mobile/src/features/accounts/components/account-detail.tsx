@@ -5,6 +5,8 @@ import type { ReactNode } from "react";
 
 import { ContactRow } from "@/features/contacts/components/contact-row";
 import { DealRow } from "@/features/deals/components/deal-row";
+import { NextFollowUp } from "@/features/follow-ups/components/next-follow-up";
+import { planAction } from "@/features/follow-ups/lib/plan-follow-up";
 import { DetailHeading, DetailScreen } from "@/shared/components/records/detail-screen";
 import { FieldFacts } from "@/shared/components/records/field-facts";
 import { QuickActions, reachActions } from "@/shared/components/records/quick-actions";
@@ -15,11 +17,15 @@ import { t } from "@/shared/lib/i18n/i18n";
 
 function AccountBody({ account }: { account: Account }): ReactNode {
   const own = { account_id: account.id };
+  const parent = { entity: "account", id: account.id } as const;
   const params = { account: account.id };
   return (
     <>
       <DetailHeading record={account} name={account.name} start={<IconWell icon={Building} />} />
-      <QuickActions actions={reachActions(account)} />
+      <QuickActions
+        actions={[...reachActions(account, { name: account.name, parent }), planAction(parent)]}
+      />
+      <NextFollowUp parent={parent} />
       <FieldFacts
         kind={accounts}
         record={account}

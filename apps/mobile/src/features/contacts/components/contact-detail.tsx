@@ -7,6 +7,8 @@ import { QuickActions, reachActions } from "@/shared/components/records/quick-ac
 import { Avatar } from "@/shared/components/ui/avatar";
 import { t } from "@/shared/lib/i18n/i18n";
 
+import { partyOf } from "../lib/contact-party";
+
 function contactBody(contact: Contact): ReactNode {
   return (
     <>
@@ -16,7 +18,7 @@ function contactBody(contact: Contact): ReactNode {
         note={contact.designation}
         start={<Avatar name={contact.full_name} />}
       />
-      <QuickActions actions={reachActions(contact)} />
+      <QuickActions actions={reachActions(contact, partyOf(contact))} />
       <LinkFact
         label={t("account.one")}
         entity="account"

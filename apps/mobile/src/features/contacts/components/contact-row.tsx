@@ -9,6 +9,8 @@ import { Avatar } from "@/shared/components/ui/avatar";
 import { Row } from "@/shared/components/ui/row";
 import { dotted } from "@/shared/lib/format/text";
 
+import { partyOf } from "../lib/contact-party";
+
 export const ContactRow = memo(function ContactRow({ record, last }: RowProps<Contact>): ReactNode {
   const { id, full_name: name, designation, account_name, phone } = record;
   return (
@@ -18,7 +20,7 @@ export const ContactRow = memo(function ContactRow({ record, last }: RowProps<Co
       title={name}
       flag={<SyncBadge id={id} />}
       note={dotted(designation, account_name)}
-      control={<CallButton name={name} phone={phone} />}
+      control={<CallButton {...partyOf(record)} name={name} phone={phone} />}
       last={last}
     />
   );

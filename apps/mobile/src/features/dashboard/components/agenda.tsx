@@ -1,10 +1,10 @@
 import type { FollowUp } from "@placecard/domain";
 import { memo, type ReactNode } from "react";
 
+import { FollowUpControl } from "@/features/follow-ups/components/follow-up-control";
 import { timingOf } from "@/features/follow-ups/lib/follow-up-looks";
 import { TaskRow } from "@/features/tasks/components/task-row";
 import type { RowProps } from "@/shared/components/records/list-screen";
-import { CallButton } from "@/shared/components/records/quick-actions";
 import { SyncBadge } from "@/shared/components/records/sync-badge";
 import { Avatar } from "@/shared/components/ui/avatar";
 import { Row } from "@/shared/components/ui/row";
@@ -20,7 +20,7 @@ const DueFollowUp = memo(function DueFollowUp({
   record: followUp,
   last,
 }: RowProps<FollowUp>): ReactNode {
-  const { id, parent_name: name, parent_detail, parent_phone, is_visit } = followUp;
+  const { id, parent_name: name, parent_detail, is_visit } = followUp;
   return (
     <Row
       start={<Avatar name={name} />}
@@ -32,7 +32,7 @@ const DueFollowUp = memo(function DueFollowUp({
           {` · ${dotted(is_visit && t("follow_up.visit"), parent_detail)}`}
         </>
       }
-      control={<CallButton name={name} phone={parent_phone} />}
+      control={<FollowUpControl followUp={followUp} />}
       last={last}
       onPress={() => openRecord("follow_up", id)}
     />

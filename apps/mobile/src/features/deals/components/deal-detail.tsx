@@ -12,6 +12,7 @@ import { Fact } from "@/shared/components/ui/fact";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { clientOf, stageOf } from "../lib/deal-looks";
+import { DealActions } from "./deal-actions";
 import { ValueCard } from "./value-card";
 
 function dealBody(deal: Deal): ReactNode {
@@ -20,6 +21,7 @@ function dealBody(deal: Deal): ReactNode {
       <DetailHeading record={deal} name={deal.name} note={clientOf(deal)}>
         <Badge {...stageOf(deal)} />
       </DetailHeading>
+      <DealActions deal={deal} />
       <ValueCard label={t("deal.fields.amount")} caption={t("deal.fields.amount")} value={deal}>
         <Bar share={deal.probability / 100} fill="bg-good" />
       </ValueCard>

@@ -5,7 +5,6 @@ import {
   dealStages,
   isOpenStage,
   percentOf,
-  stageProbabilities,
 } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -22,6 +21,8 @@ import type { RecordForm } from "@/shared/components/form/use-record-form";
 import { Text } from "@/shared/components/ui/text";
 import { useMoneyText } from "@/shared/lib/format/numbers";
 import { t } from "@/shared/lib/i18n/i18n";
+
+import { movedTo } from "../lib/use-next-stage";
 
 type Props = { form: RecordForm<DealFields> };
 
@@ -52,11 +53,7 @@ export function DealFormFields({ form, company }: Props & { company?: string | n
   const stage = useWatch({ control: form.control, name: "stage" });
 
   function chooseStage(next: DealStage): void {
-    const probability = form.getValues("probability");
-    // A figure that the user chose survives a move between open stages.
-    const own =
-      isOpenStage(stage) && isOpenStage(next) && probability !== stageProbabilities[stage];
-    form.change({ stage: next, probability: own ? probability : stageProbabilities[next] });
+    form.change(movedTo(next, form.getValues()));
   }
 
   return (

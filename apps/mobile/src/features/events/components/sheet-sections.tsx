@@ -145,7 +145,13 @@ export function Contacts({ sheet: { deal, contacts } }: { sheet: EventSheet }): 
           start={<Avatar name={contact.full_name} />}
           title={contact.full_name}
           note={reachOf(contact)}
-          control={<CallButton name={contact.full_name} phone={contact.phone} />}
+          control={
+            <CallButton
+              name={contact.full_name}
+              phone={contact.phone}
+              parent={{ entity: "deal", id: deal.id }}
+            />
+          }
           onPress={() => openRecord(contact.entity, contact.id)}
         />
       ))}

@@ -11,13 +11,15 @@ import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 
-import { iconOf, statusOf, timingOf } from "../lib/follow-up-looks";
+import { iconOf, isDueVisit, statusOf, timingOf } from "../lib/follow-up-looks";
+import { CheckInButton } from "./follow-up-control";
 
 export const FollowUpRow = memo(function FollowUpRow({
   record: followUp,
   last,
 }: RowProps<FollowUp>): ReactNode {
-  const { label, tone } = timingOf(followUp, useToday());
+  const today = useToday();
+  const { label, tone } = timingOf(followUp, today);
   const unlocated = followUp.checkin_at !== null && followUp.checkin_lat === null;
   return (
     <Row
@@ -31,6 +33,7 @@ export const FollowUpRow = memo(function FollowUpRow({
           <Remark icon={iconOf(followUp)} label={label} tone={tone} strong={tone !== "quiet"} />
         </>
       }
+      control={isDueVisit(followUp, today) && <CheckInButton followUp={followUp} compact />}
       last={last}
       onPress={() => openRecord("follow_up", followUp.id)}
     />

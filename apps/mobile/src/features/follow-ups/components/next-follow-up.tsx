@@ -1,4 +1,4 @@
-import type { FollowUp } from "@placecard/domain";
+import { followUps, isToDo, type Parent, parentLink } from "@placecard/domain";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -6,14 +6,20 @@ import { View } from "react-native";
 import { IconWell } from "@/shared/components/ui/avatar";
 import { Row } from "@/shared/components/ui/row";
 import { Text } from "@/shared/components/ui/text";
+import { useList } from "@/shared/lib/data/use-list";
 import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 
-import { timingOf } from "../lib/follow-up-looks";
+import { isDueVisit, timingOf } from "../lib/follow-up-looks";
+import { CheckInButton } from "./follow-up-control";
 
-export function NextFollowUp({ followUp }: { followUp: FollowUp }): ReactNode {
-  const { label, tone } = timingOf(followUp, useToday());
+export function NextFollowUp({ parent }: { parent: Parent }): ReactNode {
+  const today = useToday();
+  const followUp = useList(followUps, parentLink(parent)).items.find(isToDo);
+  if (!followUp) return null;
+  const { label, tone } = timingOf(followUp, today);
+  const dueVisit = isDueVisit(followUp, today);
   return (
     <View className="border-b border-rule">
       <Row
@@ -27,7 +33,8 @@ export function NextFollowUp({ followUp }: { followUp: FollowUp }): ReactNode {
           </>
         }
         note={followUp.notes}
-        chevron
+        chevron={!dueVisit}
+        control={dueVisit && <CheckInButton followUp={followUp} compact />}
         last
         onPress={() => openRecord("follow_up", followUp.id)}
       />

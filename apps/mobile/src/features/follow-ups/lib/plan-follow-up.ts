@@ -1,5 +1,46 @@
+import {
+  type FollowUp,
+  followUpKind,
+  followUps,
+  inOrder,
+  type Parent,
+  parentOf,
+  parentsIn,
+  type Values,
+} from "@placecard/domain";
 import { router } from "expo-router";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 
-export function planFollowUp(leadId?: string): void {
-  router.navigate({ pathname: "/follow-ups/new", params: { lead: leadId } });
+import type { QuickAction } from "@/shared/components/records/quick-actions";
+import type { Records } from "@/shared/lib/data/records";
+import { t } from "@/shared/lib/i18n/i18n";
+import type { Workspace } from "@/shared/lib/session/workspace";
+
+export function planFollowUp(parent?: Parent): void {
+  router.navigate({
+    pathname: "/follow-ups/new",
+    params: parent && { [parent.entity]: parent.id },
+  });
+}
+
+export function planAction(parent: Parent): QuickAction {
+  return {
+    label: t("follow_up.add"),
+    short: t("follow_up.one"),
+    icon: CalendarPlus,
+    onPress: () => planFollowUp(parent),
+  };
+}
+
+/** The parent's follow-ups that are on the device, in list order. */
+export function followUpsOf(records: Records, parent: Parent): FollowUp[] {
+  const own = records
+    .all(followUps)
+    .filter((each) => !each.archived && parentOf(each).id === parent.id);
+  return inOrder(followUps, own);
+}
+
+export function createFollowUp({ writes, records }: Workspace, values: Values): Promise<FollowUp> {
+  const parentHasOne = parentsIn(values).some((parent) => followUpsOf(records, parent).length > 0);
+  return writes.create(followUps, values, { kind: followUpKind(parentHasOne) });
 }

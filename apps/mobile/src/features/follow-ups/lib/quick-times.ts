@@ -14,8 +14,9 @@ export function onDay(day: Date, time: Date | null = null): Date {
 }
 
 export const quickTimeNames = ["inAnHour", "tomorrow", "inThreeDays", "nextWeek"] as const;
+export type QuickTime = (typeof quickTimeNames)[number];
 
-export function quickTimes(now: Date): Record<(typeof quickTimeNames)[number], Date> {
+export function quickTimes(now: Date): Record<QuickTime, Date> {
   return {
     inAnHour: roundToNearestMinutes(addHours(now, 1), { nearestTo: 5 }),
     tomorrow: onDay(addDays(now, 1)),

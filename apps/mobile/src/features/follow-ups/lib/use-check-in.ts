@@ -1,8 +1,15 @@
 import type { FollowUpFields } from "@placecard/domain";
 import { useEffect, useRef, useState } from "react";
 
-import type { RecordForm } from "@/shared/components/form/use-record-form";
 import { locate, type Position } from "@/shared/lib/device/position";
+
+export type CheckInValues = Pick<FollowUpFields, "checkin_at" | "checkin_lat" | "checkin_lng">;
+
+export const notCheckedIn: CheckInValues = {
+  checkin_at: null,
+  checkin_lat: null,
+  checkin_lng: null,
+};
 
 export type CheckIn = {
   phase: "idle" | "locating" | "denied" | "not-found";
@@ -11,25 +18,26 @@ export type CheckIn = {
   start(): void;
   clear(): void;
   saveWithout(): void;
-  /** Saves the form, as soon as a check-in under way has ended. */
+  /** Saves, as soon as a check-in under way has ended. */
   save(): void;
 };
 
-export function useCheckIn(form: RecordForm<FollowUpFields>): CheckIn {
+/** What a check-in is a part of. */
+export type CheckInHolder = { record(values: CheckInValues): void; save(): Promise<void> };
+
+export function useCheckIn(holder: CheckInHolder): CheckIn {
   const [phase, setPhase] = useState<CheckIn["phase"]>("idle");
   const [saveWaits, setSaveWaits] = useState(false);
   // The try under way. An answer to one that was given up is dropped.
   const attempt = useRef<{ thenSave: boolean } | null>(null);
   useEffect(() => () => void (attempt.current = null), []);
 
-  function record(at: string | null, position?: Position): void {
-    form.change({
-      checkin_at: at,
+  function record(position?: Position): void {
+    holder.record({
+      checkin_at: new Date().toISOString(),
       checkin_lat: position?.latitude ?? null,
       checkin_lng: position?.longitude ?? null,
     });
-    // Someone who checks in with nothing planned is logging the visit that they are on.
-    if (at && !form.getValues("next_at")) form.change({ status: "done", next_at: at });
   }
 
   function end(next: CheckIn["phase"]): void {
@@ -46,9 +54,9 @@ export function useCheckIn(form: RecordForm<FollowUpFields>): CheckIn {
     if (attempt.current !== mine) return;
     if (located === "not-found") return setPhase(located);
 
-    record(new Date().toISOString(), located === "denied" ? undefined : located);
+    record(located === "denied" ? undefined : located);
     end(located === "denied" ? located : "idle");
-    if (mine.thenSave) await form.save();
+    if (mine.thenSave) await holder.save();
   }
 
   return {
@@ -57,17 +65,15 @@ export function useCheckIn(form: RecordForm<FollowUpFields>): CheckIn {
     start: () => void start(),
     clear() {
       end("idle");
-      const [checkedIn, planned] = form.getValues(["checkin_at", "next_at"]);
-      if (checkedIn && checkedIn === planned) form.change({ status: "pending", next_at: "" });
-      record(null);
+      holder.record(notCheckedIn);
     },
     saveWithout() {
       end("idle");
-      record(new Date().toISOString());
-      void form.save();
+      record();
+      void holder.save();
     },
     save() {
-      if (!attempt.current) return void form.save();
+      if (!attempt.current) return void holder.save();
       attempt.current.thenSave = true;
       setSaveWaits(true);
     },

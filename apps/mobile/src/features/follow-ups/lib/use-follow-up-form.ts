@@ -1,32 +1,48 @@
-import { type FollowUp, type FollowUpFields, followUpKind, followUps } from "@placecard/domain";
+import {
+  type FollowUp,
+  type FollowUpFields,
+  followUps,
+  type Parent,
+  parentOf,
+} from "@placecard/domain";
 import { useLocalSearchParams } from "expo-router";
 
 import { type RecordForm, useRecordForm } from "@/shared/components/form/use-record-form";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useWorkspace } from "@/shared/lib/session/use-session";
 
-import { planFollowUp } from "./plan-follow-up";
+import { createFollowUp, planFollowUp } from "./plan-follow-up";
+import type { CheckInHolder } from "./use-check-in";
 
 export function useFollowUpForm(record: FollowUp | undefined): RecordForm<FollowUpFields> {
-  const { writes, records } = useWorkspace();
-  const { lead } = useLocalSearchParams<{ lead?: string }>();
+  const workspace = useWorkspace();
+  const { lead, account, deal } = useLocalSearchParams<Partial<Record<Parent["entity"], string>>>();
 
   return useRecordForm({
     kind: followUps,
     title: t(record ? "follow_up.one" : "follow_up.new"),
     record,
-    initial: { lead_id: lead },
-    create(values) {
-      const leadHasOne = records.all(followUps).some((other) => other.lead_id === values.lead_id);
-      return writes.create(followUps, values, { kind: followUpKind(leadHasOne) });
-    },
+    initial: { lead_id: lead, account_id: account, deal_id: deal },
+    create: (values) => createFollowUp(workspace, values),
     savedMessage: t("follow_up.saved"),
     offer: (saved) =>
       saved.status === "done" && record?.status !== "done"
-        ? {
-            label: t("follow_up.planNext"),
-            onPress: () => planFollowUp(saved.lead_id ?? undefined),
-          }
+        ? { label: t("follow_up.planNext"), onPress: () => planFollowUp(parentOf(saved)) }
         : undefined,
   });
+}
+
+export function checkingInOn(form: RecordForm<FollowUpFields>): CheckInHolder {
+  return {
+    save: form.save,
+    record(values) {
+      const [checkedIn, planned] = form.getValues(["checkin_at", "next_at"]);
+      const at = values.checkin_at;
+      form.change(values);
+      // Someone who checks in with nothing planned is logging the visit that they are on.
+      if (at && !planned) form.change({ status: "done", next_at: at });
+      if (!at && checkedIn && checkedIn === planned)
+        form.change({ status: "pending", next_at: "" });
+    },
+  };
 }

@@ -1,16 +1,14 @@
-import { type FollowUp, followUps, followUpStatuses, leads, parentOf } from "@placecard/domain";
+import { type FollowUp, followUps, followUpStatuses, outcomes, parentOf } from "@placecard/domain";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
-import { leadNote } from "@/features/leads/lib/lead-looks";
 import { FormAssignee } from "@/shared/components/form/form-assignee";
 import { FormChips } from "@/shared/components/form/form-chips";
-import { FormLink } from "@/shared/components/form/form-link";
 import { FormRoute } from "@/shared/components/form/form-route";
 import { FormScreen } from "@/shared/components/form/form-screen";
 import { FormText } from "@/shared/components/form/form-text";
 import { ArchiveButton } from "@/shared/components/records/archive-button";
-import { CallButton } from "@/shared/components/records/quick-actions";
 import { Avatar } from "@/shared/components/ui/avatar";
 import { Button } from "@/shared/components/ui/button";
 import { Field } from "@/shared/components/ui/field";
@@ -19,14 +17,16 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 
 import { CheckInRemark } from "../components/check-in-remark";
+import { CallParentButton } from "../components/follow-up-control";
 import { NextTimeField } from "../components/next-time-field";
+import { ParentField } from "../components/parent-field";
 import { VisitFields } from "../components/visit-fields";
 import { useCheckIn } from "../lib/use-check-in";
-import { useFollowUpForm } from "../lib/use-follow-up-form";
+import { checkingInOn, useFollowUpForm } from "../lib/use-follow-up-form";
 
-/** A saved follow-up stays with its lead, so the lead is shown to open or call rather than to choose. */
+/** A saved follow-up stays with its parent, which is shown to open or call rather than to choose. */
 function ParentRow({ followUp }: { followUp: FollowUp }): ReactNode {
-  const { parent_name: name, parent_detail, parent_phone } = followUp;
+  const { parent_name: name, parent_detail } = followUp;
   const parent = parentOf(followUp);
   return (
     <View className="-mt-3 border-b border-rule">
@@ -34,7 +34,7 @@ function ParentRow({ followUp }: { followUp: FollowUp }): ReactNode {
         start={<Avatar name={name} />}
         title={name}
         note={parent_detail}
-        control={<CallButton name={name} phone={parent_phone} />}
+        control={<CallParentButton followUp={followUp} />}
         last
         onPress={() => openRecord(parent.entity, parent.id)}
       />
@@ -44,7 +44,8 @@ function ParentRow({ followUp }: { followUp: FollowUp }): ReactNode {
 
 function FollowUpForm({ record }: { record?: FollowUp }): ReactNode {
   const form = useFollowUpForm(record);
-  const checkIn = useCheckIn(form);
+  const checkIn = useCheckIn(checkingInOn(form));
+  const status = useWatch({ control: form.control, name: "status" });
 
   return (
     <FormScreen
@@ -59,18 +60,7 @@ function FollowUpForm({ record }: { record?: FollowUp }): ReactNode {
         />
       }
     >
-      {record ? (
-        <ParentRow followUp={record} />
-      ) : (
-        <FormLink
-          form={form}
-          name="lead_id"
-          kind={leads}
-          placeholder={t("lead.choose")}
-          searchHint={t("lead.searchHint")}
-          noteOf={leadNote}
-        />
-      )}
+      {record ? <ParentRow followUp={record} /> : <ParentField form={form} />}
       {record?.checkin_at ? (
         <Field label={t("follow_up.visit")}>
           <CheckInRemark visit={record} />
@@ -79,6 +69,7 @@ function FollowUpForm({ record }: { record?: FollowUp }): ReactNode {
         <VisitFields form={form} checkIn={checkIn} />
       )}
       <FormChips form={form} name="status" values={followUpStatuses} />
+      {status === "done" && <FormChips form={form} name="outcome" values={outcomes} columns={2} />}
       <NextTimeField form={form} />
       <FormAssignee form={form} name="assigned_to" />
       <FormText form={form} name="notes" as="paragraph" />

@@ -1,6 +1,5 @@
-import { deals, followUps, isToDo, type Lead, leads } from "@placecard/domain";
+import { deals, followUps, type Lead, leads } from "@placecard/domain";
 import { router } from "expo-router";
-import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Handshake from "lucide-react-native/icons/handshake";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -8,7 +7,7 @@ import { View } from "react-native";
 import { DealRow } from "@/features/deals/components/deal-row";
 import { FollowUpHistory } from "@/features/follow-ups/components/follow-up-history";
 import { NextFollowUp } from "@/features/follow-ups/components/next-follow-up";
-import { planFollowUp } from "@/features/follow-ups/lib/plan-follow-up";
+import { planAction } from "@/features/follow-ups/lib/plan-follow-up";
 import { DetailHeading, DetailScreen } from "@/shared/components/records/detail-screen";
 import { QuickActions, reachActions } from "@/shared/components/records/quick-actions";
 import { Avatar } from "@/shared/components/ui/avatar";
@@ -31,7 +30,7 @@ function DealsOfLead({ leadId }: { leadId: string }): ReactNode {
 function LeadBody({ lead }: { lead: Lead }): ReactNode {
   const roomy = useIsRoomy();
   const history = useList(followUps, { lead_id: lead.id }, { whole: true });
-  const next = history.items.find(isToDo);
+  const parent = { entity: "lead", id: lead.id } as const;
   const name = leads.title(lead);
   const column = roomy ? "flex-1" : undefined;
 
@@ -48,13 +47,8 @@ function LeadBody({ lead }: { lead: Lead }): ReactNode {
       </DetailHeading>
       <QuickActions
         actions={[
-          ...reachActions({ phone: lead.phone, whatsapp: lead.phone }),
-          {
-            label: t("follow_up.add"),
-            short: t("follow_up.one"),
-            icon: CalendarPlus,
-            onPress: () => planFollowUp(lead.id),
-          },
+          ...reachActions({ phone: lead.phone, whatsapp: lead.phone }, { name, parent }),
+          planAction(parent),
           ...(lead.status === "converted"
             ? []
             : [
@@ -68,7 +62,7 @@ function LeadBody({ lead }: { lead: Lead }): ReactNode {
         ]}
       />
       {lead.status === "converted" && <DealsOfLead leadId={lead.id} />}
-      {next && <NextFollowUp followUp={next} />}
+      <NextFollowUp parent={parent} />
       <View className={roomy ? "flex-row gap-8" : undefined}>
         <View className={column}>
           <LeadFacts lead={lead} />

@@ -6,6 +6,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
+import { DebriefPrompt } from "@/features/follow-ups/components/debrief-prompt";
 import { useSessionControl, WorkspaceContext } from "@/shared/lib/session/use-session";
 import { useIsWide } from "@/shared/lib/theme/layout";
 
@@ -37,6 +38,7 @@ export function SignedInLayout(): ReactNode {
           </View>
         </View>
         <RefusalPrompt />
+        <DebriefPrompt />
         <BackgroundWork />
       </QueryClientProvider>
     </WorkspaceContext>

@@ -16,6 +16,8 @@ import { type FieldOf, useField } from "./use-field";
 type FormLinkProps<Fields extends BaseFields, R extends BaseRecord> = FieldOf<Fields> &
   Pick<RecordPickerProps<R>, "kind" | "searchHint" | "noteOf"> & {
     placeholder: string;
+    /** Shown in place of the field's own. */
+    error?: string;
     /** The link may be left empty. */
     optional?: boolean;
     /** Lets the user make the record from its name, without leaving the form. */
@@ -27,11 +29,13 @@ export function FormLink<Fields extends BaseFields, R extends BaseRecord>({
   form,
   name,
   placeholder,
+  error: given,
   optional,
   creating,
   ...picker
 }: FormLinkProps<Fields, R>): ReactNode {
-  const { label, error, value, onChange } = useField<string, Fields>({ form, name });
+  const { label, error: own, value, onChange } = useField<string, Fields>({ form, name });
+  const error = given ?? own;
   const { record } = useRecord(picker.kind, value);
   const sheet = useSheet();
 

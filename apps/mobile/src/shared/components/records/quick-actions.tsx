@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { openLink } from "@/shared/lib/device/open-link";
+import { type Party, type Reach, reachOut } from "@/shared/lib/device/reaching";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useIsRoomy } from "@/shared/lib/theme/layout";
 
@@ -21,14 +22,20 @@ export type QuickAction = Required<Action> & { short?: string };
 
 type Reachable = { phone?: string | null; email?: string | null; whatsapp?: string | null };
 
-const opening = (url: string) => (): void =>
-  void openLink(url).catch(() => showToast(t("reach.noApp")));
+const opening = (url: string, reach?: Reach) => (): void => {
+  const leave = (): Promise<unknown> => openLink(url);
+  (reach ? reachOut(reach, leave) : leave()).catch(() => showToast(t("reach.noApp")));
+};
 
-/** Call, Email and WhatsApp, each only where there is a number or an address for it. */
-export function reachActions({ phone, email, whatsapp }: Reachable): QuickAction[] {
+/** Call, Email and WhatsApp, each only where there is a number or an address for it. With a party, the user is asked how it went. */
+export function reachActions({ phone, email, whatsapp }: Reachable, party?: Party): QuickAction[] {
   const actions: QuickAction[] = [];
   if (phone)
-    actions.push({ label: t("reach.call"), icon: Phone, onPress: opening(`tel:${phone}`) });
+    actions.push({
+      label: t("reach.call"),
+      icon: Phone,
+      onPress: opening(`tel:${phone}`, party && { ...party, way: "call" }),
+    });
   if (email)
     actions.push({
       label: t("reach.email"),
@@ -39,7 +46,7 @@ export function reachActions({ phone, email, whatsapp }: Reachable): QuickAction
     actions.push({
       label: t("reach.whatsApp"),
       icon: MessageCircle,
-      onPress: opening(whatsAppLink(whatsapp)),
+      onPress: opening(whatsAppLink(whatsapp), party && { ...party, way: "whatsApp" }),
     });
   return actions;
 }
@@ -83,9 +90,11 @@ export function QuickActions({ actions }: { actions: QuickAction[] }): ReactNode
   );
 }
 
+type CallButtonProps = Partial<Party> & { name: string; phone: string | null };
+
 /** Calls straight from a row. */
-export function CallButton({ name, phone }: { name: string; phone: string | null }): ReactNode {
-  const [call] = reachActions({ phone });
+export function CallButton({ name, phone, parent, followUpId }: CallButtonProps): ReactNode {
+  const [call] = reachActions({ phone }, parent && { name, parent, followUpId });
   return (
     call && (
       <View className="rounded-full bg-well">

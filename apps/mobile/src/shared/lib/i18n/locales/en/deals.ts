@@ -5,6 +5,8 @@ export const deal = {
   edit: "Edit deal",
   saved: "Deal saved",
   convert: "Convert to deal",
+  moveTo: "Move to {{stage}}",
+  moved: "{{name}} moved to {{stage}}",
   convertShort: "Convert",
   converted: "Lead converted to a deal",
   empty: "No deals at this stage – add one",

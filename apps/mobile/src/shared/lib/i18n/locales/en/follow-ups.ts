@@ -11,6 +11,8 @@ export const follow_up = {
   history: "History",
   call: "Call",
   visit: "Visit",
+  about: "About",
+  choose: { lead: "Choose a lead", account: "Choose an account", deal: "Choose a deal" },
   segments: { fresh: "Fresh", repeat: "Repeat", today: "My today's" },
   empty: {
     fresh: "No fresh follow-ups – plan a lead's first",
@@ -26,8 +28,28 @@ export const follow_up = {
     inThreeDays: "In 3 days",
     nextWeek: "Next week",
   },
+  debrief: {
+    title: "How did it go?",
+    ways: {
+      call: "Call to {{name}}",
+      whatsApp: "WhatsApp to {{name}}",
+      visit: "Visit to {{name}}",
+    },
+    note: "Note",
+    pick: "Pick…",
+    none: "None",
+    noOther: "No other",
+    ahead: "Already planned: {{when}}",
+    saved: { call: "Call saved", whatsApp: "Message saved", visit: "Visit saved" },
+    nextAt: "Next: {{when}}",
+    discardTitle: "Discard your note?",
+    keep: "Keep editing",
+    discard: "Discard",
+  },
   checkIn: {
     label: "Check in",
+    now: "Check in now",
+    nowWith: "Check in now: {{name}}",
     locating: "Finding where you are…",
     at: "Checked in {{time}}",
     noLocation: "No check-in location",
@@ -38,7 +60,10 @@ export const follow_up = {
   },
   fields: {
     lead_id: "Lead",
+    account_id: "Account",
+    deal_id: "Deal",
     status: "Status",
+    outcome: "Result",
     next_at: "Next date and time",
     assigned_to: "Assignee",
     notes: "Notes",
@@ -48,6 +73,12 @@ export const follow_up = {
     checkin_lng: "Longitude",
   },
   choices: {
+    outcome: {
+      spoke: "Spoke",
+      no_answer: "No answer",
+      call_back: "Call back",
+      not_interested: "Not interested",
+    },
     status: {
       pending: "Pending",
       done: "Done",
@@ -57,6 +88,7 @@ export const follow_up = {
   },
   problems: {
     lead_id: { required: "Choose a lead" },
+    outcome: { required: "Choose how it went" },
     next_at: { required: "Choose a date and time" },
   },
 };
