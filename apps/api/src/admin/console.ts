@@ -1,3 +1,4 @@
+import { sql } from "@placecard/database";
 import { notFound } from "@placecard/domain";
 import type { Hono } from "hono";
 
@@ -19,8 +20,12 @@ export function consoleRoutes(services: Services): Hono<ConsoleEnv> {
 
   router.use(carryConfirmation(services.settings));
   router.use(sessions.administratorsOnly);
-  router.use((c, next) => {
-    c.set("sections", sections);
+  router.use(async (c, next) => {
+    const space = await c.var.inOrganization((queries) =>
+      queries.first(sql`select from spaces limit 1`),
+    );
+    const shown = sections.filter(({ needsSpaces }) => space || !needsSpaces);
+    c.set("sections", shown);
     return next();
   });
   for (const { path, pages } of sections) router.route(`/${path}`, pages(services));

@@ -13,6 +13,8 @@ export type Section = {
   label: string;
   /** An icon of lucide-static. */
   icon: string;
+  /** Left out of the navigation of a hotel that has no spaces. */
+  needsSpaces?: true;
   pages(services: Services): Hono<ConsoleEnv>;
 };
 
