@@ -1,9 +1,12 @@
 import { createApp, type Services } from "@placecard/api";
 import {
+  type BaseRecord,
   createEndpoint,
   editEndpoint,
   type Endpoint,
+  type ListedKind,
   login,
+  type Page,
   pathTo,
   type RecordKind,
   type TrackedRecord,
@@ -17,6 +20,8 @@ import { DEMO_PASSWORD, type DemoLogin } from "./logins";
 export type Actor = {
   id: string;
   call<Answer>(route: Endpoint<Answer>, body?: object, id?: string): Promise<Answer>;
+  /** Every page of a list. */
+  list<R extends BaseRecord>(kind: ListedKind<R>, filters: Record<string, string>): Promise<R[]>;
   create<R extends TrackedRecord>(kind: RecordKind<R>, values: Partial<NoInfer<R>>): Promise<R>;
   edit<R extends TrackedRecord>(
     kind: RecordKind<R>,
@@ -75,9 +80,22 @@ export function openStage(services: Services): Stage {
     async signIn({ email }) {
       const session = await callerWith("")(login, { email, password: DEMO_PASSWORD });
       const call = callerWith(session.access_token);
+
+      async function list<R extends BaseRecord>(
+        kind: ListedKind<R>,
+        filters: Record<string, string>,
+      ): Promise<R[]> {
+        const path = `${kind.path}?${new URLSearchParams(filters)}`;
+        const { items, next_cursor } = await call<Page<R>>({ method: "GET", path, summary: path });
+        return next_cursor
+          ? [...items, ...(await list(kind, { ...filters, cursor: next_cursor }))]
+          : items;
+      }
+
       return {
         id: session.profile.id,
         call,
+        list,
         create: (kind, values) => call(createEndpoint(kind), values),
         edit: (kind, { id, updated_at }, values) =>
           call(editEndpoint(kind), { ...values, updated_at }, id),
