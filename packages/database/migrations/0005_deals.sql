@@ -53,3 +53,4 @@ call complete_record_table('deals');
 create index on deals (org_id, archived, stage, sort_key, id);
 create index on deals (org_id, account_id);
 create index on deals (org_id, lead_id);
+create index on deals (org_id, owner_id, sort_key, id) where not archived and stage not in ('won', 'lost');

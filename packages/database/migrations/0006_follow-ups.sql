@@ -25,6 +25,7 @@ create table follow_ups (
 );
 call complete_record_table('follow_ups');
 create index on follow_ups (org_id, lead_id);
+create index on follow_ups (org_id, lead_id) where not archived and status in ('pending', 'rescheduled');
 create index on follow_ups (org_id, account_id) where account_id is not null;
 create index on follow_ups (org_id, deal_id) where deal_id is not null;
 create index on follow_ups (org_id, kind, archived, sort_key, id);

@@ -7,6 +7,7 @@ import { dealSummary } from "./deals/summary";
 import { bookings } from "./diary/booking";
 import { spaces } from "./diary/space";
 import { eventChanges } from "./events/event-change";
+import { phoneMatches, searchAll } from "./finding/finding";
 import { followUps } from "./follow-ups/follow-up";
 import { followUpSummary } from "./follow-ups/summary";
 import { leads } from "./leads/lead";
@@ -46,5 +47,7 @@ export const views: View[] = [
   taskSummary,
   dealSummary,
   dashboard,
+  searchAll,
+  phoneMatches,
   unreadCount,
 ];

@@ -14,6 +14,7 @@ import { serveAuth } from "./auth.routes";
 import { serveDeals } from "./deals.routes";
 import { serveDiary } from "./diary.routes";
 import { serveEvents } from "./events.routes";
+import { serveFinding } from "./finding.routes";
 import { serveFollowUps } from "./follow-ups.routes";
 import { serveNotifications } from "./notifications.routes";
 import { servePeople } from "./people.routes";
@@ -50,6 +51,7 @@ export function apiRoutes(services: Services): OpenAPIHono<SessionEnv> {
   serveReports(router);
   serveRecords(router, accountTable);
   serveRecords(router, contactTable);
+  serveFinding(router);
   serveNotifications(router, services);
 
   api.openAPIRegistry.registerComponent("securitySchemes", "bearer", {

@@ -7,6 +7,7 @@ import { applyToList, listFilter } from "../records/list";
 import { type TaskFilters, tasks } from "../tasks/task";
 import { dayIn, instantAtStartOf, monthOf, plusDays } from "../values/days";
 import { day, instant } from "../values/schemas";
+import { unplanned, unplannedAfter } from "./unplanned";
 
 export const UPCOMING_DAYS = 7;
 
@@ -32,6 +33,7 @@ const answer = z.object({
   overdue: z.int(),
   /** The changes to events that the caller has yet to confirm, newest first. */
   event_changes: z.array(eventChanges.record),
+  unplanned,
 });
 
 export type DashboardWindow = z.infer<typeof window>;
@@ -89,7 +91,7 @@ export const dashboard = view({
   summary: "Count today's and this month's tasks, and list what the caller has to do",
   query: window.partial(),
   answer,
-  reads: ["task", "follow_up", "event_change"],
+  reads: ["lead", "deal", "task", "follow_up", "event_change"],
   empty: {
     date: "",
     from: "",
@@ -101,12 +103,15 @@ export const dashboard = view({
     follow_ups: [],
     overdue: 0,
     event_changes: [],
+    unplanned: { leads: [], deals: [] },
   },
   holds(shown, entity) {
+    if (entity === "lead" || entity === "deal") return shown.unplanned[`${entity}s`];
     if (entity === "event_change") return shown.event_changes;
     return entity === "task" ? shown.tasks : shown.follow_ups;
   },
-  apply(previous, changes, query, { profile, organization: { region } }) {
+  apply(previous, changes, query, caller) {
+    const [{ profile }, { region }] = [caller, caller.organization];
     const shown = { ...previous, ...query };
     const [taskChanges, followUpChanges] = [
       changesTo(tasks, changes),
@@ -151,6 +156,7 @@ export const dashboard = view({
         changesTo(eventChanges, changes),
         listFilter(eventChanges, { unseen_by: profile.id }, region),
       ),
+      unplanned: unplannedAfter(shown.unplanned, changes, caller),
       overdue: recount(
         withTasks,
         followUpChanges,

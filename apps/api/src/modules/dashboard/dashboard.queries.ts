@@ -6,6 +6,7 @@ import { followUpRows } from "../follow-ups/follow-ups.queries";
 import { matchingRows } from "../records/list.queries";
 import { recordJson, type Table } from "../records/table";
 import { taskTable } from "../tasks/tasks.queries";
+import { unplannedJson } from "./unplanned.queries";
 
 /** The lists hold this many of the latest overdue and as many of the soonest ahead, so that neither hides the other. */
 const MOST_LISTED = raw("50");
@@ -45,6 +46,7 @@ export function dashboardQuery(window: DashboardWindow, userId: string): Sql {
           order by r.created_at limit ${MOST_LISTED}
         ) r order by r.sort_key, r.id
       ),
+      'unplanned', ${unplannedJson(userId)},
       'overdue', (select count(*) from ${matchingRows(taskTable, overdue.tasks)})
         + (select count(*) from ${matchingRows(followUpRows, overdue.follow_ups)})
     )::text as json
