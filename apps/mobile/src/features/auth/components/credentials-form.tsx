@@ -70,6 +70,7 @@ export function CredentialsForm(): ReactNode {
         label={t("auth.email")}
         inputMode="email"
         autoComplete="username"
+        onChange={() => form.clearErrors("email")}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("password")}
       />

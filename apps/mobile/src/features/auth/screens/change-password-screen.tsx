@@ -54,7 +54,7 @@ export function ChangePasswordScreen(): ReactNode {
   return (
     <FormScreen
       form={{
-        title: t("auth.changePassword"),
+        title: t("auth.password"),
         guard,
         stops: submitCount,
         seen: null,
