@@ -181,3 +181,5 @@ globalThis.FormData = class extends Map {
     );
   }
 };
+
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn() }));
