@@ -13,6 +13,7 @@ import { DEMO_PASSWORD, type DemoLogin, demoLogins } from "./logins";
 import { portrait } from "./pictures";
 import { type Cast, dayAt, openStage } from "./stage";
 import { addTasks } from "./tasks";
+import { addTimelines } from "./timelines";
 
 async function addHotel(database: Database, name: string, staff: DemoLogin[]): Promise<string> {
   // This computer's zone, so that the hotel's today is the developer's.
@@ -43,6 +44,7 @@ export async function loadDemo(services: Services): Promise<string> {
   };
   await addDeals(stage, cast, await addLeads(stage, cast));
   await addTasks(stage, cast);
+  await addTimelines(stage, cast);
   // Olga has none, to show the initials.
   for (const [index, { id }] of [cast.nadia, cast.tomas, cast.mei].entries()) {
     await setTeamPhoto(services, hotelId, id, await portrait(index));

@@ -31,6 +31,7 @@ import {
 
 import { recordRoutes, type Route, route, workOut } from "./record-routes";
 import { targetRoutes } from "./targets";
+import { timelineRoutes } from "./timeline-routes";
 
 /** The routes that need a session. The first that matches answers. */
 export const routes: Route[] = [
@@ -128,5 +129,6 @@ export const routes: Route[] = [
   ),
 
   ...targetRoutes,
+  ...timelineRoutes,
   ...recordRoutes,
 ];

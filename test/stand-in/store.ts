@@ -6,6 +6,7 @@ import {
   type BaseRecord,
   type CreateBody,
   createRecord,
+  differences,
   editRecord,
   type Entity,
   type FollowUp,
@@ -24,6 +25,7 @@ import {
   requireAssignable,
   requireRoomToAttach,
   type SalesTarget,
+  type TimelineItem,
   type Touch,
   type TrackedRecord,
   type Values,
@@ -42,6 +44,7 @@ export class Store {
   readonly feed = new Feed();
   targets: SalesTarget[] = [];
   readonly files = new Map<string, Blob>();
+  history: { recordId: string; item: TimelineItem }[] = [];
   /** Whose request is being answered, for the feed is theirs alone. */
   viewerId = "";
 
@@ -53,11 +56,13 @@ export class Store {
   atomically<T>(work: () => T) {
     const tables = [...this.tables].map(([entity, rows]) => [entity, new Map(rows)] as const);
     const { entries } = this.feed;
+    const history = [...this.history];
     try {
       return work();
     } catch (error) {
       this.tables = new Map(tables);
       this.feed.entries = entries;
+      this.history = history;
       throw error;
     }
   }
@@ -139,6 +144,19 @@ export class Store {
     this.table("lead").set(lead_id, { ...this.table("lead").get(lead_id), first_contact_at });
   }
 
+  private remember(kind: RecordKind, previous: TrackedRecord, record: TrackedRecord) {
+    const changed = differences(previous, record);
+    const changes = Object.keys(kind.fields)
+      .filter((field) => field in changed)
+      .map((field) => ({ field, before: previous[field], after: record[field] }));
+    const { id: recordId, updated_at: at, updated_by: actor_id } = record;
+    if (changes.length > 0)
+      this.history.push({
+        recordId,
+        item: { type: "changed", id: randomUUID(), at, actor_id, changes },
+      });
+  }
+
   private put<R extends TrackedRecord>(
     write: Write,
     kind: RecordKind<R>,
@@ -160,6 +178,7 @@ export class Store {
     }
     this.table(kind.entity).set(record.id, record);
     if (kind.entity === "follow_up") this.noteFirstContact(record as unknown as FollowUp);
+    if (previous) this.remember(kind, previous, record);
     write.touched.push({
       id: record.id,
       before: previous?.updated_at ?? null,

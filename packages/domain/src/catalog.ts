@@ -19,6 +19,7 @@ import { salesTargets } from "./reports/targets";
 import { attachments } from "./tasks/attachment";
 import { taskSummary } from "./tasks/summary";
 import { tasks } from "./tasks/task";
+import { comments, timelines } from "./timeline";
 
 export const kinds: Record<Entity, ListedKind> = {
   profile: profiles,
@@ -29,6 +30,7 @@ export const kinds: Record<Entity, ListedKind> = {
   deal: deals,
   account: accounts,
   contact: contacts,
+  comment: comments,
   space: spaces,
   booking: bookings,
   event_change: eventChanges,
@@ -50,4 +52,5 @@ export const views: View[] = [
   searchAll,
   phoneMatches,
   unreadCount,
+  ...timelines.values(),
 ];

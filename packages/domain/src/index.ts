@@ -34,6 +34,7 @@ export * from "./reports";
 export * from "./tasks/attachment";
 export * from "./tasks/summary";
 export * from "./tasks/task";
+export * from "./timeline";
 export * from "./values/characters";
 export * from "./values/days";
 export * from "./values/money";

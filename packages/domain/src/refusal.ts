@@ -13,6 +13,7 @@ export const problemTexts = {
   empty_file: "is empty",
   file_too_large: "is larger than 10 MB",
   too_many_files: "would be one more than the 10 that a task may have",
+  erased: "had its person erased after this was saved",
   locked: "cannot be changed",
   unknown_field: "is not a known field",
 } as const;

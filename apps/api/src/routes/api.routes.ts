@@ -21,6 +21,7 @@ import { servePeople } from "./people.routes";
 import { serveRecords } from "./records.routes";
 import { serveReports } from "./reports.routes";
 import { serveTasks } from "./tasks.routes";
+import { serveTimelines } from "./timeline.routes";
 
 export function apiRoutes(services: Services): OpenAPIHono<SessionEnv> {
   const api = new OpenAPIHono<SessionEnv>();
@@ -52,6 +53,7 @@ export function apiRoutes(services: Services): OpenAPIHono<SessionEnv> {
   serveRecords(router, accountTable);
   serveRecords(router, contactTable);
   serveFinding(router);
+  serveTimelines(router);
   serveNotifications(router, services);
 
   api.openAPIRegistry.registerComponent("securitySchemes", "bearer", {

@@ -13,6 +13,7 @@ export type Entity =
   | "deal"
   | "account"
   | "contact"
+  | "comment"
   | "space"
   | "booking"
   | "event_change"

@@ -1,9 +1,10 @@
-import { type Queries, raw, type Sql, sql } from "@placecard/database";
+import { type Queries, type Sql, sql } from "@placecard/database";
 import type { NotificationFacts } from "@placecard/domain";
 
 import { dealTable } from "../deals/deals.queries";
 import { followUpRows } from "../follow-ups/follow-ups.queries";
 import { leadRows } from "../leads/leads.queries";
+import { updateStatement } from "../records/history.queries";
 import { matchingRows } from "../records/list.queries";
 import type { Table } from "../records/table";
 import { taskTable } from "../tasks/tasks.queries";
@@ -76,11 +77,14 @@ export async function reassign(
   for (let start = 0; start < ids.length; start += BATCH_SIZE) {
     const batch = ids.slice(start, start + BATCH_SIZE);
     // `updated_at` moves on, so that an edit made on the old row conflicts and cannot undo this unseen.
-    await queries.rows(sql`
-      update ${raw(work.table.name)}
-      set ${work.reassignment(from, to)}, updated_by = ${by},
-        updated_at = greatest(${now}, updated_at + interval '1 ms')
-      where id = any (${batch})`);
+    await queries.rows(
+      updateStatement(work.table, {
+        set: sql`${work.reassignment(from, to)}, updated_by = ${by}`,
+        where: sql`id = any (${batch})`,
+        now,
+        giving: sql`r.id`,
+      }),
+    );
     await queries.rows(
       sql`select withdraw_notifications(${batch}, ${[from]}, '{assigned,due,overdue}', true)`,
     );

@@ -4,6 +4,7 @@ import { join, type Queries, raw, sql } from "@placecard/database";
 import { type RecordKind, recordKinds } from "@placecard/domain";
 
 import { plainTable } from "../exports/exports.queries";
+import { updateStatement } from "../records/history.queries";
 import type { ImportKindName, ImportOptions } from "./options";
 
 export type Counts = { created: number; duplicate: number; refused: number };
@@ -146,12 +147,15 @@ export async function archiveUntouched(
         sql`select ${field} from ${table} where ${field} = any (${batch}::uuid[]) and archived is not true`,
     );
     // With `not archived`, the planner would walk the list's index instead of going by id.
-    const archived = await queries.rows(sql`
-      update ${raw(plainTable(kind).name)}
-      set archived = true, updated_by = null, updated_at = greatest(${now}, updated_at + interval '1 ms')
-      where updated_at = ${stored_at} and archived is not true
-        and id = any (array(${join([sql`select unnest(${batch}::uuid[])`, ...inUse], " except ")}))
-      returning id`);
+    const archived = await queries.rows(
+      updateStatement(plainTable(kind), {
+        set: sql`archived = true, updated_by = null`,
+        where: sql`updated_at = ${stored_at} and archived is not true
+        and id = any (array(${join([sql`select unnest(${batch}::uuid[])`, ...inUse], " except ")}))`,
+        now,
+        giving: sql`r.id`,
+      }),
+    );
     count += archived.length;
   }
   return count;

@@ -1,6 +1,7 @@
 import { join, type Queries, raw, type Sql, sql } from "@placecard/database";
 import type { BaseRecord } from "@placecard/domain";
 
+import { updateStatement } from "./history.queries";
 import { recordJson, type Table } from "./table";
 
 /** Folding can turn one letter into 18, and a sort key must fit an index row and, as a cursor, a URL. */
@@ -64,16 +65,19 @@ export async function updateRecord<R extends BaseRecord>(
   table: Table<R>,
   record: R,
   now: string,
+  { forget = false } = {},
 ): Promise<R> {
   const { id, org_id: _org, updated_at: _base, ...values } = storedValues(table, record);
   const assignments = Object.entries(values).map(([name, value]) => sql`${raw(name)} = ${value}`);
-  // `updated_at` is the edit base, so it must move on even within one millisecond.
   const stored = await oneRecord<R>(
     queries,
-    sql`update ${raw(table.name)} r
-        set ${join(assignments)}, updated_at = greatest(${now}, updated_at + interval '1 ms')
-        where r.id = ${id}
-        returning ${recordJson(table)}::text as json`,
+    updateStatement(table, {
+      set: join(assignments),
+      where: sql`r.id = ${id}`,
+      now,
+      giving: sql`${recordJson(table)}::text as json`,
+      forget,
+    }),
   );
   if (!stored) throw new Error(`A locked row of ${table.name} is gone`);
   return stored;

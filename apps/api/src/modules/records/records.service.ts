@@ -19,6 +19,7 @@ import {
 
 import { notify } from "../notifications/notify";
 import { findColleagues } from "../people/people.queries";
+import { requireNoErasureSince } from "./history.queries";
 import { pageQuery } from "./list.queries";
 import { insertRecord, lockRecord, recordQuery, updateRecord } from "./records.queries";
 import type { RecordTable, Table } from "./table";
@@ -78,6 +79,19 @@ export async function hold<R extends BaseRecord>(
   return record;
 }
 
+async function insertUnlessErased<R extends TrackedRecord>(
+  { queries, savedAt }: Write,
+  table: RecordTable<R>,
+  record: R,
+): Promise<R | undefined> {
+  // In this order: the insert waits for an erasure that holds its parent, and the check then sees it.
+  const [stored] = await Promise.all([
+    insertRecord<R>(queries, table, record),
+    requireNoErasureSince(queries, savedAt, table.kind, record),
+  ]);
+  return stored;
+}
+
 async function store<R extends TrackedRecord>(
   write: Write,
   table: RecordTable<R>,
@@ -97,7 +111,7 @@ async function store<R extends TrackedRecord>(
   const complete = (await table.complete?.(write, record, previous)) ?? record;
   const stored = previous
     ? await updateRecord<R>(queries, table, complete, now)
-    : await insertRecord<R>(queries, table, complete);
+    : await insertUnlessErased(write, table, complete);
   if (!stored) throw alreadyExists(await hold<R>(write, table, record.id));
 
   write.touched.push({

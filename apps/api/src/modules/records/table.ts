@@ -56,10 +56,11 @@ export function profileName(column: string): Sql {
   return sql`(select full_name from profiles p where (p.org_id, p.id) = (r.org_id, r.${raw(column)}))`;
 }
 
-function columnAsShown(name: string, schema: z.ZodType): string {
+/** A column's value in the form that the API gives it. */
+export function valueAsShown(column: string, schema: z.ZodType): string {
   const type = valueTypeOf(schema);
-  if (type === "instant") return `iso(r.${name}) as ${name}`;
-  return type === "money" ? `r.${name}::text` : `r.${name}`;
+  if (type === "instant") return `iso(${column})`;
+  return type === "money" ? `${column}::text` : column;
 }
 
 const projections = new WeakMap<Table, Sql>();
@@ -67,8 +68,8 @@ const projections = new WeakMap<Table, Sql>();
 function shown(table: Table): Sql {
   let projection = projections.get(table);
   if (!projection) {
-    const columns = Object.entries(table.kind.columns).map(([name, schema]) =>
-      columnAsShown(name, schema),
+    const columns = Object.entries(table.kind.columns).map(
+      ([name, schema]) => `${valueAsShown(`r.${name}`, schema)} as ${name}`,
     );
     projection = sql`(
       select ${raw(columns.join(", "))} ${table.labels ? sql`, ${table.labels}` : empty}

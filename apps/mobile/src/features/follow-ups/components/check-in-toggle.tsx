@@ -2,6 +2,7 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { CheckInRemark } from "@/shared/components/records/follow-up-marks";
 import { Remark } from "@/shared/components/ui/badge";
 import { Button } from "@/shared/components/ui/button";
 import { Sheet } from "@/shared/components/ui/sheet";
@@ -10,7 +11,6 @@ import { Toggle } from "@/shared/components/ui/toggle";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import type { CheckIn, CheckInValues } from "../lib/use-check-in";
-import { CheckInRemark } from "./check-in-remark";
 
 type CheckInToggleProps = { checkIn: CheckIn; visit: CheckInValues };
 

@@ -1,6 +1,7 @@
 import type { FollowUp } from "@placecard/domain";
 import { memo, type ReactNode } from "react";
 
+import { followUpIcon } from "@/shared/components/records/follow-up-marks";
 import type { RowProps } from "@/shared/components/records/list-screen";
 import { SyncBadge } from "@/shared/components/records/sync-badge";
 import { Avatar } from "@/shared/components/ui/avatar";
@@ -11,7 +12,7 @@ import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 
-import { iconOf, isDueVisit, statusOf, timingOf } from "../lib/follow-up-looks";
+import { isDueVisit, statusOf, timingOf } from "../lib/follow-up-looks";
 import { CheckInButton } from "./follow-up-control";
 
 export const FollowUpRow = memo(function FollowUpRow({
@@ -30,7 +31,12 @@ export const FollowUpRow = memo(function FollowUpRow({
       end={
         <>
           <Badge {...statusOf(followUp)} />
-          <Remark icon={iconOf(followUp)} label={label} tone={tone} strong={tone !== "quiet"} />
+          <Remark
+            icon={followUpIcon(followUp)}
+            label={label}
+            tone={tone}
+            strong={tone !== "quiet"}
+          />
         </>
       }
       control={isDueVisit(followUp, today) && <CheckInButton followUp={followUp} compact />}

@@ -1,8 +1,6 @@
 import { type FollowUp, isToDo } from "@placecard/domain";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import Check from "lucide-react-native/icons/check";
-import MapPin from "lucide-react-native/icons/map-pin";
-import Phone from "lucide-react-native/icons/phone";
 import Repeat from "lucide-react-native/icons/repeat";
 import X from "lucide-react-native/icons/x";
 
@@ -33,10 +31,6 @@ export function statusOf({ status, outcome }: FollowUp): {
       label: t(`follow_up.choices.outcome.${outcome}`),
     };
   return { ...statusLooks[status], label: t(`follow_up.choices.status.${status}`) };
-}
-
-export function iconOf({ is_visit }: FollowUp): Glyph {
-  return is_visit ? MapPin : Phone;
 }
 
 type Timing = {

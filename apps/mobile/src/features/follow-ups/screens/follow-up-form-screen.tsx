@@ -9,6 +9,8 @@ import { FormRoute } from "@/shared/components/form/form-route";
 import { FormScreen } from "@/shared/components/form/form-screen";
 import { FormText } from "@/shared/components/form/form-text";
 import { ArchiveButton } from "@/shared/components/records/archive-button";
+import { CheckInRemark } from "@/shared/components/records/follow-up-marks";
+import { Timeline } from "@/shared/components/timeline/timeline";
 import { Avatar } from "@/shared/components/ui/avatar";
 import { Button } from "@/shared/components/ui/button";
 import { Field } from "@/shared/components/ui/field";
@@ -16,7 +18,6 @@ import { Row } from "@/shared/components/ui/row";
 import { t } from "@/shared/lib/i18n/i18n";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 
-import { CheckInRemark } from "../components/check-in-remark";
 import { CallParentButton } from "../components/follow-up-control";
 import { NextTimeField } from "../components/next-time-field";
 import { ParentField } from "../components/parent-field";
@@ -78,6 +79,7 @@ function FollowUpForm({ record }: { record?: FollowUp }): ReactNode {
           <ArchiveButton kind={followUps} record={record} />
         </View>
       )}
+      {record && <Timeline kind={followUps} id={record.id} />}
     </FormScreen>
   );
 }

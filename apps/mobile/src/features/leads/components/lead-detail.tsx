@@ -1,15 +1,15 @@
-import { deals, followUps, type Lead, leads } from "@placecard/domain";
+import { deals, type Lead, leads } from "@placecard/domain";
 import { router } from "expo-router";
 import Handshake from "lucide-react-native/icons/handshake";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { DealRow } from "@/features/deals/components/deal-row";
-import { FollowUpHistory } from "@/features/follow-ups/components/follow-up-history";
 import { NextFollowUp } from "@/features/follow-ups/components/next-follow-up";
 import { planAction } from "@/features/follow-ups/lib/plan-follow-up";
 import { DetailHeading, DetailScreen } from "@/shared/components/records/detail-screen";
 import { QuickActions, reachActions } from "@/shared/components/records/quick-actions";
+import { Timeline } from "@/shared/components/timeline/timeline";
 import { Avatar } from "@/shared/components/ui/avatar";
 import { Badge } from "@/shared/components/ui/badge";
 import { useList } from "@/shared/lib/data/use-list";
@@ -29,7 +29,6 @@ function DealsOfLead({ leadId }: { leadId: string }): ReactNode {
 
 function LeadBody({ lead }: { lead: Lead }): ReactNode {
   const roomy = useIsRoomy();
-  const history = useList(followUps, { lead_id: lead.id }, { whole: true });
   const parent = { entity: "lead", id: lead.id } as const;
   const name = leads.title(lead);
   const column = roomy ? "flex-1" : undefined;
@@ -68,7 +67,7 @@ function LeadBody({ lead }: { lead: Lead }): ReactNode {
           <LeadFacts lead={lead} />
         </View>
         <View className={column}>
-          <FollowUpHistory lead={lead} list={history} />
+          <Timeline kind={leads} id={lead.id} />
         </View>
       </View>
     </>
@@ -77,7 +76,7 @@ function LeadBody({ lead }: { lead: Lead }): ReactNode {
 
 export function LeadDetail({ id }: { id: string }): ReactNode {
   return (
-    <DetailScreen kind={leads} id={id} title={t("lead.one")}>
+    <DetailScreen kind={leads} id={id} title={t("lead.one")} placesTimeline>
       {(lead) => <LeadBody lead={lead} />}
     </DetailScreen>
   );

@@ -10,6 +10,7 @@ import { openRecordForm } from "@/shared/lib/navigation/record-routes";
 import { Footer } from "../shell/footer";
 import { useRefresher } from "../shell/refresh";
 import { Page, Screen } from "../shell/screen";
+import { Timeline } from "../timeline/timeline";
 import { Badge } from "../ui/badge";
 import { TextButton } from "../ui/button";
 import { Heading } from "../ui/section-title";
@@ -24,15 +25,18 @@ type DetailScreenProps<R extends TrackedRecord> = {
   title: string;
   /** Buttons pinned at the foot. */
   footer?(record: R): ReactNode;
+  /** The content has the timeline in a place of its own, rather than under it. */
+  placesTimeline?: boolean;
   children(record: R): ReactNode;
 };
 
-/** The frame of every record's detail: loading it, Edit, a refused write, and Archive. */
+/** The frame of every record's detail: loading it, Edit, a refused write, its timeline, and Archive. */
 export function DetailScreen<R extends TrackedRecord>({
   kind,
   id,
   title,
   footer,
+  placesTimeline,
   children,
 }: DetailScreenProps<R>): ReactNode {
   const { record, ...state } = useRecord(kind, id);
@@ -49,6 +53,7 @@ export function DetailScreen<R extends TrackedRecord>({
       <RefusalStrip id={id} />
       <Page refreshControl={refresher.control}>
         {children(record)}
+        {!placesTimeline && <Timeline kind={kind} id={id} />}
         <View className="items-center pt-8">
           <ArchiveButton kind={kind} record={record} />
         </View>

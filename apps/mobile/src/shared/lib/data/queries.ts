@@ -51,9 +51,11 @@ export function viewQuery<Answer, Query>(
   view: View<Answer, Query>,
   query: Query,
 ): { queryKey: ViewKey; queryFn: QueryFunction<Answer> } {
+  // A view of one record has that record's id in its path.
+  const { id, ...rest } = (query ?? {}) as { id?: string };
   return {
     queryKey: ["view", view.path, query ?? null],
-    queryFn: ({ signal }) => call(client, view, { query, signal }),
+    queryFn: ({ signal }) => call(client, view, { id, query: rest as Query, signal }),
   };
 }
 

@@ -14,7 +14,7 @@ import { useStable } from "./use-stable";
 export function useView<Answer, Query>(
   view: View<Answer, Query>,
   wanted: NoInfer<Query>,
-): ReadState & { answer: Answer | undefined } {
+): ReadState & { answer: Answer | undefined; fetched: boolean } {
   const { client, records, outbox, unanswered } = useWorkspace();
   const identity = useIdentity();
   const query = useStable(wanted);
@@ -59,5 +59,5 @@ export function useView<Answer, Query>(
       : view.apply(base, pending, query, identity);
   }, [view, query, identity, fetched, saved, pending]);
 
-  return { ...useReadState(options.queryKey, result), answer };
+  return { ...useReadState(options.queryKey, result), answer, fetched: fetched !== undefined };
 }

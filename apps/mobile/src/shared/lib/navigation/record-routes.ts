@@ -9,6 +9,7 @@ const routes: Partial<Record<Entity, Routes>> = {
   deal: { open: (id) => `/deals/${id}`, edit: (id) => `/deals/edit/${id}` },
   account: { open: (id) => `/accounts/${id}`, edit: (id) => `/accounts/edit/${id}` },
   contact: { open: (id) => `/contacts/${id}`, edit: (id) => `/contacts/edit/${id}` },
+  comment: { open: (id) => `/comments/${id}`, edit: (id) => `/comments/${id}` },
   follow_up: { open: (id) => `/follow-ups/${id}`, edit: (id) => `/follow-ups/${id}` },
 };
 

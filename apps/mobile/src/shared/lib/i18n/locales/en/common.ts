@@ -97,6 +97,7 @@ export const problem: Record<Problem, string> = {
   empty_file: "This file is empty",
   file_too_large: "This file is larger than 10 MB",
   too_many_files: "A task can have 10 attachments at most",
+  erased: "This person has since been erased – take out their details and save again",
   locked: "This can no longer be changed",
   unknown_field: "The server does not know this field – ask your administrator to update it",
 };

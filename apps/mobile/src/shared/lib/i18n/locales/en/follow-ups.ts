@@ -8,7 +8,6 @@ export const follow_up = {
   next: "Next follow-up",
   saved: "Follow-up saved",
   planNext: "Plan the next",
-  history: "History",
   call: "Call",
   visit: "Visit",
   about: "About",

@@ -8,3 +8,4 @@ export * from "./notifications";
 export * from "./shell";
 export * from "./sync";
 export * from "./tasks";
+export * from "./timeline";

@@ -1,0 +1,1 @@
+export { CommentFormScreen as default } from "@/features/comments/screens/comment-form-screen";

@@ -1,0 +1,2 @@
+export * from "./comment";
+export * from "./timeline";
