@@ -1,6 +1,7 @@
-import { Building2, Download, ScrollText, Upload, Users } from "lucide-static";
+import { Building2, Download, Eraser, ScrollText, Upload, Users } from "lucide-static";
 
 import type { Section } from "./frame/context";
+import { erasePages } from "./pages/erase/erase.pages";
 import { exportPages } from "./pages/export.pages";
 import { importPages } from "./pages/import/import.pages";
 import { logPages } from "./pages/log.pages";
@@ -13,5 +14,6 @@ export const sections: [Section, ...Section[]] = [
   { path: "organization", label: "Organization", icon: Building2, pages: organizationPages },
   { path: "import", label: "Import", icon: Upload, pages: importPages },
   { path: "export", label: "Export", icon: Download, pages: exportPages },
+  { path: "erase", label: "Erase", icon: Eraser, pages: erasePages },
   { path: "log", label: "Log", icon: ScrollText, pages: logPages },
 ];

@@ -4,6 +4,7 @@ import { accountTable, claimAccountName, contactTable } from "../accounts/accoun
 import { leadTable } from "../leads/leads.service";
 import { change, create, hold } from "../records/records.service";
 import type { Write } from "../records/write";
+import { insertConversion } from "./conversions.queries";
 import { dealTable } from "./deals.queries";
 
 type Conversion = CreateBody & { contact_id?: string; new_account_id?: string };
@@ -18,7 +19,8 @@ export async function convert(write: Write, leadId: string, body: Conversion): P
       ((await claimAccountName(write.queries, account.name)) ??
         (await create(write, accountTable, { ...account, id: body.new_account_id })).id));
 
-  await create(write, contactTable, { ...contact, account_id, id: body.contact_id });
+  const twin = await create(write, contactTable, { ...contact, account_id, id: body.contact_id });
+  await insertConversion(write.queries, lead.id, twin.id);
   await change(write, leadTable, lead, { status: "converted" });
   return create(write, dealTable, { ...dealFromLead(lead), ...body, account_id, lead_id: lead.id });
 }

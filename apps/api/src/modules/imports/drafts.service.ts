@@ -33,7 +33,7 @@ const PROGRESS_EVERY_MS = 500;
 
 const running = new WeakMap<Services, number>();
 
-const storedName = (id: string): string => `imports/${id}`;
+export const storedName = (id: string): string => `imports/${id}`;
 
 /** Keeps the form's file where every server finds it, and gives the draft's id. */
 export async function receiveDraft(

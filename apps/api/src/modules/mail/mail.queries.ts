@@ -50,3 +50,11 @@ export async function deleteExpiredMail(system: Queries, now: Date): Promise<num
   return (await system.rows(sql`delete from mail_queue where expires_at <= ${now} returning id`))
     .length;
 }
+
+export function findQueuedMail(system: Queries): Promise<{ id: string; sealed: string }[]> {
+  return system.rows(sql`select id, sealed from mail_queue`);
+}
+
+export async function resealMail(system: Queries, id: string, sealed: string): Promise<void> {
+  await system.rows(sql`update mail_queue set sealed = ${sealed} where id = ${id}`);
+}

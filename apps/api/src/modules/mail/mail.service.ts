@@ -10,8 +10,10 @@ import {
   claimMail,
   deleteExpiredMail,
   deleteMail,
+  findQueuedMail,
   insertMail,
   postponeMail,
+  resealMail,
 } from "./mail.queries";
 import { type Mailer, UnknownRecipient } from "./mailer";
 
@@ -41,6 +43,14 @@ type Posting = Envelope & {
 
 const keyOf = ({ settings }: MailServices): string => `mail-queue:${settings.authSecret}`;
 
+function seal(services: MailServices, envelope: Envelope): Promise<string> {
+  return symmetricEncrypt({ key: keyOf(services), data: JSON.stringify(envelope) });
+}
+
+async function unseal(services: MailServices, sealed: string): Promise<Envelope> {
+  return JSON.parse(await symmetricDecrypt({ key: keyOf(services), data: sealed })) as Envelope;
+}
+
 export function secondsFromNow({ clock }: Pick<Services, "clock">, seconds: number): Date {
   return new Date(clock().getTime() + seconds * 1000);
 }
@@ -53,14 +63,27 @@ export async function queueMail(
 ): Promise<void> {
   await insertMail(system, {
     topic: topic ?? null,
-    sealed: await symmetricEncrypt({ key: keyOf(services), data: JSON.stringify(envelope) }),
+    sealed: await seal(services, envelope),
     expiresAt: secondsFromNow(services, lifeSeconds),
   });
 }
 
+/** Changes letters that still wait. `reword` gives null for one that stays as it is. */
+export async function rewordQueuedMail(
+  services: MailServices,
+  reword: (letter: Letter) => Letter | null,
+): Promise<void> {
+  const { system } = services.database;
+  for (const { id, sealed } of await findQueuedMail(system)) {
+    // One that was sealed under an earlier secret can be neither read nor sent.
+    const envelope = await unseal(services, sealed).catch(() => null);
+    const letter = envelope && reword(envelope.letter);
+    if (letter) await resealMail(system, id, await seal(services, { ...envelope, letter }));
+  }
+}
+
 async function send(services: Services, mailer: Mailer, mail: ClaimedMail): Promise<void> {
-  const opened = await symmetricDecrypt({ key: keyOf(services), data: mail.sealed });
-  const { to, letter, toNewcomer } = JSON.parse(opened) as Envelope;
+  const { to, letter, toNewcomer } = await unseal(services, mail.sealed);
   if (toNewcomer || (await findAccount(services.database.system, to))?.inUse)
     await mailer.send({ id: mail.id, to, ...(await renderLetter(letter)) });
 }

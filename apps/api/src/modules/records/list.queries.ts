@@ -46,7 +46,7 @@ export function matchingRows<R extends BaseRecord, Filters extends BaseFilters>(
   return sql`${raw(table.name)} r where ${allOf([...filterConditions(table, filters), found])}`;
 }
 
-function likePatterns(words: string[]): string[] {
+export function likePatterns(words: string[]): string[] {
   return words.map((word) => `%${word.replace(/[\\%_]/g, "\\$&")}%`);
 }
 
