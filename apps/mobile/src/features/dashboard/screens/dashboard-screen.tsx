@@ -1,6 +1,7 @@
 import { type Dashboard, plusDays, UPCOMING_DAYS } from "@placecard/domain";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -10,7 +11,7 @@ import { ColleagueAvatar } from "@/shared/components/records/colleague";
 import { ReadFallback } from "@/shared/components/records/read-fallback";
 import { useRefresher } from "@/shared/components/shell/refresh";
 import { Page, Screen } from "@/shared/components/shell/screen";
-import { Button } from "@/shared/components/ui/button";
+import { Button, IconButton } from "@/shared/components/ui/button";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Segments } from "@/shared/components/ui/segments";
 import { Text } from "@/shared/components/ui/text";
@@ -23,6 +24,7 @@ import { useIdentity } from "@/shared/lib/session/use-session";
 
 import { Agenda } from "../components/agenda";
 import { CountCard } from "../components/count-card";
+import { NoNextStep } from "../components/no-next-step";
 import { type AgendaItem, useDashboard } from "../lib/use-dashboard";
 
 function TaskCounts({ answer }: { answer: Dashboard }): ReactNode {
@@ -79,6 +81,7 @@ function OwnWork({ answer, agenda }: { answer: Dashboard; agenda: AgendaItem[] }
         note={t("dashboard.until", { day: calendarDayText(plusDays(date, UPCOMING_DAYS), date) })}
       />
       <Agenda items={agenda.slice(due.length)} empty={t("dashboard.nothingUpcoming")} />
+      <NoNextStep fetched={answer.unplanned} />
       <View className="flex-row flex-wrap gap-2 pt-4">
         <Button
           icon={Plus}
@@ -104,15 +107,24 @@ export function DashboardScreen(): ReactNode {
   return (
     <Screen
       title={t("dashboard.title")}
-      actions={refresher.button}
+      actions={
+        <IconButton
+          icon={Search}
+          label={t("search.title")}
+          onPress={() => router.navigate("/search")}
+        />
+      }
       start={
-        <Touchable
-          aria-label={t("settings.title")}
-          onPress={() => router.navigate("/settings")}
-          className="ml-1 h-11 w-11 items-center justify-center rounded-full"
-        >
-          <ColleagueAvatar id={profile.id} name={profile.full_name} size="small" />
-        </Touchable>
+        <>
+          <Touchable
+            aria-label={t("settings.title")}
+            onPress={() => router.navigate("/settings")}
+            className="ml-1 h-11 w-11 items-center justify-center rounded-full"
+          >
+            <ColleagueAvatar id={profile.id} name={profile.full_name} size="small" />
+          </Touchable>
+          {refresher.button}
+        </>
       }
     >
       <UnfinishedWork />

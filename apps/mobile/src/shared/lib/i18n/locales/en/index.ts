@@ -1,3 +1,4 @@
+export * from "./capture";
 export * from "./common";
 export * from "./deals";
 export * from "./diary";

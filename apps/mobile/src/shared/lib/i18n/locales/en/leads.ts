@@ -40,6 +40,7 @@ export const lead = {
     assigned_to: "Assignee",
   },
   choices: {
+    lost_reason: enquiry.lostReasons,
     source: {
       walk_in: "Walk-in",
       referral: "Referral",
