@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 
-import { ListScreen } from "@/shared/components/records/list-screen";
+import { ReassignableList } from "@/shared/components/records/reassignable-list";
 import { SearchAndFilter } from "@/shared/components/records/search-and-filter";
 import { ListDetail } from "@/shared/components/shell/list-detail";
 import { useFiltering } from "@/shared/lib/data/use-filtering";
@@ -12,12 +12,14 @@ import { t } from "@/shared/lib/i18n/i18n";
 
 import { LeadDetail } from "../components/lead-detail";
 import { LeadRow } from "../components/lead-row";
+import { leadHandover } from "../lib/lead-handover";
 import { useLeadFilterGroups } from "../lib/use-lead-filter-groups";
 
 function LeadList(): ReactNode {
   const filtering = useFiltering<LeadFilters>();
   return (
-    <ListScreen
+    <ReassignableList
+      handover={leadHandover}
       title={t("lead.many")}
       list={useList(leads, filtering.filters)}
       row={LeadRow}
@@ -31,7 +33,7 @@ function LeadList(): ReactNode {
         filtering={filtering}
         groups={useLeadFilterGroups()}
       />
-    </ListScreen>
+    </ReassignableList>
   );
 }
 

@@ -14,7 +14,7 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import { type ReactNode, useCallback, useEffect, useEffectEvent } from "react";
 import { View } from "react-native";
 
-import { ListScreen } from "@/shared/components/records/list-screen";
+import { ReassignableList } from "@/shared/components/records/reassignable-list";
 import { SearchAndFilter } from "@/shared/components/records/search-and-filter";
 import { ListDetail } from "@/shared/components/shell/list-detail";
 import { Strip } from "@/shared/components/ui/strip";
@@ -29,6 +29,7 @@ import { useIdentity } from "@/shared/lib/session/use-session";
 
 import { TaskDetail } from "../components/task-detail";
 import { TaskRow } from "../components/task-row";
+import { taskHandover } from "../lib/task-handover";
 
 function TaskList(): ReactNode {
   // A dashboard card opens the list on the tasks that it counted, closed ones too.
@@ -58,7 +59,8 @@ function TaskList(): ReactNode {
   );
 
   return (
-    <ListScreen
+    <ReassignableList
+      handover={taskHandover(filters.assigned_to)}
       title={t("task.many")}
       list={useList(tasks, filters)}
       row={TaskRow}
@@ -99,7 +101,7 @@ function TaskList(): ReactNode {
           />
         </View>
       ) : null}
-    </ListScreen>
+    </ReassignableList>
   );
 }
 
