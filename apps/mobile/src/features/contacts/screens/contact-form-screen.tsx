@@ -6,6 +6,7 @@ import { AccountField } from "@/features/accounts/components/account-field";
 import { FormRoute } from "@/shared/components/form/form-route";
 import { FormScreen } from "@/shared/components/form/form-screen";
 import { FormText } from "@/shared/components/form/form-text";
+import { PhoneMatches } from "@/shared/components/form/phone-matches";
 import { useRecordForm } from "@/shared/components/form/use-record-form";
 import { t } from "@/shared/lib/i18n/i18n";
 
@@ -24,8 +25,10 @@ function ContactForm({ record }: { record?: Contact }): ReactNode {
       <FormText form={form} name="designation" next="phone" />
       <AccountField form={form} name="account_id" />
       <FormText form={form} name="phone" as="phone" next="email" />
+      <PhoneMatches form={form} name="phone" />
       <FormText form={form} name="email" as="email" next="whatsapp" />
       <FormText form={form} name="whatsapp" as="phone" />
+      <PhoneMatches form={form} name="whatsapp" besides="phone" />
     </FormScreen>
   );
 }

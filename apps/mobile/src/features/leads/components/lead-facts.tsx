@@ -38,6 +38,11 @@ export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
           </Fact>
         );
       })}
+      {lead.lost_reason && (
+        <Fact label={t("lead.fields.lost_reason")}>
+          {valueText("lost_reason", lead.lost_reason)}
+        </Fact>
+      )}
       {lead.notes && <Fact label={t("lead.fields.notes")}>{lead.notes}</Fact>}
       <Fact label={t("lead.fields.assigned_to")} onPress={sheet.show}>
         {lead.assigned_to ? (
