@@ -45,7 +45,7 @@ const IN_DIGITS = /(?<![\d/.+-])\b(\d\d?|20\d\d)([/.-])(\d\d?)(?:\2(\d\d?|20\d\d
 
 /** A deadline, a viewing or a departure. */
 const OTHER_BUSINESS =
-  /\b(by|before|until|till|deadline( is)?|later than|antes del?|hasta( el)?|tardar el):? ([a-z]{3,9},? )?(the )?$|\b(visit\w*|viewing|view|show ?round|see the|call (me|you|us)|llam\w+me|ver (el|la|los|las)|check.?out|depart\w*|leaving|salida)\b[^.?!,\n]{0,28}$/;
+  /\b(by|due|before|until|till|deadline( is)?|later than|antes del?|hasta( el)?|tardar el):? ([a-z]{3,9},? )?(the )?$|\b(visit\w*|viewing|view|show ?round|see the|call (me|you|us)|llam\w+me|ver (el|la|los|las)|check.?out|depart\w*|leaving|salida)\b[^.?!,\n]{0,28}$/;
 const ROUGHLY =
   /\b(after|around|between|(moved?|changed?|postponed?)( \w+){0,2} from|instead of|(cambiar|pasar)( \w+){0,2} del|week(end)? (of|commencing)|w\/c|not|except|despues del?|entre|semana del|partir del|alrededor del|sobre|menos) (on )?(the |el )?$|\d\w{0,2}, $/;
 const OR_ELSE = /^,? \(?(or|o) |^ ?'\d\d\b/;

@@ -3,7 +3,7 @@ import { digitsOf } from "../values/phone";
 import { around, sole } from "./sole";
 
 export const PEOPLE =
-  "guests|people|ppl|pax|persons?|attendees|delegates|participants|covers|adults|children|kids|staff|employees|colleagues|students|players|passengers|travell?ers|pers|personas|invitad[oa]s|asistentes|comensales|participantes|congresistas|adultos|ninos|empleados|alumnos|viajeros";
+  "guests|people|ppl|pax|persons?|attendees|delegates|participants|covers|adults|children|kids|staff|employees|colleagues|members|students|players|passengers|travell?ers|pers|personas|invitad[oa]s|asistentes|comensales|participantes|congresistas|adultos|ninos|empleados|alumnos|viajeros";
 
 const NUMBER = "(?<![\\d.,:/£$€])\\b(\\d{1,2}[,.]\\d{3}|\\d{1,5})(?!\\d|[,.:/]\\d)";
 const ABOUT =
@@ -20,10 +20,10 @@ const COUNTS = [
   `\\b(?:(?:party|group|team) of|grupo de|somos|seremos|seriamos|(?:${OCCASION}) (?:for|para)) ${ABOUT}${NUMBER}${ALONE}`,
 ].map((source) => new RegExp(source, "g"));
 
-/** A firm's size, or the people at one table or in one room. */
+/** A firm's size, or only a part of the party, such as one table. */
 const OTHER_BEFORE =
   /\b((company|firm|tables|rooms) (of|for|with)|employs?|(empresa|mesas|habitaciones) (de|para)) $/;
-const OTHER_AFTER = /^ (per|each|por|cada)\b(?! favor| la)/;
+const OTHER_AFTER = /^ (per|each|por|cada)\b(?! favor| la)|^ (plus|mas|\+) \d/;
 
 const RANGE_BEFORE =
   /(?<![\d/.:-])(?!20\d\d)\d+(-|\/| (-|to|or|a|o|u) )$|\b(between|entre) \d+ (and|y) $|(?<![\w/.:-])\d $/;

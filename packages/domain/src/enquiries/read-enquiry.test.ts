@@ -63,7 +63,13 @@ const messages = [
   ["Some time in the week of 15 March, a party of 16.", "16"],
   ["We spoke on 5 January about the conference", "Conference"],
   ["A banquet on 30 February", "Banquet"],
+  ["Can you do 10 tables of 8 people on 19 Feb?", "2027-02-19"],
+  ["28 players plus 4 coaches, 16 twin rooms, 19th-21st Feb", "2027-02-19 | Group stay"],
+  ["The date has moved from 5 March to 12 March, still 60 guests", "60"],
+  ["My friend had her wedding with you. Name - see below\nName - Yusuf Demir\nNo of guests - 120", "Yusuf | Demir | 120"],
   // Nothing to find
+  ["Last year we had 80 people at your hotel on 5 June and loved it.\nThanks Nadia", ""],
+  ["We're a company of 500 employees", ""],
   ["", ""],
   ["👍", ""],
   ["Thanks Nadia!\nI'm Interested. This is Urgent.", ""],
