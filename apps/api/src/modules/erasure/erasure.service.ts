@@ -19,6 +19,7 @@ import {
   rewriteAnswer,
   rewriteHistory,
   rewriteRefusedBatch,
+  unlogFileName,
 } from "./erasure.queries";
 import { concerns, findTraces, type Traces } from "./traces";
 
