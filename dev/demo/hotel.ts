@@ -8,6 +8,7 @@ import {
 import { type Database, sql } from "@placecard/database";
 
 import { addDeals } from "./deals";
+import { addDiary } from "./diary";
 import { addLeads } from "./leads";
 import { DEMO_PASSWORD, type DemoLogin, demoLogins } from "./logins";
 import { portrait } from "./pictures";
@@ -43,6 +44,7 @@ export async function loadDemo(services: Services): Promise<string> {
     olga: await stage.signIn(staff.olga),
   };
   await addDeals(stage, cast, await addLeads(stage, cast));
+  await addDiary(services.database, hotelId, stage, cast);
   await addTasks(stage, cast);
   await addTimelines(stage, cast);
   // Olga has none, to show the initials.

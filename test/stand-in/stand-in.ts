@@ -14,6 +14,7 @@ import {
 
 import type { Answer, Request } from "../support/exchange";
 import { Accounts } from "./accounts";
+import { addSpace } from "./diary";
 import { routes } from "./routes";
 
 function match(endpoint: Endpoint, method: string, path: string) {
@@ -47,6 +48,7 @@ export class StandIn {
     send: this.send,
     addOrganization: this.accounts.addOrganization.bind(this.accounts),
     addUser: this.accounts.addUser.bind(this.accounts),
+    addSpace: (id: string, input: object) => addSpace(this.accounts.stores.get(id), input),
     deactivate: this.accounts.deactivate.bind(this.accounts),
     setNow: (instant: string | null) => {
       this.now = instant && new Date(instant).toISOString();

@@ -33,6 +33,7 @@ import {
   type WriteContext,
 } from "@placecard/domain";
 
+import { underDiaryRules } from "./diary";
 import { Feed } from "./feed";
 
 export type Write = WriteContext & { now: string; touched: Touch[] };
@@ -176,6 +177,7 @@ export class Store {
     if (kind.entity === "attachment" && !record.archived && (previous?.archived ?? true)) {
       requireRoomToAttach(this.attachedTo(record.task_id).length);
     }
+    record = underDiaryRules(this, write, kind.entity, record, previous);
     this.table(kind.entity).set(record.id, record);
     if (kind.entity === "follow_up") this.noteFirstContact(record as unknown as FollowUp);
     if (previous) this.remember(kind, previous, record);

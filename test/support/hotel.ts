@@ -9,6 +9,7 @@ export type Backend = {
   send: Send;
   addOrganization(input: object): string | Promise<string>;
   addUser(input: object): string | Promise<string>;
+  addSpace(organization: string, input: object): string | Promise<string>;
 };
 
 export const aLead = (values = {}) => ({
@@ -83,7 +84,7 @@ export async function openHotel(backend: Backend, settings = {}) {
     return signIn(backend, await addAccount(name, role));
   }
 
-  return { id, addAccount, hire };
+  return { id, addAccount, hire, addSpace: async (input: object) => backend.addSpace(id, input) };
 }
 
 export type Hotel = Awaited<ReturnType<typeof openHotel>>;

@@ -3,9 +3,11 @@ import { randomBytes } from "node:crypto";
 import {
   addOrganization,
   addUser,
+  commandLine,
   createApp,
   createLogger,
   openServices,
+  saveSpace,
   startServer,
 } from "@placecard/api";
 import { type Database, sql } from "@placecard/database";
@@ -27,6 +29,7 @@ export function administer(database: Database) {
   return {
     addOrganization: (input) => addOrganization(database, input),
     addUser: (input) => addUser(database, input),
+    addSpace: async (id, input) => (await saveSpace(database, commandLine(id), input)).id,
     deactivate: (userId: string) =>
       database.system.rows(sql`update profiles set active = false where id = ${userId}`),
   };

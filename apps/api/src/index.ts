@@ -9,6 +9,7 @@ export {
   listInvitations,
   revokeInvitation,
 } from "./modules/invitations/invitations.service";
+export { commandLine } from "./modules/log/log.queries";
 export { deliverMail } from "./modules/mail/mail.service";
 export type { Mail, Mailer } from "./modules/mail/mailer";
 export { mailUnreadEntries } from "./modules/mail/unread-mail.service";
@@ -20,4 +21,5 @@ export {
   type NewUser,
 } from "./modules/people/people.service";
 export { setTeamPhoto } from "./modules/people/team-photos";
+export { saveSpace } from "./modules/spaces/spaces.service";
 export { type RunningServer, startServer, stopSignal } from "./server";

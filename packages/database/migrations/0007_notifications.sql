@@ -4,7 +4,7 @@ create table notifications (
   org_id uuid not null,
   id uuid not null,
   user_id uuid not null,
-  kind text not null check (kind in ('due', 'overdue', 'assigned', 'updated')),
+  kind text not null check (kind in ('due', 'overdue', 'assigned', 'updated', 'date_free', 'moved_up', 'passed_over')),
   entity text not null,
   entity_id uuid not null,
   title text not null,
@@ -23,7 +23,7 @@ create table notifications (
 create index on notifications (org_id, user_id, sort_key, id);
 create index on notifications (org_id, user_id, created_at) where not read;
 create index on notifications (org_id, entity_id);
-create index on notifications (org_id, user_id) where not read and not mail_settled and kind <> 'updated';
+create index on notifications (org_id, user_id) where not read and not mail_settled and kind in ('due', 'overdue', 'assigned');
 call isolate_by_organization('notifications');
 -- A colleague's write adds entries, but only their user can see them.
 create policy own_entries on notifications as restrictive for select

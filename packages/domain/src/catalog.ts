@@ -5,6 +5,7 @@ import { dashboard } from "./dashboard/dashboard";
 import { deals } from "./deals/deal";
 import { dealSummary } from "./deals/summary";
 import { bookings } from "./diary/booking";
+import { diaryPage } from "./diary/month";
 import { spaces } from "./diary/space";
 import { eventChanges } from "./events/event-change";
 import { phoneMatches, searchAll } from "./finding/finding";
@@ -48,6 +49,7 @@ export const views: View[] = [
   followUpSummary,
   taskSummary,
   dealSummary,
+  diaryPage,
   dashboard,
   searchAll,
   phoneMatches,

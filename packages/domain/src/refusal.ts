@@ -14,6 +14,7 @@ export const problemTexts = {
   file_too_large: "is larger than 10 MB",
   too_many_files: "would be one more than the 10 that a task may have",
   erased: "had its person erased after this was saved",
+  not_bookable: "is lost or archived, and takes no bookings",
   locked: "cannot be changed",
   unknown_field: "is not a known field",
 } as const;
@@ -31,6 +32,8 @@ export const refusalStatuses = {
   conflict: 409,
   already_exists: 409,
   already_converted: 409,
+  space_taken: 409,
+  has_bookings: 409,
   too_large: 413,
   unsupported_type: 415,
   invalid: 422,
@@ -42,7 +45,11 @@ export const refusalStatuses = {
 
 export type RefusalCode = keyof typeof refusalStatuses;
 
+/** The deal whose booking is in the way. */
+type Holder = { deal_id: string; deal_name: string };
+
 export type RefusalDetails = {
+  held_by?: Holder;
   fields?: FieldProblems;
   /** The row as the server has it, when that is why the write was refused. */
   current?: unknown;
@@ -50,7 +57,7 @@ export type RefusalDetails = {
 };
 
 export type RefusalBody = {
-  error: { code: RefusalCode; message: string; fields?: FieldProblems };
+  error: { code: RefusalCode; message: string; fields?: FieldProblems; held_by?: Holder };
   current?: unknown;
 };
 
@@ -71,8 +78,8 @@ export class Refusal extends Error {
   }
 
   toJSON(): RefusalBody {
-    const { fields, current } = this.details;
-    return { error: { code: this.code, message: this.message, fields }, current };
+    const { fields, held_by, current } = this.details;
+    return { error: { code: this.code, message: this.message, fields, held_by }, current };
   }
 }
 

@@ -5,6 +5,7 @@ import { inTermsOfOptions } from "./commands/option-errors";
 import { addPeopleCommands } from "./commands/people";
 import { addRecordCommands } from "./commands/records";
 import { addRecoveryCommands } from "./commands/recovery";
+import { addSpaceCommands } from "./commands/spaces";
 
 const program = new Command("npm run -s admin --")
   .description("Administers a Placecard server")
@@ -12,5 +13,6 @@ const program = new Command("npm run -s admin --")
 addPeopleCommands(program);
 addRecoveryCommands(program);
 addRecordCommands(program);
+addSpaceCommands(program);
 
 await runCommand(() => program.parseAsync().catch(inTermsOfOptions));

@@ -8,6 +8,9 @@ export function refusalFor(error: unknown, logger: Logger): Refusal {
   if (error instanceof Refusal) return error;
   // Every foreign key includes the organization, so this is an id that the caller's does not have.
   if (sqlStateOf(error) === sqlStates.foreignKeyViolation) return notFound("linked record");
+  // The diary's rules name the deal first, unless the event is over and its space has changed since.
+  if (sqlStateOf(error) === sqlStates.exclusionViolation)
+    return new Refusal("space_taken", "Another deal has this space at that time");
   if (isUnavailable(error)) {
     logger.warn({ err: error }, "the database is away");
     return new Refusal("unavailable", "The database is away; try again shortly", {

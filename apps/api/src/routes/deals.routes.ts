@@ -1,8 +1,8 @@
 import { convertLead, dealSummary } from "@placecard/domain";
 
 import type { Router } from "../lib/router";
-import { dealTable, summaryQuery } from "../modules/deals/deals.queries";
-import { convert } from "../modules/deals/deals.service";
+import { summaryQuery } from "../modules/deals/deals.queries";
+import { convert, dealTable } from "../modules/deals/deals.service";
 import { readSearched } from "../modules/records/records.service";
 import { serveRecords } from "./records.routes";
 

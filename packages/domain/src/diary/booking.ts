@@ -13,6 +13,7 @@ import { matchesExactly } from "../records/list";
 import type { FieldProblems } from "../refusal";
 import { dayIn, plusDays } from "../values/days";
 import {
+  day,
   flag,
   id,
   instant,
@@ -71,6 +72,8 @@ const filters = z.object({
   deal_id: id.optional(),
   space_id: id.optional(),
   status: fields.status.optional(),
+  owner_id: id.optional(),
+  decision_to: day.optional(),
   /** Not released. */
   live: flag.optional(),
   /** Ends after this. */
@@ -161,13 +164,19 @@ export const bookings: RecordKind<Booking, BookingFields, BookingFilters> = {
       owner_name: deal?.owner_name,
     };
   },
+  follows: (booking, lookup) =>
+    isLive(booking) && lookup(deals, booking.deal_id)?.stage === "lost"
+      ? { status: "released", confirmed_at: null }
+      : {},
   // It goes with its deal, so booking on a colleague's deal hands nothing to anyone.
   assignees: () => [],
   title: (booking) => [booking.deal_name, booking.space_name].filter(Boolean).join(" · "),
   searchText: (booking) => searchText([booking.name]),
   sortKey: (booking) => booking.starts_at,
   matches: (booking, wanted) =>
-    matchesExactly(exactBookingFilters, booking, wanted) &&
+    matchesExactly([...exactBookingFilters, "owner_id"], booking, wanted) &&
+    (!wanted.decision_to ||
+      (booking.decision_date !== null && booking.decision_date <= wanted.decision_to)) &&
     (wanted.live === undefined || wanted.live === (booking.status !== "released")) &&
     (!wanted.from || booking.ends_at > wanted.from) &&
     (!wanted.before || booking.starts_at < wanted.before),

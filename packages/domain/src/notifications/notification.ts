@@ -8,17 +8,20 @@ import { latestFirst } from "../records/order";
 import { flag, id, instant } from "../values/schemas";
 import { searchText } from "../values/search";
 
-export const notifiedEntities = ["lead", "follow_up", "task", "deal"] as const;
+export const notifiedEntities = ["lead", "follow_up", "task", "deal", "booking"] as const;
+
+/** What happens in the queue for a space. */
+export const diaryNewsKinds = ["date_free", "moved_up", "passed_over"] as const;
 
 const facts = {
   user_id: id,
-  kind: z.enum(["due", "overdue", "assigned", "updated"]),
+  kind: z.enum(["due", "overdue", "assigned", "updated", ...diaryNewsKinds]),
   entity: z.enum(notifiedEntities),
   entity_id: id,
   /** The record's name. The app words the rest. */
   title: z.string(),
   actor_id: id.nullable(),
-  /** For due and overdue: the task's date or the follow-up's instant. */
+  /** For due and overdue: the date, or the follow-up's instant. For the diary's news: the event's date. */
   due: z.string().nullable(),
 };
 

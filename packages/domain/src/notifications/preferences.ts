@@ -47,6 +47,9 @@ export const savePreferences = endpoint({
 const toggles: Record<Notification["kind"], keyof Preferences> = {
   assigned: "notify_assigned",
   updated: "notify_updates",
+  date_free: "notify_updates",
+  moved_up: "notify_updates",
+  passed_over: "notify_updates",
   due: "notify_due",
   overdue: "notify_due",
 };

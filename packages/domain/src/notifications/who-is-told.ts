@@ -12,7 +12,8 @@ export function noticesOf<R extends TrackedRecord>(
   caller: Caller,
 ): NotificationFacts[] {
   const entity = notifiedEntities.find((each) => each === kind.entity);
-  if (!entity) return [];
+  // Who hears of a booking depends on the diary around it.
+  if (!entity || entity === "booking") return [];
 
   const assigned = newAssignees(kind, previous, record, caller);
   const changed =

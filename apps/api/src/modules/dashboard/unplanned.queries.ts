@@ -1,7 +1,7 @@
 import { join, raw, type Sql, sql } from "@placecard/database";
 import { type BaseFilters, MOST_UNPLANNED, ownOpenFilters } from "@placecard/domain";
 
-import { dealTable } from "../deals/deals.queries";
+import { dealRows } from "../deals/deals.queries";
 import { leadRows } from "../leads/leads.queries";
 import { matchingRows } from "../records/list.queries";
 import { recordJson, type Table } from "../records/table";
@@ -26,6 +26,6 @@ export function unplannedJson(userId: string): Sql {
   const own = ownOpenFilters(userId);
   return sql`json_build_object(
     'leads', ${withoutStep(leadRows, own.leads, [sql`f.lead_id = r.id`])},
-    'deals', ${withoutStep(dealTable, own.deals, [sql`f.deal_id = r.id`, sql`f.lead_id = r.lead_id`])}
+    'deals', ${withoutStep(dealRows, own.deals, [sql`f.deal_id = r.id`, sql`f.lead_id = r.lead_id`])}
   )`;
 }

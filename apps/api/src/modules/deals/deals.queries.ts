@@ -15,7 +15,7 @@ import { dealFigureConditions } from "../reports/figure-filters";
 
 const isOpen = sql`stage not in ('won', 'lost')`;
 
-export const dealTable: RecordTable<Deal, DealFilters> = {
+export const dealRows: RecordTable<Deal, DealFilters> = {
   kind: deals,
   name: "deals",
   labels: sql`
@@ -45,7 +45,7 @@ export function summaryQuery(filters: DealFilters, words: string[]): Sql {
       from unnest(${dealStages}::text[]) with ordinality stages (stage, place)
       left join (
         select r.stage, count(*), sum(r.amount) as amount, sum(r.expected_value) as expected
-        from ${matchingRows(dealTable, filters, words)} group by r.stage
+        from ${matchingRows(dealRows, filters, words)} group by r.stage
       ) summed using (stage)
     ) totals`;
 }

@@ -1,11 +1,19 @@
 import { clientsFromLead, type CreateBody, type Deal, dealFromLead } from "@placecard/domain";
 
 import { accountTable, claimAccountName, contactTable } from "../accounts/accounts.queries";
+import { settleBookings } from "../bookings/deal-bookings";
 import { leadTable } from "../leads/leads.service";
 import { change, create, hold } from "../records/records.service";
 import type { Write } from "../records/write";
 import { insertConversion } from "./conversions.queries";
-import { dealTable } from "./deals.queries";
+import { dealRows } from "./deals.queries";
+
+export const dealTable: typeof dealRows = {
+  ...dealRows,
+  async stored(write, deal, previous) {
+    await settleBookings(write, deal, previous);
+  },
+};
 
 type Conversion = CreateBody & { contact_id?: string; new_account_id?: string };
 

@@ -11,7 +11,7 @@ import { parse } from "csv-parse/sync";
 import { accountTable, contactTable } from "../accounts/accounts.queries";
 import { attachmentRows } from "../attachments/attachments.queries";
 import { bookingRows } from "../bookings/bookings.queries";
-import { dealTable } from "../deals/deals.queries";
+import { dealRows } from "../deals/deals.queries";
 import { changeTable } from "../events/changes.queries";
 import { csvLines } from "../exports/csv";
 import { followUpRows } from "../follow-ups/follow-ups.queries";
@@ -39,7 +39,7 @@ const tables: Table[] = [
   leadRows,
   accountTable,
   contactTable,
-  dealTable,
+  dealRows,
   followUpRows,
   taskTable,
   bookingRows,

@@ -2,7 +2,7 @@ import { join, raw, type Sql, sql } from "@placecard/database";
 import { MOST_FOUND } from "@placecard/domain";
 
 import { accountTable, contactTable } from "../accounts/accounts.queries";
-import { dealTable } from "../deals/deals.queries";
+import { dealRows } from "../deals/deals.queries";
 import { leadRows } from "../leads/leads.queries";
 import { listedRows, matchingRows } from "../records/list.queries";
 import { recordJson, type Table } from "../records/table";
@@ -22,7 +22,7 @@ function answerOf(items: Sql[]): Sql {
 export const nothingFound = answerOf([]);
 
 export function searchQuery(words: string[]): Sql {
-  const tables: Table[] = [leadRows, contactTable, accountTable, dealTable, taskTable];
+  const tables: Table[] = [leadRows, contactTable, accountTable, dealRows, taskTable];
   return answerOf(tables.map((table) => itemsOf(table, listedRows(table, {}, words))));
 }
 

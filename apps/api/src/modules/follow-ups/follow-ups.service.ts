@@ -1,7 +1,7 @@
 import { followUpKind, type Parent, parentOf } from "@placecard/domain";
 
 import { accountTable } from "../accounts/accounts.queries";
-import { dealTable } from "../deals/deals.queries";
+import { dealRows } from "../deals/deals.queries";
 import { leadTable } from "../leads/leads.service";
 import { hold } from "../records/records.service";
 import type { Table } from "../records/table";
@@ -10,7 +10,7 @@ import { followUpRows, hasFollowUp } from "./follow-ups.queries";
 const parentTables: Record<Parent["entity"], Table> = {
   lead: leadTable,
   account: accountTable,
-  deal: dealTable,
+  deal: dealRows,
 };
 
 export const followUpTable: typeof followUpRows = {

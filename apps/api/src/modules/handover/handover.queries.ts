@@ -1,7 +1,7 @@
 import { type Queries, type Sql, sql } from "@placecard/database";
 import type { NotificationFacts } from "@placecard/domain";
 
-import { dealTable } from "../deals/deals.queries";
+import { dealRows } from "../deals/deals.queries";
 import { followUpRows } from "../follow-ups/follow-ups.queries";
 import { leadRows } from "../leads/leads.queries";
 import { updateStatement } from "../records/history.queries";
@@ -40,8 +40,8 @@ export const kindsOfWork: Work[] = [
   },
   {
     entity: "deal",
-    table: dealTable,
-    openRowsOf: (owner_id) => matchingRows(dealTable, { open: true, owner_id }),
+    table: dealRows,
+    openRowsOf: (owner_id) => matchingRows(dealRows, { open: true, owner_id }),
     reassignment: (_from, to) => sql`owner_id = ${to}`,
   },
 ];

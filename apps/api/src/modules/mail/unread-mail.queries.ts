@@ -31,7 +31,7 @@ export async function takeBatches(system: Queries, assignedBy: Date): Promise<Ba
   // One server at a time, or two could split a person's entries between two mails.
   await system.rows(sql`select pg_advisory_xact_lock(hashtext('placecard.unread-mail'))`);
 
-  const waiting = sql`not read and not mail_settled and kind <> 'updated'`;
+  const waiting = sql`not read and not mail_settled and kind in ('due', 'overdue', 'assigned')`;
   return system.rows(sql`
     with people as (
       select org_id, user_id, kind = 'assigned' as assigned from notifications

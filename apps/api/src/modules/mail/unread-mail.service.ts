@@ -12,7 +12,13 @@ const UNREAD_SECONDS = 10 * 60;
 /** The 08:00 list is of no use after its day. */
 const lifeSeconds = { assigned: 3 * DAY_SECONDS, due: 16 * 60 * 60 };
 
-const nouns = { lead: "Lead", follow_up: "Follow-up", task: "Task", deal: "Deal" };
+const nouns = {
+  lead: "Lead",
+  follow_up: "Follow-up",
+  task: "Task",
+  deal: "Deal",
+  booking: "Option",
+};
 
 function dueText({ kind, entity, due }: MailedEntry, hotelZone: string): string {
   const timed = entity === "follow_up";
@@ -36,7 +42,7 @@ function letterFor(batch: Batch, publicUrl: string): Letter {
   return {
     subject: subjectOf(batch),
     heading: assigned ? "Assigned to you" : subjectOf(batch),
-    lead: assigned ? "This came while you were away." : "These tasks and follow-ups are yours.",
+    lead: assigned ? "This came while you were away." : "These are waiting for you.",
     items: entries.map((entry) => ({
       title: entry.title,
       note: [

@@ -1,6 +1,7 @@
 import { type Queries, sql } from "@placecard/database";
 import type { NotificationFacts } from "@placecard/domain";
 
+import { bookingRows } from "../bookings/bookings.queries";
 import { followUpRows } from "../follow-ups/follow-ups.queries";
 import { matchingRows } from "../records/list.queries";
 import { labelOf } from "../records/table";
@@ -41,5 +42,10 @@ export function findDue(
     union all
     select r.assigned_to, 'follow_up', r.id, ${labelOf(followUpRows, "parent_name")}, null,
       iso(r.next_at), case when r.next_at < ${start} then 'overdue' else 'due' end
-    from ${matchingRows(followUpRows, { open: true, before: end })}`);
+    from ${matchingRows(followUpRows, { open: true, before: end })}
+    union all
+    select ${labelOf(bookingRows, "owner_id")}, 'booking', r.id,
+      ${labelOf(bookingRows, "deal_name")} || ' · ' || ${labelOf(bookingRows, "space_name")}, null,
+      to_char(r.decision_date, 'YYYY-MM-DD'), case when r.decision_date < ${day} then 'overdue' else 'due' end
+    from ${matchingRows(bookingRows, { status: "option", decision_to: day, from: start })}`);
 }

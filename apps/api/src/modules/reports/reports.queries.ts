@@ -1,7 +1,7 @@
 import { join, raw, type Sql, sql } from "@placecard/database";
 import { type Caller, type Report, reportLists, type ReportPeriod } from "@placecard/domain";
 
-import { dealTable } from "../deals/deals.queries";
+import { dealRows } from "../deals/deals.queries";
 import { followUpRows } from "../follow-ups/follow-ups.queries";
 import { leadRows } from "../leads/leads.queries";
 import { matchingRows } from "../records/list.queries";
@@ -22,17 +22,17 @@ export function reportQuery(days: ReportPeriod, caller: Caller): Sql {
       from ${matchingRows(followUpRows, lists.activity)} group by 1 order by 1`,
     won: sql`
       select r.owner_id as user_id, ${worth}
-      from ${matchingRows(dealTable, lists.won)} group by 1 order by 1`,
+      from ${matchingRows(dealRows, lists.won)} group by 1 order by 1`,
     won_by_month: sql`
       select to_char(r.closed_at at time zone ${caller.organization.time_zone}, 'YYYY-MM') collate "C" as month,
         r.owner_id as user_id, ${worth}
-      from ${matchingRows(dealTable, lists.won_by_month)} group by 1, 2 order by 1, 2`,
+      from ${matchingRows(dealRows, lists.won_by_month)} group by 1, 2 order by 1, 2`,
     expected: sql`
       select r.owner_id as user_id, ${expectedWorth}
-      from ${matchingRows(dealTable, lists.expected)} group by 1 order by 1`,
+      from ${matchingRows(dealRows, lists.expected)} group by 1 order by 1`,
     expected_by_month: sql`
       select to_char(r.expected_close::timestamp, 'YYYY-MM') collate "C" as month, ${expectedWorth}
-      from ${matchingRows(dealTable, lists.expected_by_month)} group by 1 order by 1 nulls first`,
+      from ${matchingRows(dealRows, lists.expected_by_month)} group by 1 order by 1 nulls first`,
     sources: sql`
       select r.source, count(*),
         count(*) filter (where r.status = 'converted') as converted,
@@ -41,7 +41,7 @@ export function reportQuery(days: ReportPeriod, caller: Caller): Sql {
       from ${matchingRows(leadRows, lists.sources)} group by 1 order by 1`,
     lost_deals: sql`
       select ${reason}, ${worth}
-      from ${matchingRows(dealTable, lists.lost_deals)} group by 1 order by 1`,
+      from ${matchingRows(dealRows, lists.lost_deals)} group by 1 order by 1`,
     lost_leads: sql`
       select ${reason}, count(*)
       from ${matchingRows(leadRows, lists.lost_leads)} group by 1 order by 1`,
