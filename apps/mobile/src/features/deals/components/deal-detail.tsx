@@ -2,6 +2,8 @@ import { type Deal, deals } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { DealBookings } from "@/features/diary/components/deal-bookings";
+import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { EventSheetLink } from "@/features/events/components/event-sheet-link";
 import { ColleagueName } from "@/shared/components/records/colleague";
 import { DetailHeading, DetailScreen } from "@/shared/components/records/detail-screen";
@@ -26,9 +28,23 @@ function dealBody(deal: Deal): ReactNode {
         <Bar share={deal.probability / 100} fill="bg-good" />
       </ValueCard>
       <EventSheetLink deal={deal} />
+      <WithSpaces>
+        <DealBookings deal={deal} />
+      </WithSpaces>
       <View className="pt-2">
         <Fact label={t("deal.fields.probability")}>{`${deal.probability}%`}</Fact>
-        <FieldFacts kind={deals} record={deal} fields={["expected_close", "closed_at"]} />
+        <FieldFacts
+          kind={deals}
+          record={deal}
+          fields={["expected_close", "closed_at", "lost_reason"]}
+        />
+        <WithSpaces>
+          <FieldFacts
+            kind={deals}
+            record={deal}
+            fields={["category", "event_date", "guests", "guest_rooms"]}
+          />
+        </WithSpaces>
         <LinkFact
           label={t("account.one")}
           entity="account"

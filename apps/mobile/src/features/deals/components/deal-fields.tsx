@@ -11,9 +11,14 @@ import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { AccountField } from "@/features/accounts/components/account-field";
+import { LosingWarning } from "@/features/diary/components/deal-bookings";
+import { EnquiryFields } from "@/features/diary/components/enquiry-fields";
+import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { FieldPair } from "@/shared/components/form/field-pair";
 import { FormAssignee } from "@/shared/components/form/form-assignee";
+import { FormChips } from "@/shared/components/form/form-chips";
 import { FormDay } from "@/shared/components/form/form-day";
+import { FormLostReason } from "@/shared/components/form/form-lost-reason";
 import { FormCount, FormMoney } from "@/shared/components/form/form-number";
 import { FormPicker } from "@/shared/components/form/form-picker";
 import { FormText } from "@/shared/components/form/form-text";
@@ -21,6 +26,7 @@ import type { RecordForm } from "@/shared/components/form/use-record-form";
 import { Text } from "@/shared/components/ui/text";
 import { useMoneyText } from "@/shared/lib/format/numbers";
 import { t } from "@/shared/lib/i18n/i18n";
+import { useIdentity } from "@/shared/lib/session/use-session";
 
 import { movedTo } from "../lib/use-next-stage";
 
@@ -51,6 +57,7 @@ function ExpectedValue({ form }: Props): ReactNode {
 /** `company` is the account that the deal gets when none is chosen. */
 export function DealFormFields({ form, company }: Props & { company?: string | null }): ReactNode {
   const stage = useWatch({ control: form.control, name: "stage" });
+  const { categories } = useIdentity().organization;
 
   function chooseStage(next: DealStage): void {
     form.change(movedTo(next, form.getValues()));
@@ -65,9 +72,17 @@ export function DealFormFields({ form, company }: Props & { company?: string | n
         <FormPicker form={form} name="stage" values={dealStages} onChoose={chooseStage} />
         <FormCount form={form} name="probability" unit="%" locked={!isOpenStage(stage)} />
       </FieldPair>
+      {stage === "lost" && <FormLostReason form={form} name="lost_reason" />}
+      <WithSpaces>
+        {stage === "lost" && form.seen && <LosingWarning dealId={form.seen.id} />}
+      </WithSpaces>
       <ExpectedValue form={form} />
       <FormDay form={form} name="expected_close" optional />
       <FormAssignee form={form} name="owner_id" />
+      <WithSpaces>
+        <FormChips form={form} name="category" values={categories} columns={3} />
+        <EnquiryFields form={form} />
+      </WithSpaces>
     </>
   );
 }

@@ -1,5 +1,8 @@
 import type { Notification } from "@placecard/domain";
 import { isSameDay } from "date-fns/isSameDay";
+import CalendarArrowUp from "lucide-react-native/icons/calendar-arrow-up";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import CalendarX from "lucide-react-native/icons/calendar-x";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -25,6 +28,9 @@ const icons: Record<Notification["kind"], Glyph> = {
   overdue: CircleAlert,
   assigned: UserPlus,
   updated: Pencil,
+  date_free: CalendarCheck,
+  moved_up: CalendarArrowUp,
+  passed_over: CalendarX,
 };
 
 export const NotificationRow = memo(function NotificationRow({

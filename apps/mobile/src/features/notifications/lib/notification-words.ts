@@ -3,6 +3,7 @@ import type { Notification } from "@placecard/domain";
 import { timingOf } from "@/features/follow-ups/lib/follow-up-looks";
 import { dueOf } from "@/features/tasks/lib/task-looks";
 import type { StatusTone } from "@/shared/components/ui/badge";
+import { calendarDayText } from "@/shared/lib/format/dates";
 import { dotted } from "@/shared/lib/format/text";
 import { t } from "@/shared/lib/i18n/i18n";
 
@@ -13,13 +14,25 @@ export function wordsOf(entry: Notification, today: Date, hotelToday: string): W
   const { kind, entity, due } = entry;
   const title =
     entity === "follow_up" ? t("notification.followUpWith", { name: entry.title }) : entry.title;
+  const name = entry.actor_name?.split(" ")[0] ?? t("notification.someone");
+  if (kind === "date_free" || kind === "moved_up" || kind === "passed_over") {
+    const day = calendarDayText(due ?? hotelToday, hotelToday);
+    const tone = kind === "passed_over" ? "caution" : "good";
+    return { title, body: t(`notification.${kind}`, { name, day }), tone };
+  }
   if (kind === "assigned" || kind === "updated") {
-    const name = entry.actor_name?.split(" ")[0] ?? t("notification.someone");
     return { title, body: t(`notification.${kind}.${entity}`, { name }), tone: "quiet" };
   }
   const { label, tone } =
     entity === "follow_up"
       ? timingOf({ status: "pending", next_at: due ?? "" }, today)
       : dueOf({ status: "open", due_date: due ?? "" }, hotelToday);
-  return { title, body: dotted(label, t(`${entity}.one`)), tone };
+  return {
+    title,
+    body: dotted(
+      label,
+      t(entity === "booking" ? "booking.choices.status.option" : `${entity}.one`),
+    ),
+    tone,
+  };
 }

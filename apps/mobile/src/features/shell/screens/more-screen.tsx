@@ -3,11 +3,13 @@ import { type Href, router } from "expo-router";
 import Bell from "lucide-react-native/icons/bell";
 import BookUser from "lucide-react-native/icons/book-user";
 import Building from "lucide-react-native/icons/building";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Handshake from "lucide-react-native/icons/handshake";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Settings from "lucide-react-native/icons/settings";
 import type { ReactNode } from "react";
 
+import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { ColleagueAvatar } from "@/shared/components/records/colleague";
 import { Page, Screen } from "@/shared/components/shell/screen";
 import { IconWell } from "@/shared/components/ui/avatar";
@@ -67,6 +69,9 @@ export function MoreScreen(): ReactNode {
         />
         <Place href="/accounts" icon={Building} title={t("account.many")} />
         <Place href="/contacts" icon={BookUser} title={t("contact.many")} />
+        <WithSpaces>
+          <Place href="/diary" icon={CalendarDays} title={t("diary.title")} />
+        </WithSpaces>
         <Place
           href="/notifications"
           icon={Bell}

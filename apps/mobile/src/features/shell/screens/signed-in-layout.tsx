@@ -6,6 +6,8 @@ import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
+import { WithSpaces } from "@/features/diary/components/with-spaces";
+import { WonPrompt } from "@/features/diary/components/won-prompt";
 import { DebriefPrompt } from "@/features/follow-ups/components/debrief-prompt";
 import { useSessionControl, WorkspaceContext } from "@/shared/lib/session/use-session";
 import { useIsWide } from "@/shared/lib/theme/layout";
@@ -39,6 +41,9 @@ export function SignedInLayout(): ReactNode {
         </View>
         <RefusalPrompt />
         <DebriefPrompt />
+        <WithSpaces>
+          <WonPrompt />
+        </WithSpaces>
         <BackgroundWork />
       </QueryClientProvider>
     </WorkspaceContext>

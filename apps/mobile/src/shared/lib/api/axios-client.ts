@@ -67,6 +67,7 @@ function readAnswer<T>(response: AxiosResponse): ApiAnswer<T> {
   const retryAfterSeconds = Number(headers["retry-after"]) || undefined;
   throw new Refusal(error.code, error.message, {
     fields: error.fields,
+    held_by: error.held_by,
     current,
     retryAfterSeconds,
   });

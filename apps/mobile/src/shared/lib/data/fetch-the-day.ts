@@ -8,6 +8,8 @@ import {
   deals,
   dealStages,
   dealSummary,
+  diaryMonth,
+  diaryPage,
   eventChanges,
   followUps,
   leads,
@@ -16,8 +18,10 @@ import {
   PAGE_SIZE,
   parentOf,
   periodFilters,
+  plusMonths,
   profiles,
   Refusal,
+  spaces,
   tasks,
   taskSummary,
 } from "@placecard/domain";
@@ -28,6 +32,10 @@ import { listQuery, type Pages, viewQuery } from "./queries";
 
 /** Up to 300 records of each list. */
 const MOST_PAGES = 10;
+
+const DIARY_MONTHS_AHEAD = 12;
+/** A screen fetches its own month afresh, so the copies kept for having no signal may be older. */
+const DIARY_FRESH_MS = 15 * 60_000;
 const MOST_SHEETS = 5;
 
 const MOST_TRIES = 5;
@@ -121,5 +129,13 @@ export async function fetchTheDay({ client, queryClient, identity }: Workspace):
     await fetchList(eventChanges, { deal_id });
     if (lead_id) await fetchList(leads, { ids: lead_id });
     else if (account_id) await fetchList(contacts, { account_id });
+  }
+
+  if ((await fetchList(spaces, {})).length === 0) return;
+  const { time_zone } = identity.getState().organization;
+  for (let ahead = 0; ahead <= DIARY_MONTHS_AHEAD; ahead++) {
+    const month = diaryMonth(plusMonths(dayIn(time_zone, new Date()), ahead), time_zone);
+    const page = { ...viewQuery(client, diaryPage, month), staleTime: DIARY_FRESH_MS };
+    await insisting(() => queryClient.fetchQuery(page));
   }
 }

@@ -132,6 +132,8 @@ export function createLanding(
     },
     async refused(entry, { details }) {
       const { entity, id } = entry.subject;
+      // What is in the way is news to this device.
+      if (details.held_by) void queryClient.invalidateQueries(reading([entity]));
       const theirs = details.current as BaseRecord | undefined;
       if (theirs?.id === id)
         await land(entry, theirs, () => [

@@ -5,12 +5,14 @@ import { choiceLabel } from "../i18n/record-words";
 import { useWorkspace } from "../session/use-session";
 import { calendarDayText, momentText } from "./dates";
 import { useMoneyText } from "./numbers";
+import { useHotelClock } from "./use-hotel-clock";
 import { useHotelToday, useToday } from "./use-today";
 
 /** Words any field's value, for where a screen cannot know which fields it will show. */
 export function useValueText(kind: ListedKind): (field: string, value: unknown) => string {
   const { records } = useWorkspace();
   const [today, hotelToday] = [useToday(), useHotelToday()];
+  const clock = useHotelClock();
   const moneyText = useMoneyText();
 
   function titleOf(id: string): string | undefined {
@@ -31,6 +33,7 @@ export function useValueText(kind: ListedKind): (field: string, value: unknown) 
       case "phone":
         return formatPhone(value);
       case "instant":
+        if (kind.entity === "booking") return `${clock.dayText(value)} ${clock.timeText(value)}`;
         return momentText(new Date(value), today);
       case "day":
         return calendarDayText(value, hotelToday);

@@ -33,10 +33,10 @@ export function problemText(entity: Entity, field: string, problem: Problem): st
 
 export function refusalReason({ refusal, subject }: OutboxEntry): string {
   if (!refusal) return "";
-  const { code, message, fields = {} } = refusal.error;
+  const { code, message, fields = {}, held_by } = refusal.error;
   const problems = Object.entries(fields).map(
     ([field, problem]) =>
       `${fieldLabel(subject.entity, field)}: ${problemText(subject.entity, field, problem)}`,
   );
-  return problems.join("\n") || failureText(new Refusal(code, message));
+  return problems.join("\n") || failureText(new Refusal(code, message, { held_by }));
 }

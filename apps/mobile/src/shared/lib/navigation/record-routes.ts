@@ -10,6 +10,7 @@ const routes: Partial<Record<Entity, Routes>> = {
   account: { open: (id) => `/accounts/${id}`, edit: (id) => `/accounts/edit/${id}` },
   contact: { open: (id) => `/contacts/${id}`, edit: (id) => `/contacts/edit/${id}` },
   comment: { open: (id) => `/comments/${id}`, edit: (id) => `/comments/${id}` },
+  booking: { open: (id) => `/bookings/${id}`, edit: (id) => `/bookings/${id}` },
   follow_up: { open: (id) => `/follow-ups/${id}`, edit: (id) => `/follow-ups/${id}` },
 };
 

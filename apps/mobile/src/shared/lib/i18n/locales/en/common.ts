@@ -98,6 +98,7 @@ export const problem: Record<Problem, string> = {
   file_too_large: "This file is larger than 10 MB",
   too_many_files: "A task can have 10 attachments at most",
   erased: "This person has since been erased – take out their details and save again",
+  not_bookable: "This is lost or archived, and takes no bookings",
   locked: "This can no longer be changed",
   unknown_field: "The server does not know this field – ask your administrator to update it",
 };
@@ -112,6 +113,8 @@ export const refusal: Record<RefusalCode, string> = {
   conflict: "Changed by someone else",
   already_exists: "The server already has this",
   already_converted: "This lead has already been converted to a deal",
+  space_taken: "Another deal has this space at that time",
+  has_bookings: "Release this deal's bookings before archiving it",
   too_large: "This is too large",
   unsupported_type: "Only photos, PDFs and office documents can be attached",
   invalid: "This breaks a rule",
@@ -122,6 +125,8 @@ export const refusal: Record<RefusalCode, string> = {
 };
 
 export const failure = {
+  takenBy: "{{name}} has this space at that time",
+  earlierOption: "{{name}} has an earlier option – only a manager can confirm past it",
   unreachable: "Server unreachable",
   timeout: "Server unreachable – it took too long to answer",
   storage:

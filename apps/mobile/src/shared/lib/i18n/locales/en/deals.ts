@@ -1,3 +1,5 @@
+import { enquiry } from "./diary";
+
 export const deal = {
   one: "Deal",
   many: "Deals",
@@ -33,8 +35,11 @@ export const deal = {
     billing_notes: "Billing",
     owner_id: "Owner",
     closed_at: "Closed",
+    category: "Category",
+    ...enquiry.fields,
   },
   choices: {
+    lost_reason: enquiry.lostReasons,
     stage: {
       prospect: "Prospect",
       proposal: "Proposal",

@@ -16,13 +16,18 @@ export const notification = {
     follow_up: "{{name}} assigned you this follow-up",
     task: "{{name}} assigned you this task",
     deal: "{{name}} handed you this deal",
+    booking: "{{name}} handed you this booking",
   },
   updated: {
     lead: "{{name}} updated this lead",
     follow_up: "{{name}} updated this follow-up",
     task: "{{name}} updated this task",
     deal: "{{name}} updated this deal",
+    booking: "{{name}} changed this booking",
   },
+  date_free: "The date is free: {{day}}",
+  moved_up: "Your option moved up: {{day}}",
+  passed_over: "{{name}} confirmed past your option",
   several: "{{count}} new notifications",
   channel: "Assignments and reminders",
   toggles: {

@@ -1,0 +1,1 @@
+export { BookingFormScreen as default } from "@/features/diary/screens/booking-form-screen";

@@ -1,0 +1,65 @@
+import { type Booking, decisionDue, type Diary, spanOf } from "@placecard/domain";
+import Clock from "lucide-react-native/icons/clock";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { SyncBadge } from "@/shared/components/records/sync-badge";
+import { Badge, Remark } from "@/shared/components/ui/badge";
+import { Text } from "@/shared/components/ui/text";
+import { Touchable } from "@/shared/components/ui/touchable";
+import { calendarDayText } from "@/shared/lib/format/dates";
+import { dotted } from "@/shared/lib/format/text";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
+import { t } from "@/shared/lib/i18n/i18n";
+import { refusalReason } from "@/shared/lib/i18n/record-words";
+import { openRecord } from "@/shared/lib/navigation/record-routes";
+import { useUnsentWrite } from "@/shared/lib/sync/use-outbox";
+
+import { lookOf } from "../lib/booking-looks";
+import { CapacityWarning } from "./capacity-warning";
+
+type BookingRowProps = {
+  booking: Booking;
+  diary: Diary | undefined;
+  /** It is listed under its deal, which it need not name. */
+  onDeal?: boolean;
+  last: boolean;
+};
+
+export function BookingRow({ booking, diary, onDeal, last }: BookingRowProps): ReactNode {
+  const { spanText, today } = useHotelClock();
+  const unsent = useUnsentWrite(booking.id);
+  const due = decisionDue(booking);
+  return (
+    <Touchable
+      onPress={() => openRecord("booking", booking.id)}
+      className={last ? "gap-0.5 py-3" : "gap-0.5 border-b border-rule py-3"}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="strong" className="shrink">
+          {onDeal ? dotted(booking.space_name, booking.name) : booking.deal_name}
+        </Text>
+        <View className="flex-row flex-wrap gap-1">
+          <SyncBadge id={booking.id} />
+          <Badge {...lookOf(booking, diary)} />
+        </View>
+      </View>
+      <Text variant="note" tone="quiet">
+        {dotted(!onDeal && booking.space_name, spanText(spanOf(booking)))}
+      </Text>
+      {due && (
+        <Remark
+          icon={Clock}
+          tone={due <= today ? "bad" : "quiet"}
+          label={t("booking.decideBy", { day: calendarDayText(due, today) })}
+        />
+      )}
+      {booking.status !== "released" && <CapacityWarning {...booking} />}
+      {unsent?.refusal && (
+        <Text variant="label" tone="bad">
+          {refusalReason(unsent)}
+        </Text>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,123 @@
+import { type BookingFields, dayOf, daysBetween, inZone, startOfDayIn } from "@placecard/domain";
+import { addDays } from "date-fns/addDays";
+import Calendar from "lucide-react-native/icons/calendar";
+import Clock from "lucide-react-native/icons/clock";
+import Globe from "lucide-react-native/icons/globe";
+import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import { useField } from "@/shared/components/form/use-field";
+import type { RecordForm } from "@/shared/components/form/use-record-form";
+import { Remark } from "@/shared/components/ui/badge";
+import { CalendarSheet } from "@/shared/components/ui/calendar-sheet";
+import { Field } from "@/shared/components/ui/field";
+import { SelectBox } from "@/shared/components/ui/select-box";
+import { useSheet } from "@/shared/components/ui/sheet";
+import { TimeSheet } from "@/shared/components/ui/time-sheet";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
+import { t } from "@/shared/lib/i18n/i18n";
+
+type Props = { form: RecordForm<BookingFields> };
+
+/** The same time on the hotel's clock, on another day. */
+const onDay = (moment: Date, day: string): Date => addDays(moment, daysBetween(dayOf(moment), day));
+
+const instantOf = (moment: Date | number): string => new Date(moment.valueOf()).toISOString();
+
+type MomentProps = Props & {
+  name: "starts_at" | "ends_at";
+  timeLabel: string;
+  moment: Date;
+  onDayChosen(moment: Date): void;
+  onTimeChosen(moment: Date): void;
+};
+
+function MomentField({
+  timeLabel,
+  moment,
+  onDayChosen,
+  onTimeChosen,
+  ...field
+}: MomentProps): ReactNode {
+  const { label, error } = useField<string, BookingFields>(field);
+  const [calendar, times] = [useSheet(), useSheet()];
+  const clock = useHotelClock();
+  return (
+    <Field label={label} error={error}>
+      <View className="flex-row gap-2">
+        <SelectBox
+          label={label}
+          error={error}
+          icon={Calendar}
+          value={clock.dayText(moment.getTime())}
+          placeholder={label}
+          onPress={calendar.show}
+          className="flex-[3]"
+        />
+        <SelectBox
+          label={timeLabel}
+          error={error}
+          icon={Clock}
+          value={clock.timeText(moment.getTime())}
+          placeholder={timeLabel}
+          onPress={times.show}
+          className="flex-[2]"
+        />
+      </View>
+      <CalendarSheet
+        {...calendar}
+        title={label}
+        value={startOfDayIn(dayOf(moment))}
+        onChange={(date) => onDayChosen(onDay(moment, dayOf(date)))}
+      />
+      <TimeSheet {...times} value={moment} onChange={onTimeChosen} />
+    </Field>
+  );
+}
+
+/** A booking's start and end, on the hotel's clock. */
+export function BookingTimes({ form }: Props): ReactNode {
+  const { zone } = useHotelClock();
+  const [startsAt, endsAt] = useWatch({ control: form.control, name: ["starts_at", "ends_at"] });
+  const [start, end] = [inZone(startsAt, zone), inZone(endsAt, zone)];
+  const set = (from: Date, to: Date | number): void =>
+    form.change({ starts_at: instantOf(from), ends_at: instantOf(to) });
+
+  const moveToDay = (moved: Date): void =>
+    set(moved, addDays(end, daysBetween(dayOf(start), dayOf(moved))));
+
+  const startAt = (moved: Date): void =>
+    set(moved, moved < end ? end : moved.getTime() + end.getTime() - start.getTime());
+
+  /** Unless it lasts for days, it ends when the clock next shows that time: 01:00 is after midnight. */
+  function endAt(moved: Date): void {
+    if (end > addDays(start, 1)) return set(start, moved);
+    const sameDay = onDay(moved, dayOf(start));
+    set(start, sameDay > start ? sameDay : addDays(sameDay, 1));
+  }
+
+  return (
+    <>
+      <MomentField
+        form={form}
+        name="starts_at"
+        timeLabel={t("booking.startTime")}
+        moment={start}
+        onDayChosen={moveToDay}
+        onTimeChosen={startAt}
+      />
+      <MomentField
+        form={form}
+        name="ends_at"
+        timeLabel={t("booking.endTime")}
+        moment={end}
+        onDayChosen={(moved) => set(start, moved)}
+        onTimeChosen={endAt}
+      />
+      {start.getTimezoneOffset() !== new Date(startsAt).getTimezoneOffset() && (
+        <Remark icon={Globe} label={t("booking.hotelTime", { zone: zone.replaceAll("_", " ") })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  type Diary,
+  hotelDay,
+  spanOf,
+  spansOverlap,
+  standingOf,
+  startOfDayIn,
+} from "@placecard/domain";
+import { clsx } from "clsx";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/shared/components/ui/button";
+import { SectionTitle } from "@/shared/components/ui/section-title";
+import { Text } from "@/shared/components/ui/text";
+import { dateText } from "@/shared/lib/format/dates";
+import { dotted } from "@/shared/lib/format/text";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
+import { t } from "@/shared/lib/i18n/i18n";
+
+import { shareOf, ticksOf } from "../lib/day-layout";
+import { startBooking } from "../lib/start-booking";
+import { BookingRow } from "./booking-row";
+import { SpaceBar } from "./space-bar";
+
+/** One day, with each space as a time bar, and below them the bookings in full. */
+export function DayView({ day, diary }: { day: string; diary: Diary }): ReactNode {
+  const clock = useHotelClock();
+  const bounds = hotelDay(day, clock.zone);
+  const shown = diary.bookings.filter((booking) => spansOverlap(spanOf(booking), bounds));
+  const ticks = ticksOf(day, bounds, shown, clock.zone);
+  const bar = { from: Math.min(...ticks), to: bounds.to };
+  const counts = (["confirmed", "requested", "option"] as const).map((standing) => {
+    const count = shown.filter((booking) => standingOf(booking) === standing).length;
+    return count > 0 && t(`diary.${standing}Count`, { count });
+  });
+
+  return (
+    <View>
+      <SectionTitle
+        title={dateText(startOfDayIn(day), startOfDayIn(clock.today))}
+        note={dotted(...counts)}
+        className="pb-2 pt-3.5"
+      />
+      <View aria-hidden className="h-5">
+        {ticks.map((tick) => (
+          <View
+            key={tick}
+            style={{ left: `${shareOf({ from: tick, to: tick }, bar).left * 100}%` }}
+            className={clsx(
+              "absolute w-16 gap-0.5",
+              tick === bar.to && "-ml-16 items-end",
+              tick !== bar.to && tick !== bar.from && "-ml-8 items-center",
+            )}
+          >
+            <Text variant="tag" tone="quiet" maxFontSizeMultiplier={1.15}>
+              {clock.hourText(tick, tick === bar.to)}
+            </Text>
+            <View className="h-1 w-px bg-field-edge" />
+          </View>
+        ))}
+      </View>
+      {[...diary.spaces]
+        .sort((a, b) => a.part_ids.length - b.part_ids.length)
+        .map((space) => (
+          <SpaceBar key={space.id} space={space} day={bounds} bar={bar} diary={diary} />
+        ))}
+      <SectionTitle title={t("booking.many")}>
+        <Button icon={Plus} label={t("booking.add")} onPress={() => startBooking({ day })} />
+      </SectionTitle>
+      {shown.map((booking, index) => (
+        <BookingRow
+          key={booking.id}
+          booking={booking}
+          diary={diary}
+          last={index === shown.length - 1}
+        />
+      ))}
+      {shown.length === 0 && <Text tone="quiet">{t("booking.none")}</Text>}
+    </View>
+  );
+}

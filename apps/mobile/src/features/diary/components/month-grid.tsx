@@ -1,0 +1,191 @@
+import {
+  dayOf,
+  type Diary,
+  fallsOn,
+  hotelDay,
+  monthOf,
+  type Occupancy,
+  occupancyOf,
+  plusMonths,
+  startOfDayIn,
+} from "@placecard/domain";
+import { clsx } from "clsx";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { format } from "date-fns/format";
+import { setDay } from "date-fns/setDay";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { memo, type ReactNode, useMemo } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "@/shared/components/ui/button";
+import { CalendarSheet } from "@/shared/components/ui/calendar-sheet";
+import { Icon } from "@/shared/components/ui/icon";
+import { useSheet } from "@/shared/components/ui/sheet";
+import { Text } from "@/shared/components/ui/text";
+import { Touchable } from "@/shared/components/ui/touchable";
+import { firstWeekday } from "@/shared/lib/format/dates";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
+import { t } from "@/shared/lib/i18n/i18n";
+
+const SEVENTH = { width: "14.285%" } as const;
+
+const markLooks: Record<Occupancy, string> = {
+  confirmed: "h-[7px] w-[7px] bg-good",
+  option: "h-[7px] w-[7px] border-[1.5px] border-caution",
+  free: "h-[3px] w-[3px] bg-rule",
+};
+
+function Mark({ occupancy }: { occupancy: Occupancy }): ReactNode {
+  return (
+    <View className="h-2 w-2 items-center justify-center">
+      <View className={clsx("rounded-full", markLooks[occupancy])} />
+    </View>
+  );
+}
+
+type DayCellProps = {
+  day: string;
+  /** One for each hall, when the month is on the device. */
+  marks: Occupancy[] | undefined;
+  today: string;
+  chosen: boolean;
+  onChoose(day: string): void;
+};
+
+const DayCell = memo(function DayCell({
+  day,
+  marks,
+  today,
+  chosen,
+  onChoose,
+}: DayCellProps): ReactNode {
+  const name = format(startOfDayIn(day), "EEEE d MMMM");
+  const free = marks?.filter((mark) => mark === "free").length;
+  const plainTone = day < today ? "quiet" : "ink";
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={marks ? t("diary.dayLabel", { day: name, free, all: marks.length }) : name}
+      onPress={() => onChoose(day)}
+      style={SEVENTH}
+      className={clsx(
+        "min-h-11 items-center justify-center rounded-small border py-0.5",
+        chosen && "border-accent bg-tint",
+        !chosen && (day === today ? "border-rule bg-well" : "border-transparent"),
+      )}
+    >
+      <Text
+        variant={chosen || day === today ? "strong" : "body"}
+        tone={chosen ? "accent" : plainTone}
+        maxFontSizeMultiplier={1.5}
+      >
+        {Number(day.slice(8))}
+      </Text>
+      <View className="min-h-2 flex-row flex-wrap justify-center">
+        {marks?.map((occupancy, index) => (
+          <Mark key={index} occupancy={occupancy} />
+        ))}
+      </View>
+    </Touchable>
+  );
+});
+
+function marksOn(day: string, diary: Diary, zone: string): Occupancy[] {
+  const bounds = hotelDay(day, zone);
+  const ofDay = { ...diary, bookings: diary.bookings.filter((each) => fallsOn(each, bounds)) };
+  return diary.spaces
+    .filter(({ part_ids }) => part_ids.length === 0)
+    .map((hall) => occupancyOf(hall, bounds, ofDay));
+}
+
+function cellsOf(
+  first: string,
+  diary: Diary | undefined,
+  zone: string,
+): Pick<DayCellProps, "day" | "marks">[] {
+  return eachDayOfInterval({ start: startOfDayIn(first), end: startOfDayIn(monthOf(first).last) })
+    .map(dayOf)
+    .map((day) => ({ day, marks: diary && marksOn(day, diary, zone) }));
+}
+
+type MonthGridProps = { day: string; diary: Diary | undefined; onChoose(day: string): void };
+
+/** The month of the chosen day, with how full each of its days is. */
+export function MonthGrid({ day: chosen, diary, onChoose }: MonthGridProps): ReactNode {
+  const { zone, today } = useHotelClock();
+  const calendar = useSheet();
+  const first = `${chosen.slice(0, 8)}01`;
+  const cells = useMemo(() => cellsOf(first, diary, zone), [first, diary, zone]);
+  const start = startOfDayIn(first);
+  const title = format(start, "MMMM yyyy");
+  const turn = (months: number) => (): void => onChoose(plusMonths(chosen, months));
+
+  return (
+    <View>
+      <View className="-mr-3 flex-row items-center pt-1">
+        <Touchable
+          aria-label={`${title}: ${t("diary.goToDate")}`}
+          onPress={calendar.show}
+          className="min-h-11 flex-1 flex-row items-center gap-1 rounded-small"
+        >
+          <Text variant="section" className="shrink">
+            {title}
+          </Text>
+          <Icon glyph={ChevronDown} size={16} tone="quiet" />
+        </Touchable>
+        <IconButton icon={ChevronLeft} label={t("diary.previousMonth")} onPress={turn(-1)} />
+        <IconButton icon={ChevronRight} label={t("diary.nextMonth")} onPress={turn(1)} />
+      </View>
+      <View aria-hidden className="-mx-1 flex-row pb-1">
+        {Array.from({ length: 7 }, (_, index) => (
+          <Text
+            key={index}
+            variant="tag"
+            tone="quiet"
+            maxFontSizeMultiplier={1.5}
+            style={SEVENTH}
+            className="text-center"
+          >
+            {format(setDay(start, firstWeekday + index), "EEE")}
+          </Text>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={title} className="-mx-1 flex-row flex-wrap">
+        {Array.from({ length: (start.getDay() - firstWeekday + 7) % 7 }, (_, index) => (
+          <View key={index} style={SEVENTH} />
+        ))}
+        {cells.map((cell) => (
+          <DayCell
+            key={cell.day}
+            {...cell}
+            today={today}
+            chosen={cell.day === chosen}
+            onChoose={onChoose}
+          />
+        ))}
+      </View>
+      <View aria-hidden className="flex-row flex-wrap items-center gap-x-2 py-2">
+        <Text variant="note" tone="quiet" className="grow">
+          {t("diary.legend")}
+        </Text>
+        {(["confirmed", "option", "free"] as const).map((occupancy) => (
+          <View key={occupancy} className="flex-row items-center gap-1">
+            <Mark occupancy={occupancy} />
+            <Text variant="note" tone="quiet">
+              {t(`diary.occupancy.${occupancy}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <CalendarSheet
+        {...calendar}
+        title={t("diary.goToDate")}
+        value={startOfDayIn(chosen)}
+        onChange={(date) => onChoose(dayOf(date))}
+      />
+    </View>
+  );
+}

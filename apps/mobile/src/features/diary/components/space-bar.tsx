@@ -1,0 +1,140 @@
+import {
+  type Booking,
+  bookingsIn,
+  type Diary,
+  freeStretches,
+  type HotelDay,
+  seatsOf,
+  type Space,
+  type Span,
+  spanOf,
+} from "@placecard/domain";
+import { clsx } from "clsx";
+import type { ReactNode } from "react";
+import { useWindowDimensions, View, type ViewStyle } from "react-native";
+
+import { Text } from "@/shared/components/ui/text";
+import { Touchable } from "@/shared/components/ui/touchable";
+import { dotted } from "@/shared/lib/format/text";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
+import { t } from "@/shared/lib/i18n/i18n";
+import { openRecord } from "@/shared/lib/navigation/record-routes";
+
+import { lookOf } from "../lib/booking-looks";
+import { inLanes, shareOf } from "../lib/day-layout";
+import { startBooking } from "../lib/start-booking";
+
+const LANE_HEIGHT = 44;
+const LANE_GAP = 4;
+
+const holdLooks = {
+  firm: "border-good bg-good",
+  first: "border-caution bg-caution-fill",
+  loose: "border-dashed border-caution",
+  elsewhere: "border-rule",
+};
+
+function across(span: Span, bar: Span): ViewStyle {
+  const { left, width } = shareOf(span, bar);
+  return { left: `${left * 100}%`, width: `${width * 100}%` };
+}
+
+type SpaceBarProps = { space: Space; day: HotelDay; bar: Span; diary: Diary };
+
+function BookingBlock({
+  booking,
+  space,
+  diary,
+}: Pick<SpaceBarProps, "space" | "diary"> & { booking: Booking }): ReactNode {
+  const look = lookOf(booking, diary);
+  const times = useHotelClock().timesText(spanOf(booking));
+  // A combination's bar only says which of its parts is in use. The part's own bar says for whom.
+  const elsewhere = space.part_ids.length > 0 && booking.space_id !== space.id;
+  const hold = elsewhere ? "elsewhere" : look.hold;
+  const tone = ({ firm: "page", elsewhere: "quiet", first: null, loose: null } as const)[hold];
+  return (
+    <Touchable
+      aria-label={[booking.deal_name, booking.space_name, look.label, times].join(", ")}
+      onPress={() => openRecord("booking", booking.id)}
+      className={clsx(
+        "flex-1 justify-center overflow-hidden rounded-small border px-1.5",
+        holdLooks[hold],
+      )}
+    >
+      <Text variant="label" tone={tone ?? "ink"} numberOfLines={1}>
+        {elsewhere ? booking.space_name : booking.deal_name}
+      </Text>
+      <Text variant="tag" tone={tone ?? look.tone} numberOfLines={1}>
+        {dotted(look.label, times)}
+      </Text>
+    </Touchable>
+  );
+}
+
+function FreeBlock({ stretch, space, day, bar }: SpaceBarProps & { stretch: Span }): ReactNode {
+  const times = useHotelClock().timesText(stretch);
+  const { width } = shareOf(stretch, bar);
+  const from = stretch.to > day.opens ? Math.max(stretch.from, day.opens) : stretch.from;
+  return (
+    <Touchable
+      aria-label={t("diary.book", { space: space.name, times })}
+      onPress={() =>
+        startBooking({
+          space: space.id,
+          from: new Date(from).toISOString(),
+          to: new Date(stretch.to).toISOString(),
+        })
+      }
+      className="flex-1 items-center justify-center rounded-small bg-well"
+    >
+      <Text variant="tag" tone="quiet" numberOfLines={1}>
+        {width > 0.09 && t(width === 1 ? "diary.freeAllDay" : "diary.occupancy.free")}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One space through one day. The gaps beside a booking are its set-up and clear-down. */
+export function SpaceBar(props: SpaceBarProps): ReactNode {
+  const { space, bar, diary } = props;
+  const height = LANE_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const placed = inLanes(bookingsIn(space, bar, diary));
+  const topOf = (lane: number): number => lane * (height + LANE_GAP);
+  const seats = seatsOf(space);
+  const parts = diary.spaces.filter(({ id }) => space.part_ids.includes(id));
+
+  return (
+    <View role="group" aria-label={space.name} className="gap-1 pt-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="label" className="shrink">
+          {space.name}
+        </Text>
+        <Text variant="note" tone="quiet" className="shrink">
+          {dotted(
+            parts.map(({ name }) => name).join(" + "),
+            seats !== null && t("space.seats", { count: seats }),
+          )}
+        </Text>
+      </View>
+      <View
+        className="-mx-px"
+        style={{ height: topOf(Math.max(0, ...placed.map(({ lane }) => lane))) + height }}
+      >
+        {freeStretches(space, bar, diary).map((stretch) => (
+          <View key={stretch.from} className="absolute h-full px-px" style={across(stretch, bar)}>
+            <FreeBlock {...props} stretch={stretch} />
+          </View>
+        ))}
+        {placed.map(({ booking, lane }) => (
+          <View
+            key={booking.id}
+            className="absolute px-px"
+            style={{ ...across(spanOf(booking), bar), top: topOf(lane), height }}
+          >
+            <BookingBlock booking={booking} space={space} diary={diary} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

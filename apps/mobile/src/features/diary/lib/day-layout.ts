@@ -1,0 +1,40 @@
+import {
+  atHourIn,
+  type Booking,
+  type HotelDay,
+  OPENING_HOUR,
+  type Span,
+  spanOf,
+  spansOverlap,
+} from "@placecard/domain";
+
+const TICK_HOURS = 4;
+
+/** The instants that a day's scale marks. It starts before opening only for a booking that is there. */
+export function ticksOf(day: string, bounds: HotelDay, shown: Booking[], zone: string): number[] {
+  const earliest = Math.min(...shown.map((booking) => spanOf(booking).from));
+  let first = OPENING_HOUR;
+  while (first > 0 && atHourIn(day, first, zone) > earliest) first -= TICK_HOURS;
+  const ticks = [];
+  for (let hour = first; hour < 24; hour += TICK_HOURS) ticks.push(atHourIn(day, hour, zone));
+  return [...ticks, bounds.to];
+}
+
+/** Where a span lies along a bar, as shares of its width from 0 to 1. */
+export function shareOf(span: Span, bar: Span): { left: number; width: number } {
+  const at = (instant: number): number =>
+    Math.min(1, Math.max(0, (instant - bar.from) / (bar.to - bar.from)));
+  return { left: at(span.from), width: at(span.to) - at(span.from) };
+}
+
+/** Stacks overlapping bookings: the confirmed on top, and each option below those ahead of it. */
+export function inLanes(shown: Booking[]): { booking: Booking; lane: number }[] {
+  const turn = ({ status, held_since }: Booking): string =>
+    `${status === "confirmed" ? 0 : 1}${held_since}`;
+  const placed: { booking: Booking; lane: number }[] = [];
+  for (const booking of [...shown].sort((a, b) => (turn(a) < turn(b) ? -1 : 1))) {
+    const above = placed.filter((other) => spansOverlap(spanOf(other.booking), spanOf(booking)));
+    placed.push({ booking, lane: Math.max(-1, ...above.map(({ lane }) => lane)) + 1 });
+  }
+  return placed;
+}

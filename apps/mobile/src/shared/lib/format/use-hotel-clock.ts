@@ -1,0 +1,42 @@
+import { dayIn, inZone, type Span } from "@placecard/domain";
+
+import { useIdentity } from "../session/use-session";
+import { calendarDayText, timeText } from "./dates";
+import { useHotelToday } from "./use-today";
+
+const DAY_MS = 24 * 60 * 60_000;
+
+export type HotelClock = {
+  zone: string;
+  today: string;
+  dayText(at: number | string): string;
+  timeText(at: number | string): string;
+  /** A full hour, short enough for a scale. `ending` makes midnight 24:00. */
+  hourText(at: number, ending: boolean): string;
+  /** "18:00–01:00" */
+  timesText(span: Span): string;
+  /** "Sat 16 Jan 18:00–01:00", with the last day too when it lasts a day or more. */
+  spanText(span: Span): string;
+};
+
+/** Words instants as the hotel's clock shows them, wherever the device is. */
+export function useHotelClock(): HotelClock {
+  const zone = useIdentity().organization.time_zone;
+  const today = useHotelToday();
+  const day: HotelClock["dayText"] = (at) => calendarDayText(dayIn(zone, new Date(at)), today);
+  const time: HotelClock["timeText"] = (at) => timeText(inZone(new Date(at), zone));
+  const endTime = (at: number): string => time(at).replace(/^00:00$/, "24:00");
+  const timesText = ({ from, to }: Span): string => `${time(from)}–${endTime(to)}`;
+  return {
+    zone,
+    today,
+    dayText: day,
+    timeText: time,
+    hourText: (at, ending) => (ending ? endTime(at) : time(at)).replace(":00 ", " "),
+    timesText,
+    spanText: ({ from, to }) =>
+      to - from < DAY_MS
+        ? `${day(from)} ${timesText({ from, to })}`
+        : `${day(from)} ${time(from)} – ${day(to)} ${time(to)}`,
+  };
+}
