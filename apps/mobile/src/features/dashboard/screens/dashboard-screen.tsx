@@ -5,6 +5,8 @@ import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { OptionsToDecide } from "@/features/diary/components/options-to-decide";
+import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { ChangesToSee } from "@/features/events/components/changes-to-see";
 import { UnfinishedWork } from "@/features/sync/components/unfinished-work";
 import { ColleagueAvatar } from "@/shared/components/records/colleague";
@@ -76,6 +78,9 @@ function OwnWork({ answer, agenda }: { answer: Dashboard; agenda: AgendaItem[] }
         </Text>
       )}
       <Agenda items={due} empty={t("dashboard.nothingDue")} />
+      <WithSpaces>
+        <OptionsToDecide />
+      </WithSpaces>
       <SectionTitle
         title={t("dashboard.upcoming")}
         note={t("dashboard.until", { day: calendarDayText(plusDays(date, UPCOMING_DAYS), date) })}

@@ -2,8 +2,10 @@ import { type Lead, leads } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { AssigneeSheet } from "@/shared/components/records/assignee-sheet";
 import { ColleagueName } from "@/shared/components/records/colleague";
+import { FieldFacts } from "@/shared/components/records/field-facts";
 import { useQuickEdit } from "@/shared/components/records/use-quick-edit";
 import { Fact } from "@/shared/components/ui/fact";
 import { useSheet } from "@/shared/components/ui/sheet";
@@ -11,7 +13,7 @@ import { Text } from "@/shared/components/ui/text";
 import { useValueText } from "@/shared/lib/format/use-value-text";
 import { t } from "@/shared/lib/i18n/i18n";
 
-import { leadSections } from "../lib/lead-sections";
+import { enquiryNames, leadSections } from "../lib/lead-sections";
 
 export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
   const valueText = useValueText(leads);
@@ -21,6 +23,9 @@ export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
 
   return (
     <View>
+      <WithSpaces>
+        <FieldFacts kind={leads} record={lead} fields={enquiryNames} />
+      </WithSpaces>
       {leadSections.map(({ name, fields }) => {
         const [first, ...rest] = fields
           .filter((field) => lead[field] !== null)

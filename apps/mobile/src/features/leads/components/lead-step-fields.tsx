@@ -2,6 +2,8 @@ import { type LeadFields, leadRatings, leadSources, leadStatuses } from "@placec
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
+import { EnquiryFields } from "@/features/diary/components/enquiry-fields";
+import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { FormAssignee } from "@/shared/components/form/form-assignee";
 import { FormChips } from "@/shared/components/form/form-chips";
 import { FormLostReason } from "@/shared/components/form/form-lost-reason";
@@ -37,6 +39,9 @@ export function LeadStepFields({
           <PhoneMatches form={form} name="phone" />
           <FormText form={form} name="email" as="email" next="designation" />
           <FormText form={form} name="designation" />
+          <WithSpaces>
+            <EnquiryFields form={form} />
+          </WithSpaces>
         </>
       );
     case "company":
