@@ -21,10 +21,11 @@ const parentIsLive = sql`
 export const followUpRows: RecordTable<FollowUp, FollowUpFilters> = {
   kind: followUps,
   name: "follow_ups",
+  // Not `coalesce`: under row-level security PostgreSQL will not look that up in an index.
   joins: sql`
     left join deals d on d.id = r.deal_id
-    left join leads l on l.id = coalesce(r.lead_id, d.lead_id)
-    left join accounts a on a.id = coalesce(r.account_id, d.account_id)`,
+    left join leads l on l.id = case when r.deal_id is null then r.lead_id else d.lead_id end
+    left join accounts a on a.id = case when r.deal_id is null then r.account_id else d.account_id end`,
   labels: sql`
     ${profileName("assigned_to")} as assigned_to_name,
     coalesce(d.name, a.name, concat_ws(' ', l.first_name, l.last_name)) as parent_name,
