@@ -8,7 +8,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 
 import { Button } from "../ui/button";
 import { CalendarSheet } from "../ui/calendar-sheet";
-import { Field } from "../ui/field";
+import { Field, type FieldProps } from "../ui/field";
 import { SelectBox } from "../ui/select-box";
 import { useSheet } from "../ui/sheet";
 import { type FieldOf, useField } from "./use-field";
@@ -16,15 +16,35 @@ import { type FieldOf, useField } from "./use-field";
 /** A field that holds a calendar date. */
 export function FormDay<Fields extends BaseFields>({
   optional,
-  placeholder = t("dates.chooseDate"),
+  placeholder,
   ...field
 }: FieldOf<Fields> & { optional?: boolean; placeholder?: string }): ReactNode {
-  const { label, error, value, onChange } = useField<string, Fields>(field);
+  const bound = useField<string, Fields>(field);
+  const onClear = optional ? () => bound.onChange(null) : undefined;
+  return <DayField {...bound} placeholder={placeholder} onClear={onClear} />;
+}
+
+type DayFieldProps = FieldProps & {
+  value: string | null;
+  placeholder?: string;
+  onChange(day: string): void;
+  /** Given when the field may be left empty. */
+  onClear?(): void;
+};
+
+export function DayField({
+  label,
+  error,
+  value,
+  placeholder = t("dates.chooseDate"),
+  onChange,
+  onClear,
+}: DayFieldProps): ReactNode {
   const today = useHotelToday();
   const sheet = useSheet();
 
   function clear(): void {
-    onChange(null);
+    onClear?.();
     sheet.onClose();
   }
 
@@ -44,7 +64,7 @@ export function FormDay<Fields extends BaseFields>({
         value={value ? startOfDayIn(value) : null}
         onChange={(day) => onChange(dayOf(day))}
       >
-        {optional && value && <Button label={t("common.leaveEmpty")} onPress={clear} />}
+        {onClear && value && <Button label={t("common.leaveEmpty")} onPress={clear} />}
       </CalendarSheet>
     </Field>
   );

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from "react";
 
 import { decimalMark, useMoneyText } from "@/shared/lib/format/numbers";
 
+import type { FieldProps } from "../ui/field";
 import { Text } from "../ui/text";
 import { TextField } from "../ui/text-field";
 import { type FieldOf, useField } from "./use-field";
@@ -33,9 +34,14 @@ export function FormCount<Fields extends BaseFields>({
 
 const STORED = /^\d{1,12}\.\d\d$/;
 
-/** Takes the device's decimal mark and grouping, and shows what it understood. */
 export function FormMoney<Fields extends BaseFields>(field: FieldOf<Fields>): ReactNode {
-  const { label, error, value, onChange } = useField<string, Fields>(field);
+  return <MoneyField {...useField<string, Fields>(field)} />;
+}
+
+type MoneyFieldProps = FieldProps & { value: string | null; onChange(value: string): void };
+
+/** Takes the device's decimal mark and grouping, and shows what it understood. */
+export function MoneyField({ label, error, value, onChange }: MoneyFieldProps): ReactNode {
   const [typed, setTyped] = useState("");
   const moneyText = useMoneyText();
   const read = (text: string): string => readAmount(text || "0", decimalMark) ?? text;

@@ -8,20 +8,26 @@ export const decimalMark = decimalSeparator ?? ".";
 
 const formats = new Map<string, Intl.NumberFormat>();
 
-/** Writes amounts in the hotel's currency and the device's way, to the cent. */
-export function useMoneyText(): (amount: string) => string {
-  const { currency } = useIdentity().organization;
+function moneyFormat(currency: string, decimals: number): Intl.NumberFormat {
+  const key = `${currency} ${decimals}`;
   const format =
-    formats.get(currency) ??
+    formats.get(key) ??
     new Intl.NumberFormat(languageTag, {
       style: "currency",
       currency,
-      minimumFractionDigits: 2,
-      maximumFractionDigits: 2,
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
     });
-  formats.set(currency, format);
+  formats.set(key, format);
+  return format;
+}
+
+/** Writes amounts in the hotel's currency and the device's way, to the cent. `brief` drops ".00". */
+export function useMoneyText({ brief = false } = {}): (amount: string) => string {
+  const { currency } = useIdentity().organization;
   // Only for showing: a double holds fifteen digits exactly, and an amount has at most fourteen.
-  return (amount) => format.format(Number(amount));
+  return (amount) =>
+    moneyFormat(currency, brief && amount.endsWith(".00") ? 0 : 2).format(Number(amount));
 }
 
 export function sizeText(bytes: number): string {

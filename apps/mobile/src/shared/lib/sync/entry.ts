@@ -16,7 +16,7 @@ export type OutboxEntry = {
   key: string;
   order: number;
   savedAt: string;
-  action: "create" | "edit" | "convert" | "attach" | "read" | "see" | "preferences";
+  action: "create" | "edit" | "convert" | "attach" | "read" | "see" | "preferences" | "targets";
   /** The record that the write is about. Writes about one record go in order. */
   subject: { entity: Entity; id: string; title: string };
   request: { method: Method; path: string; body?: Values };

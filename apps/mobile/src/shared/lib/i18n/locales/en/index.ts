@@ -6,6 +6,7 @@ export * from "./events";
 export * from "./follow-ups";
 export * from "./leads";
 export * from "./notifications";
+export * from "./reports";
 export * from "./shell";
 export * from "./sync";
 export * from "./tasks";

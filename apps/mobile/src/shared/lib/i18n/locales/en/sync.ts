@@ -24,6 +24,7 @@ export const sync = {
     read: "Notifications marked read",
     see: "Seen",
     preferences: "Preferences",
+    targets: "Targets",
   },
   unfinished: "Unfinished: {{title}}",
   continue: "Continue",
