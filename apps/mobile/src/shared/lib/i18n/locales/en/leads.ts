@@ -11,8 +11,6 @@ export const lead = {
   invitation: "Choose a lead to see it here",
   search: "Search leads",
   searchHint: "Name, company or phone",
-  created: "Lead created",
-  createdBy: "By {{name}}",
   notGiven: "Not given",
   sections: {
     personal: "Personal",
