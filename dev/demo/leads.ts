@@ -93,6 +93,7 @@ function leadValues(index: number): Partial<LeadFields> {
     category: enquiry.category,
     rating: nth(ratings, index),
     status: nth(statuses, index),
+    lost_reason: nth(["no_reply", "date_not_free", "price", "no_reply", "other_venue"], index),
     notes: enquiry.wants,
   };
 }

@@ -4,6 +4,7 @@ import Bell from "lucide-react-native/icons/bell";
 import BookUser from "lucide-react-native/icons/book-user";
 import Building from "lucide-react-native/icons/building";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import Handshake from "lucide-react-native/icons/handshake";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Settings from "lucide-react-native/icons/settings";
@@ -72,6 +73,7 @@ export function MoreScreen(): ReactNode {
         <WithSpaces>
           <Place href="/diary" icon={CalendarDays} title={t("diary.title")} />
         </WithSpaces>
+        <Place href="/reports" icon={ChartColumn} title={t("reports.title")} />
         <Place
           href="/notifications"
           icon={Bell}
