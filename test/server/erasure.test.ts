@@ -156,7 +156,8 @@ test("nothing of an erased person is left anywhere, and the figures stay", async
     expect((await admin.post("/erase", { q })).html).toContain(lead.id);
   expect((await admin.get(`/erase/${twin.id}`)).html).toMatch(/Archived.*Ring Zoe.*again\.csv/s);
   expect((await admin.post(`/erase/${lead.id}`)).status).toBe(422);
-  const figures = () => Promise.all(["/deals/summary", "/dashboard"].map((url) => nadia.read(url)));
+  const days = { from: inHours(-48).slice(0, 10), to: inHours(48).slice(0, 10) };
+  const figures = () => Promise.all([nadia.read("/deals/summary"), nadia.read("/reports", days)]);
   const [before, { updated_at }] = [await figures(), await nadia.read(`/leads/${lead.id}`)];
   const saved_at = inHours(0);
 

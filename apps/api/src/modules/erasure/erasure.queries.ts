@@ -68,20 +68,17 @@ export async function retitleNotification(
   );
 }
 
-/** `subject` is the record that the answer is, or that it tells of. */
-export type StoredAnswer = { user_id: string; key: string; answer: string; subject: string | null };
+export type StoredAnswer = { user_id: string; key: string; answer: string };
 
+/** Those that match, or that are one of these records. A record's JSON begins with its id. */
 export function findAnswers(
   queries: Queries,
-  subjects: string[],
+  ids: string[],
   pattern: string,
 ): Promise<StoredAnswer[]> {
   return queries.rows(sql`
-    select user_id, key, answer, subject
-    from idempotency_keys,
-      lateral (select answer::jsonb as parsed offset 0) once,
-      coalesce(parsed ->> 'entity_id', parsed ->> 'id') as subject
-    where subject = any (${subjects}) or answer ~ ${pattern}`);
+    select user_id, key, answer from idempotency_keys
+    where split_part(left(answer, 50), '"', 4) = any (${ids}) or answer ~ ${pattern}`);
 }
 
 export async function rewriteAnswer(

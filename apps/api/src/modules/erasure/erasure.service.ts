@@ -47,13 +47,14 @@ async function eraseFromRecords(
  * changes nothing, and its sender does not take the erasure for an edit of their own.
  */
 async function eraseFromAnswers(queries: Queries, traces: Traces): Promise<void> {
-  const { records, person } = traces;
-  for (const stored of await findAnswers(queries, [...records.keys()], person.mentions.anywhere)) {
-    const old = JSON.parse(stored.answer) as { id?: string } | null;
+  const { records, notifications, person } = traces;
+  const ids = [...records.keys(), ...notifications.map(({ id }) => id)];
+  for (const stored of await findAnswers(queries, ids, person.mentions.anywhere)) {
+    const old = JSON.parse(stored.answer) as { id?: string; entity_id?: string } | null;
     const trace = records.get(old?.id ?? "");
     const answer = trace
       ? await readJson(queries, recordQuery(trace.table, trace.record.id))
-      : JSON.stringify(withoutMentions(old, person.mentions, concerns(traces, stored.subject)));
+      : JSON.stringify(withoutMentions(old, person.mentions, concerns(traces, old?.entity_id)));
     // Those who share a number with the person keep it, in their answers too.
     const anothers =
       !trace && person.others.some(({ record }) => stored.answer.includes(record.id));

@@ -28,7 +28,7 @@ export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
       </WithSpaces>
       {leadSections.map(({ name, fields }) => {
         const [first, ...rest] = fields
-          .filter((field) => lead[field] !== null)
+          .filter((field) => lead[field])
           .map((field) => valueText(field, lead[field]));
         return (
           <Fact key={name} label={t(`lead.sections.${name}`)}>
