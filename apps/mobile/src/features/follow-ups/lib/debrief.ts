@@ -104,11 +104,16 @@ export async function saveDebrief(
 
   if (!planned.some((each) => each.outcome && each.next_at === startedAt)) {
     if (plan.due) await writes.edit(followUps, plan.due, done);
-    else await createFollowUp(workspace, { ...parentLink(parent), ...done, id: ids.done });
+    else
+      await createFollowUp(
+        workspace,
+        { ...parentLink(parent), ...done, id: ids.done },
+        debrief.name,
+      );
   }
   const lead = records.lookup(leads, parent.id);
   if (lead?.status === "new") await writes.edit(leads, lead, { status: "contacted" });
   return next
-    ? (records.lookup(followUps, ids.next) ?? createFollowUp(workspace, next))
+    ? (records.lookup(followUps, ids.next) ?? createFollowUp(workspace, next, debrief.name))
     : undefined;
 }

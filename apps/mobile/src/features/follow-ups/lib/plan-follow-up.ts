@@ -40,7 +40,18 @@ export function followUpsOf(records: Records, parent: Parent): FollowUp[] {
   return inOrder(followUps, own);
 }
 
-export function createFollowUp({ writes, records }: Workspace, values: Values): Promise<FollowUp> {
-  const parentHasOne = parentsIn(values).some((parent) => followUpsOf(records, parent).length > 0);
-  return writes.create(followUps, values, { kind: followUpKind(parentHasOne) });
+/** For a parent that is not on the device, the labels come from another of its follow-ups, or else from `name`. */
+export function createFollowUp(
+  { writes, records }: Workspace,
+  values: Values,
+  name = "",
+): Promise<FollowUp> {
+  const [other] = parentsIn(values).flatMap((parent) => followUpsOf(records, parent));
+  return writes.create(followUps, values, {
+    kind: followUpKind(other !== undefined),
+    parent_name: other?.parent_name ?? name,
+    parent_detail: other?.parent_detail ?? null,
+    parent_phone: other?.parent_phone ?? null,
+    parent_archived: other?.parent_archived ?? false,
+  });
 }

@@ -1,12 +1,12 @@
-import type { Alerts, AlertTarget } from "./alerts-type";
+import type { Alerts, AlertTarget, Reminder } from "./alerts-type";
 
 const listeners = new Set<(target: AlertTarget) => void>();
 const shown = new Set<Notification>();
-const timers: ReturnType<typeof setTimeout>[] = [];
-const stopTimers = (): void => timers.splice(0).forEach(clearTimeout);
+let waiting: Reminder[] = [];
+let ticker: ReturnType<typeof setInterval> | undefined;
 
-/** A longer timeout would fire at once. Reminders are scheduled again each day. */
-const LONGEST_WAIT_MS = 2 ** 31 - 1;
+/** The clock is read again and again, since one long timeout stands still while a laptop sleeps. */
+const TICK_MS = 5000;
 
 // Safari on an iPhone has no notifications for a page.
 const supported = "Notification" in window;
@@ -33,12 +33,16 @@ export const alerts: Alerts = {
   },
 
   async schedule(reminders, ring) {
-    stopTimers();
-    for (const at of new Set(reminders.map((reminder) => reminder.at))) {
-      const wait = Date.parse(at) - Date.now();
-      const due = reminders.filter((reminder) => reminder.at === at);
-      if (wait <= LONGEST_WAIT_MS) timers.push(setTimeout(() => ring?.(due), wait));
+    function ringDue(): void {
+      const due = waiting.filter(({ at }) => Date.parse(at) <= Date.now());
+      waiting = waiting.filter((reminder) => !due.includes(reminder));
+      if (due.length > 0) ring?.(due);
     }
+    // The new list has only what lies ahead.
+    ringDue();
+    waiting = reminders;
+    clearInterval(ticker);
+    ticker = setInterval(ringDue, TICK_MS);
   },
 
   onOpen(listener) {
@@ -47,7 +51,8 @@ export const alerts: Alerts = {
   },
 
   async clear() {
-    stopTimers();
+    clearInterval(ticker);
+    waiting = [];
     shown.forEach((alert) => alert.close());
   },
 };
