@@ -8,6 +8,7 @@ import { FormCount } from "@/shared/components/form/form-number";
 import type { RecordForm } from "@/shared/components/form/use-record-form";
 
 import { FreeSpaces } from "./free-spaces";
+import { WithSpaces } from "./with-spaces";
 
 type Enquiry = BaseFields & Pick<LeadFields, "event_date" | "guests" | "guest_rooms">;
 
@@ -25,7 +26,9 @@ export function EnquiryFields<Fields extends Enquiry>(props: {
         <FormCount form={form} name="guests" />
         <FormCount form={form} name="guest_rooms" />
       </FieldPair>
-      {day && <FreeSpaces day={day} guests={headCount.safeParse(guests).data ?? null} />}
+      <WithSpaces>
+        {day && <FreeSpaces day={day} guests={headCount.safeParse(guests).data ?? null} />}
+      </WithSpaces>
     </>
   );
 }

@@ -2,7 +2,6 @@ import { type Lead, leads } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { AssigneeSheet } from "@/shared/components/records/assignee-sheet";
 import { ColleagueName } from "@/shared/components/records/colleague";
 import { FieldFacts } from "@/shared/components/records/field-facts";
@@ -23,9 +22,7 @@ export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
 
   return (
     <View>
-      <WithSpaces>
-        <FieldFacts kind={leads} record={lead} fields={enquiryNames} />
-      </WithSpaces>
+      <FieldFacts kind={leads} record={lead} fields={enquiryNames} />
       {leadSections.map(({ name, fields }) => {
         const [first, ...rest] = fields
           .filter((field) => lead[field])
@@ -43,11 +40,7 @@ export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
           </Fact>
         );
       })}
-      {lead.lost_reason && (
-        <Fact label={t("lead.fields.lost_reason")}>
-          {valueText("lost_reason", lead.lost_reason)}
-        </Fact>
-      )}
+      <FieldFacts kind={leads} record={lead} fields={["lost_reason"]} />
       {lead.notes && <Fact label={t("lead.fields.notes")}>{lead.notes}</Fact>}
       <Fact label={t("lead.fields.assigned_to")} onPress={sheet.show}>
         {lead.assigned_to ? (

@@ -2,8 +2,6 @@ import { type LeadFields, leadRatings, leadSources, leadStatuses } from "@placec
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 
-import { EnquiryFields } from "@/features/diary/components/enquiry-fields";
-import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { FormAssignee } from "@/shared/components/form/form-assignee";
 import { FormChips } from "@/shared/components/form/form-chips";
 import { FormLostReason } from "@/shared/components/form/form-lost-reason";
@@ -14,6 +12,7 @@ import { useIdentity } from "@/shared/lib/session/use-session";
 
 import { ratingLooks } from "../lib/lead-looks";
 import type { LeadSection } from "../lib/lead-sections";
+import { LeadEnquiry } from "./lead-enquiry";
 import { PasteEnquiry } from "./paste-enquiry";
 
 /** A lead becomes converted by being converted, not by saying so. */
@@ -39,9 +38,7 @@ export function LeadStepFields({
           <PhoneMatches form={form} name="phone" />
           <FormText form={form} name="email" as="email" next="designation" />
           <FormText form={form} name="designation" />
-          <WithSpaces>
-            <EnquiryFields form={form} />
-          </WithSpaces>
+          <LeadEnquiry form={form} />
         </>
       );
     case "company":

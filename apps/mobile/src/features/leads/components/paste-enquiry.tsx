@@ -25,7 +25,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { fieldLabel } from "@/shared/lib/i18n/record-words";
 import { useIdentity } from "@/shared/lib/session/use-session";
 
-/** These stand on later steps, so their values are shown here for checking. */
+/** These stand further on in the form, so their values are shown here for checking. */
 const OUT_OF_SIGHT = ["category", "event_date", "guests"] as const;
 
 function Outcome({ filled }: { filled: Partial<EnquiryReading> }): ReactNode {
