@@ -11,8 +11,16 @@ export type Place = Pick<Booking, "space_id" | "starts_at" | "ends_at">;
 
 const MINUTE_MS = 60_000;
 
-export function spanOf({ starts_at, ends_at }: Omit<Place, "space_id">): Span {
-  return { from: Date.parse(starts_at), to: Date.parse(ends_at) };
+// A month's grid asks for every booking's span on each of its days, and records are never mutated.
+const spans = new WeakMap<object, Span>();
+
+export function spanOf(place: Omit<Place, "space_id">): Span {
+  let span = spans.get(place);
+  if (!span) {
+    span = { from: Date.parse(place.starts_at), to: Date.parse(place.ends_at) };
+    spans.set(place, span);
+  }
+  return span;
 }
 
 export function spansOverlap(a: Span, b: Span): boolean {
