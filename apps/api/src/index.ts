@@ -10,6 +10,7 @@ export {
   revokeInvitation,
 } from "./modules/invitations/invitations.service";
 export { commandLine } from "./modules/log/log.queries";
+export { saveChecklistItem } from "./modules/events/checklists.service";
 export { deliverMail } from "./modules/mail/mail.service";
 export type { Mail, Mailer } from "./modules/mail/mailer";
 export { mailUnreadEntries } from "./modules/mail/unread-mail.service";

@@ -1,7 +1,17 @@
-import { Building2, DoorOpen, Download, Eraser, ScrollText, Upload, Users } from "lucide-static";
+import {
+  Building2,
+  DoorOpen,
+  Download,
+  ListChecks,
+  Eraser,
+  ScrollText,
+  Upload,
+  Users,
+} from "lucide-static";
 
 import type { Section } from "./frame/context";
 import { erasePages } from "./pages/erase/erase.pages";
+import { checklistPages } from "./pages/checklists.pages";
 import { exportPages } from "./pages/export.pages";
 import { importPages } from "./pages/import/import.pages";
 import { logPages } from "./pages/log.pages";
@@ -14,6 +24,13 @@ export const sections: [Section, ...Section[]] = [
   { path: "people", label: "People", icon: Users, pages: peoplePages },
   { path: "organization", label: "Organization", icon: Building2, pages: organizationPages },
   { path: "spaces", label: "Spaces", icon: DoorOpen, pages: spacePages },
+  {
+    path: "checklists",
+    label: "Checklists",
+    icon: ListChecks,
+    pages: checklistPages,
+    needsSpaces: true,
+  },
   { path: "import", label: "Import", icon: Upload, pages: importPages },
   { path: "export", label: "Export", icon: Download, pages: exportPages },
   { path: "erase", label: "Erase", icon: Eraser, pages: erasePages },

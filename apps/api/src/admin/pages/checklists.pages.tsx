@@ -9,6 +9,7 @@ import { listMembers } from "../../modules/members/members.queries";
 import { done } from "../frame/confirmation";
 import type { ConsoleContext, ConsoleEnv } from "../frame/context";
 import { type FormState, pathId, submit } from "../frame/forms";
+import { typedCount } from "../frame/typed-count";
 import {
   Actions,
   Badge,
@@ -135,9 +136,8 @@ export function checklistPages({ database }: Services): Hono<ConsoleEnv> {
   const save = (c: ConsoleContext, id?: string): Promise<Response> =>
     submit(
       c,
-      async ({ days_before = "", assignee_id = "", category = "", another, ...values }) => {
-        const days = days_before.trim() === "" ? null : Number(days_before);
-        const item = { ...values, category, assignee_id, days_before: days };
+      async ({ days_before, assignee_id = "", category = "", another, ...values }) => {
+        const item = { ...values, category, assignee_id, days_before: typedCount(days_before) };
         await saveChecklistItem(database, c.var.administrator, item, id);
         return done(
           c,

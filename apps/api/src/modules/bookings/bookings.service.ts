@@ -1,3 +1,4 @@
+import { followBooking } from "../events/events.service";
 import { bookingRows } from "./bookings.queries";
 import { place, tellTheQueue } from "./placing";
 
@@ -6,5 +7,6 @@ export const bookingTable: typeof bookingRows = {
   complete: place,
   async stored(write, booking, previous) {
     await tellTheQueue(write, booking, previous);
+    await followBooking(write, booking, previous);
   },
 };

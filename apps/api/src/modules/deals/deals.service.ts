@@ -2,6 +2,7 @@ import { clientsFromLead, type CreateBody, type Deal, dealFromLead } from "@plac
 
 import { accountTable, claimAccountName, contactTable } from "../accounts/accounts.queries";
 import { settleBookings } from "../bookings/deal-bookings";
+import { followDeal, withBookedDay } from "../events/events.service";
 import { leadTable } from "../leads/leads.service";
 import { change, create, hold } from "../records/records.service";
 import type { Write } from "../records/write";
@@ -10,8 +11,10 @@ import { dealRows } from "./deals.queries";
 
 export const dealTable: typeof dealRows = {
   ...dealRows,
+  complete: withBookedDay,
   async stored(write, deal, previous) {
     await settleBookings(write, deal, previous);
+    await followDeal(write, deal, previous);
   },
 };
 
