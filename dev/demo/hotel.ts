@@ -9,6 +9,7 @@ import { type Database, sql } from "@placecard/database";
 
 import { addDeals } from "./deals";
 import { addDiary } from "./diary";
+import { addEvents } from "./events";
 import { addLeads } from "./leads";
 import { DEMO_PASSWORD, type DemoLogin, demoLogins } from "./logins";
 import { portrait } from "./pictures";
@@ -46,6 +47,7 @@ export async function loadDemo(services: Services): Promise<string> {
   await addDeals(stage, cast, await addLeads(stage, cast));
   await addDiary(services.database, hotelId, stage, cast);
   await addTasks(stage, cast);
+  await addEvents(services.database, hotelId, stage, cast);
   await addTimelines(stage, cast);
   // Olga has none, to show the initials.
   for (const [index, { id }] of [cast.nadia, cast.tomas, cast.mei].entries()) {
