@@ -17,7 +17,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
 
 import { changeText } from "../lib/change-text";
-import { eventDayText, useHotelClock } from "../lib/event-times";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { confirmSeen, useNames } from "../lib/seeing";
 
 const MOST_FACES = 3;
@@ -47,7 +47,7 @@ export function ChangeNotice({ change, onOpen }: ChangeNoticeProps): ReactNode {
         ))}
         {onOpen && (
           <Text variant="note">
-            {dotted(change.deal_name, event_date && eventDayText(event_date, clock))}
+            {dotted(change.deal_name, event_date && clock.dateText(event_date))}
           </Text>
         )}
         <Text variant="note" tone="quiet">

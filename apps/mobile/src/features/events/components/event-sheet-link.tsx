@@ -1,8 +1,9 @@
-import { type Deal, eventChanges, spaces, type Task } from "@placecard/domain";
+import { type Deal, eventChanges, type Task } from "@placecard/domain";
 import ClipboardList from "lucide-react-native/icons/clipboard-list";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { IconWell } from "@/shared/components/ui/avatar";
 import { Fact } from "@/shared/components/ui/fact";
 import { Row } from "@/shared/components/ui/row";
@@ -11,7 +12,7 @@ import { useList } from "@/shared/lib/data/use-list";
 import { dotted } from "@/shared/lib/format/text";
 import { t } from "@/shared/lib/i18n/i18n";
 
-import { useHotelClock } from "../lib/event-times";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { openEventSheet } from "../lib/open-sheet";
 import { useNames } from "../lib/seeing";
 import { headlineOf } from "../lib/sheet-words";
@@ -45,8 +46,11 @@ function SheetRow({ deal }: { deal: Deal }): ReactNode {
 /** On a won deal, in a hotel that has spaces. */
 export function EventSheetLink({ deal }: { deal: Deal }): ReactNode {
   return (
-    useList(spaces, {}, { whole: true }).items.length > 0 &&
-    deal.stage === "won" && <SheetRow deal={deal} />
+    deal.stage === "won" && (
+      <WithSpaces>
+        <SheetRow deal={deal} />
+      </WithSpaces>
+    )
   );
 }
 

@@ -25,7 +25,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { fieldLabel } from "@/shared/lib/i18n/record-words";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 
-import { useHotelClock } from "../lib/event-times";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { reachOf, slotsOf } from "../lib/sheet-words";
 import type { EventSheet } from "../lib/use-event-sheet";
 

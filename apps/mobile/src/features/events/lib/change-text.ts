@@ -1,17 +1,14 @@
-import { type ChangeLine, dayIn } from "@placecard/domain";
+import { type ChangeLine, type Span, spanOf } from "@placecard/domain";
 
 import { t } from "@/shared/lib/i18n/i18n";
 import { choiceLabel } from "@/shared/lib/i18n/record-words";
 
 import { changedWords } from "./changed-words";
-import { endText, eventDayText, type HotelClock, hourText } from "./event-times";
+import type { HotelClock } from "@/shared/lib/format/use-hotel-clock";
 
-function timesOf(interval: string, clock: HotelClock): { day: string; hours: string } {
-  const [start = "", end = ""] = interval.split("/");
-  return {
-    day: eventDayText(dayIn(clock.timeZone, start), clock),
-    hours: `${hourText(start, clock)}–${endText(start, end, clock)}`,
-  };
+function readSpan(interval: string): Span {
+  const [starts_at = "", ends_at = ""] = interval.split("/");
+  return spanOf({ starts_at, ends_at });
 }
 
 /** The two sides of the arrow. One that is blank is empty. */
@@ -19,13 +16,9 @@ function sidesOf({ what, before, after }: ChangeLine, clock: HotelClock): string
   const sides: [string, string] = [before ?? "", after ?? ""];
   switch (what) {
     case "event_date":
-      return sides.map((day) => day && eventDayText(day, clock));
-    case "time": {
-      const times = sides.map((interval) => timesOf(interval, clock));
-      return times.map(({ day, hours }) =>
-        times[0]?.day === times[1]?.day ? hours : `${day} ${hours}`,
-      );
-    }
+      return sides.map((day) => day && clock.dateText(day));
+    case "time":
+      return sides.map((interval) => clock.spanText(readSpan(interval)));
     case "layout":
     case "status":
       return sides.map((value) => value && choiceLabel("booking", what, value));
@@ -44,10 +37,10 @@ export function changeText(line: ChangeLine, clock: HotelClock): string {
   if (what === "stage")
     return t(`event_change.stage.${after === "won" || after === "lost" ? after : "open"}`);
   if (what === "booking") {
-    const { day, hours } = timesOf(after ?? line.before ?? "", clock);
+    const times = clock.spanText(readSpan(after ?? line.before ?? ""));
     return t(after ? "event_change.added" : "event_change.cancelled", {
       part,
-      times: `${day} ${hours}`,
+      times,
     });
   }
   const [was, is] = sidesOf(line, clock).map((side) => side || t("event_change.none"));

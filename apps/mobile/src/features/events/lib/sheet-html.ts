@@ -1,5 +1,6 @@
 import { palettes } from "@placecard/brand";
-import { noteNames, type Organization } from "@placecard/domain";
+import { noteNames, type Organization, startOfDayIn } from "@placecard/domain";
+import { format } from "date-fns/format";
 import { htmlEscape as escaped } from "escape-goat";
 
 import { dotted } from "@/shared/lib/format/text";
@@ -7,7 +8,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { choiceLabel, fieldLabel } from "@/shared/lib/i18n/record-words";
 
 import { changeText } from "./change-text";
-import { dayAndHourText, eventDayText, type HotelClock } from "./event-times";
+import { hotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { headlineOf, reachOf, slotsOf } from "./sheet-words";
 import type { EventSheet } from "./use-event-sheet";
 
@@ -22,7 +23,7 @@ const STYLE = `
   table { width: 100%; border-collapse: collapse; }
   tr { border-bottom: 0.5pt solid ${rule}; break-inside: avoid; }
   th, td { padding: 4pt 0; text-align: left; vertical-align: baseline; white-space: pre-line; }
-  th { width: 24%; padding-right: 8pt; font-weight: 600; }
+  th { width: 36%; padding-right: 8pt; font-weight: 600; }
   td small { margin-left: 8pt; }`;
 
 type Line = [label: string, text: string, aside?: string];
@@ -39,8 +40,11 @@ function section(title: string, lines: Line[]): string {
 /** The event sheet for paper. All text goes through `escaped`. */
 export function sheetHtml(sheet: EventSheet, hotel: Organization): string {
   const { deal, contacts, checklist, changes } = sheet;
-  // Paper is kept, so its dates have their year.
-  const clock: HotelClock = { timeZone: hotel.time_zone, today: null };
+  // Paper is kept, so it has no today, and its dates have their year.
+  const clock = hotelClock(hotel.time_zone, "", (date) =>
+    format(startOfDayIn(date), "EEE d MMM yyyy"),
+  );
+  const momentText = (at: string): string => `${clock.dayText(at)} ${clock.timeText(at)}`;
   const { day, guests, rooms } = headlineOf(deal, clock);
   const stage = deal.stage !== "won" && choiceLabel("deal", "stage", deal.stage);
   // Not the time of printing, which would make a copy printed without signal look the newest.
@@ -53,7 +57,7 @@ export function sheetHtml(sheet: EventSheet, hotel: Organization): string {
     escaped`<p><small>${dotted(hotel.name, t("event.sheet"))}</small></p>
       <h1>${deal.name}</h1>
       <p><b>${dotted(stage, day, guests, rooms)}</b></p>
-      <p><small>${t("event.version", { moment: dayAndHourText(version, clock) })}</small></p>`,
+      <p><small>${t("event.version", { moment: momentText(version) })}</small></p>`,
     section(t("event.contact"), [
       ...(deal.account_name ? [[t("account.one"), deal.account_name] satisfies Line] : []),
       ...contacts.map((each): Line => [each.full_name, reachOf(each), each.designation ?? ""]),
@@ -62,7 +66,7 @@ export function sheetHtml(sheet: EventSheet, hotel: Organization): string {
     section(
       t("event.schedule"),
       slotsOf(sheet, clock).map((slot) => [
-        `${slot.day || ""}\n${slot.from}–${slot.until}`.trim(),
+        slot.span,
         `${dotted(slot.title, !slot.confirmed && t("event.notConfirmed"))}\n${slot.details}`.trim(),
       ]),
     ),
@@ -73,7 +77,7 @@ export function sheetHtml(sheet: EventSheet, hotel: Organization): string {
     section(
       t("event.checklist"),
       checklist.map(({ status, title, due_date, assignee_names }) => [
-        eventDayText(due_date, clock),
+        clock.dateText(due_date),
         `${status === "closed" ? "☑" : "☐"} ${title}`,
         assignee_names.join(", "),
       ]),
@@ -81,7 +85,7 @@ export function sheetHtml(sheet: EventSheet, hotel: Organization): string {
     section(
       t("event.changes"),
       changes.map(({ created_at, lines, actor_name }) => [
-        dayAndHourText(created_at, clock),
+        momentText(created_at),
         lines.map((line) => changeText(line, clock)).join("\n"),
         actor_name,
       ]),

@@ -23,7 +23,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { ChangeNotice, Witnesses } from "../components/change-notice";
 import { PrintButtons } from "../components/print-buttons";
 import { Checklist, Contacts, Notes, Schedule } from "../components/sheet-sections";
-import { useHotelClock } from "../lib/event-times";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { headlineOf, spacesOf } from "../lib/sheet-words";
 import { type EventSheet, useEventSheet } from "../lib/use-event-sheet";
 

@@ -9,6 +9,7 @@ const DAY_MS = 24 * 60 * 60_000;
 export type HotelClock = {
   zone: string;
   today: string;
+  dateText(date: string): string;
   dayText(at: number | string): string;
   timeText(at: number | string): string;
   /** A full hour, short enough for a scale. `ending` makes midnight 24:00. */
@@ -20,16 +21,19 @@ export type HotelClock = {
 };
 
 /** Words instants as the hotel's clock shows them, wherever the device is. */
-export function useHotelClock(): HotelClock {
-  const zone = useIdentity().organization.time_zone;
-  const today = useHotelToday();
-  const day: HotelClock["dayText"] = (at) => calendarDayText(dayIn(zone, new Date(at)), today);
+export function hotelClock(
+  zone: string,
+  today: string,
+  dateText = (date: string): string => calendarDayText(date, today),
+): HotelClock {
+  const day: HotelClock["dayText"] = (at) => dateText(dayIn(zone, new Date(at)));
   const time: HotelClock["timeText"] = (at) => timeText(inZone(new Date(at), zone));
   const endTime = (at: number): string => time(at).replace(/^00:00$/, "24:00");
   const timesText = ({ from, to }: Span): string => `${time(from)}–${endTime(to)}`;
   return {
     zone,
     today,
+    dateText,
     dayText: day,
     timeText: time,
     hourText: (at, ending) => (ending ? endTime(at) : time(at)).replace(":00 ", " "),
@@ -39,4 +43,8 @@ export function useHotelClock(): HotelClock {
         ? `${day(from)} ${timesText({ from, to })}`
         : `${day(from)} ${time(from)} – ${day(to)} ${time(to)}`,
   };
+}
+
+export function useHotelClock(): HotelClock {
+  return hotelClock(useIdentity().organization.time_zone, useHotelToday());
 }
