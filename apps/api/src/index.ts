@@ -3,6 +3,7 @@ export { createLogger } from "./lib/logger";
 export { runCommand } from "./lib/run-command";
 export { openServices, type Services } from "./lib/services";
 export { loadEnvironment, readVariables, type Settings, settingSchemas } from "./lib/settings";
+export { saveChecklistItem } from "./modules/events/checklists.service";
 export {
   invite,
   issueResetLink,
@@ -10,7 +11,6 @@ export {
   revokeInvitation,
 } from "./modules/invitations/invitations.service";
 export { commandLine } from "./modules/log/log.queries";
-export { saveChecklistItem } from "./modules/events/checklists.service";
 export { deliverMail } from "./modules/mail/mail.service";
 export type { Mail, Mailer } from "./modules/mail/mailer";
 export { mailUnreadEntries } from "./modules/mail/unread-mail.service";

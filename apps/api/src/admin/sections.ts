@@ -2,16 +2,16 @@ import {
   Building2,
   DoorOpen,
   Download,
-  ListChecks,
   Eraser,
+  ListChecks,
   ScrollText,
   Upload,
   Users,
 } from "lucide-static";
 
 import type { Section } from "./frame/context";
-import { erasePages } from "./pages/erase/erase.pages";
 import { checklistPages } from "./pages/checklists.pages";
+import { erasePages } from "./pages/erase/erase.pages";
 import { exportPages } from "./pages/export.pages";
 import { importPages } from "./pages/import/import.pages";
 import { logPages } from "./pages/log.pages";

@@ -12,12 +12,12 @@ import { Text } from "@/shared/components/ui/text";
 import { Touchable } from "@/shared/components/ui/touchable";
 import { momentText } from "@/shared/lib/format/dates";
 import { dotted } from "@/shared/lib/format/text";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
 
 import { changeText } from "../lib/change-text";
-import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { confirmSeen, useNames } from "../lib/seeing";
 
 const MOST_FACES = 3;

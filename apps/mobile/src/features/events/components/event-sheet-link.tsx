@@ -10,9 +10,9 @@ import { Row } from "@/shared/components/ui/row";
 import { Stress } from "@/shared/components/ui/text";
 import { useList } from "@/shared/lib/data/use-list";
 import { dotted } from "@/shared/lib/format/text";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 
-import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { openEventSheet } from "../lib/open-sheet";
 import { useNames } from "../lib/seeing";
 import { headlineOf } from "../lib/sheet-words";

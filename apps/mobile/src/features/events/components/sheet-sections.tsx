@@ -20,12 +20,12 @@ import { Row } from "@/shared/components/ui/row";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Stress, Text } from "@/shared/components/ui/text";
 import { Touchable } from "@/shared/components/ui/touchable";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { useHotelToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { fieldLabel } from "@/shared/lib/i18n/record-words";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 
-import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { reachOf, slotsOf } from "../lib/sheet-words";
 import type { EventSheet } from "../lib/use-event-sheet";
 

@@ -1,10 +1,10 @@
 import { type ChangeLine, type Span, spanOf } from "@placecard/domain";
 
+import type { HotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 import { choiceLabel } from "@/shared/lib/i18n/record-words";
 
 import { changedWords } from "./changed-words";
-import type { HotelClock } from "@/shared/lib/format/use-hotel-clock";
 
 function readSpan(interval: string): Span {
   const [starts_at = "", ends_at = ""] = interval.split("/");

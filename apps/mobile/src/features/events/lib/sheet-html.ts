@@ -4,11 +4,11 @@ import { format } from "date-fns/format";
 import { htmlEscape as escaped } from "escape-goat";
 
 import { dotted } from "@/shared/lib/format/text";
+import { hotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 import { choiceLabel, fieldLabel } from "@/shared/lib/i18n/record-words";
 
 import { changeText } from "./change-text";
-import { hotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { headlineOf, reachOf, slotsOf } from "./sheet-words";
 import type { EventSheet } from "./use-event-sheet";
 

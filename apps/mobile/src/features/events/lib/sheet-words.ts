@@ -2,10 +2,10 @@ import { type Booking, dayIn, type Deal, formatPhone, spanOf, standingOf } from 
 import { differenceInHours } from "date-fns/differenceInHours";
 
 import { dotted } from "@/shared/lib/format/text";
+import type { HotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 import { choiceLabel } from "@/shared/lib/i18n/record-words";
 
-import type { HotelClock } from "@/shared/lib/format/use-hotel-clock";
 import type { EventContact, EventSheet } from "./use-event-sheet";
 
 // The screen and the paper say the same, in these words.

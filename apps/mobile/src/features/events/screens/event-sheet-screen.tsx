@@ -18,12 +18,12 @@ import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Skeleton } from "@/shared/components/ui/skeleton";
 import { Strip } from "@/shared/components/ui/strip";
 import { useRecord } from "@/shared/lib/data/use-record";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { ChangeNotice, Witnesses } from "../components/change-notice";
 import { PrintButtons } from "../components/print-buttons";
 import { Checklist, Contacts, Notes, Schedule } from "../components/sheet-sections";
-import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { headlineOf, spacesOf } from "../lib/sheet-words";
 import { type EventSheet, useEventSheet } from "../lib/use-event-sheet";
 
