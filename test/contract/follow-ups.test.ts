@@ -147,6 +147,18 @@ describeContract("follow-ups", (backend) => {
     expect(await mei.list("/follow-ups", { account_id: account.id })).toHaveLength(2);
   });
 
+  test("a result makes a new lead contacted, leaves a later status alone, and goes on reopening", async () => {
+    const result = { status: "done", outcome: "spoke" };
+    const done = (await editing(await plan(), result)).body;
+    const contacted = await mei.read(`/leads/${lead.id}`);
+    expect(contacted.status).toBe("contacted");
+
+    await mei.edit("/leads", contacted, { status: "qualified" });
+    await plan(result);
+    expect((await mei.read(`/leads/${lead.id}`)).status).toBe("qualified");
+    expect((await editing(done, { status: "pending" })).body.outcome).toBeNull();
+  });
+
   test("lists show what is still to do first, soonest first, then the rest, latest first", async () => {
     await plan({ notes: "long done", status: "done", next_at: inHours(-90) });
     await plan({ notes: "later", next_at: inHours(50) });

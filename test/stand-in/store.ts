@@ -4,6 +4,7 @@ import {
   alreadyExists,
   attachments,
   type BaseRecord,
+  contactedLeadId,
   type CreateBody,
   createRecord,
   differences,
@@ -14,6 +15,7 @@ import {
   followUps,
   inOrder,
   kinds,
+  leads,
   type ListedKind,
   type Lookup,
   newAssignees,
@@ -187,6 +189,10 @@ export class Store {
       after: record.updated_at,
     });
     const shown = this.shown(kind, record);
+    if (kind.entity === "follow_up") {
+      const lead = this.lookup(leads, contactedLeadId(record, previous));
+      if (lead?.status === "new") this.change(write, leads, lead, { status: "contacted" });
+    }
     this.feed.notify(write, kind, shown, previous);
     return shown;
   }

@@ -98,6 +98,13 @@ function doneAt(followUp: FollowUp, previous: FollowUp | null, savedAt: string):
   return backdated ? followUp.next_at : (previous?.done_at ?? savedAt);
 }
 
+type Result = Pick<FollowUp, "lead_id" | "outcome">;
+
+/** The lead that this write records a talk with. If it is new, it becomes contacted in the same write. */
+export function contactedLeadId(followUp: Result, previous: Result | null): string | null {
+  return followUp.outcome && !previous?.outcome ? followUp.lead_id : null;
+}
+
 type Draft = Partial<FollowUpFields>;
 
 /** Judged only when the plan changes, so that an overdue follow-up's notes can still be edited. */

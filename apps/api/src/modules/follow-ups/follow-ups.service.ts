@@ -1,9 +1,9 @@
-import { followUpKind, type Parent, parentOf } from "@placecard/domain";
+import { contactedLeadId, followUpKind, type Parent, parentOf } from "@placecard/domain";
 
 import { accountTable } from "../accounts/accounts.queries";
 import { dealRows } from "../deals/deals.queries";
 import { leadTable } from "../leads/leads.service";
-import { hold } from "../records/records.service";
+import { change, hold } from "../records/records.service";
 import type { Table } from "../records/table";
 import { followUpRows, hasFollowUp } from "./follow-ups.queries";
 
@@ -24,5 +24,10 @@ export const followUpTable: typeof followUpRows = {
       ...followUp,
       kind: followUpKind(await hasFollowUp(write.queries, parent)),
     };
+  },
+  async stored(write, followUp, previous) {
+    const leadId = contactedLeadId(followUp, previous);
+    const lead = leadId ? await hold(write, leadTable, leadId) : null;
+    if (lead?.status === "new") await change(write, leadTable, lead, { status: "contacted" });
   },
 };

@@ -1,4 +1,4 @@
-import { type FieldProblems, followUps, leads, outcomes, parentLink } from "@placecard/domain";
+import { type FieldProblems, followUps, outcomes, parentLink } from "@placecard/domain";
 import Calendar from "lucide-react-native/icons/calendar";
 import PhoneCall from "lucide-react-native/icons/phone-call";
 import PhoneForwarded from "lucide-react-native/icons/phone-forwarded";
@@ -11,7 +11,6 @@ import { Field } from "@/shared/components/ui/field";
 import { Text } from "@/shared/components/ui/text";
 import { TextField } from "@/shared/components/ui/text-field";
 import { useList } from "@/shared/lib/data/use-list";
-import { useRecord } from "@/shared/lib/data/use-record";
 import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { choicesOf, problemText } from "@/shared/lib/i18n/record-words";
@@ -37,8 +36,6 @@ type DebriefFieldsProps = {
 export function DebriefFields({ debrief, problems = {}, onChange }: DebriefFieldsProps): ReactNode {
   const today = useToday();
   const link = parentLink(debrief.parent);
-  // Save goes by the lead's status, so its latest is fetched while the user answers.
-  useRecord(leads, link.lead_id ?? null);
   const plan = planOf(debrief, useList(followUps, link).items, useIdentity().profile.id);
   const next = nextChoice(debrief, plan);
   const errorOf = (field: string): string | undefined =>

@@ -3,7 +3,6 @@ import {
   followUps,
   invalid,
   isToDo,
-  leads,
   type Outcome,
   parentLink,
   type Values,
@@ -70,10 +69,7 @@ export function nextChoice(
   return next ?? (ahead || outcome === "not_interested" ? "none" : "tomorrow");
 }
 
-/**
- * Closes the due follow-up or logs a done one, moves a new lead on, and gives the next follow-up.
- * Each is an ordinary write, so that a colleague's edit of the lead cannot hold up the note.
- */
+/** Closes the due follow-up or logs a done one, and gives the next one if it planned any. */
 export async function saveDebrief(
   workspace: Workspace,
   debrief: Debrief,
@@ -111,8 +107,6 @@ export async function saveDebrief(
         debrief.name,
       );
   }
-  const lead = records.lookup(leads, parent.id);
-  if (lead?.status === "new") await writes.edit(leads, lead, { status: "contacted" });
   return next
     ? (records.lookup(followUps, ids.next) ?? createFollowUp(workspace, next, debrief.name))
     : undefined;

@@ -1,7 +1,10 @@
 import {
   type BaseRecord,
+  contactedLeadId,
   differences,
   type Entity,
+  type FollowUp,
+  leads,
   type Lookup,
   type RecordKind,
   recordKinds,
@@ -37,6 +40,16 @@ function effectsOnLinked(records: Records, entity: Entity, record: TrackedRecord
   });
 }
 
+/** The server moves the lead on, also one that is not on the device. */
+function effectsOnLead(records: Records, { entity, before, patch }: Effect): Effect[] {
+  if (entity !== "follow_up") return [];
+  const leadId = contactedLeadId({ ...before, ...patch } as FollowUp, before as FollowUp | null);
+  const lead = records.lookup(leads, leadId);
+  return lead?.status === "new"
+    ? [{ entity: "lead", id: lead.id, before: lead, patch: { status: "contacted" } }]
+    : [];
+}
+
 export type RecordChange<R extends TrackedRecord> = {
   kind: RecordKind<R>;
   before: R | null;
@@ -70,6 +83,10 @@ export function entryFor<R extends TrackedRecord>(
     needs: Object.keys(kind.links ?? {}).flatMap(
       (field) => (effect.patch[field] as string | null) ?? [],
     ),
-    effects: [effect, ...(before ? effectsOnLinked(records, kind.entity, after) : [])],
+    effects: [
+      effect,
+      ...effectsOnLead(records, effect),
+      ...(before ? effectsOnLinked(records, kind.entity, after) : []),
+    ],
   };
 }
