@@ -148,7 +148,7 @@ test("nothing of an erased person is left anywhere, and the figures stay", async
   const details =
     /\bzo[eë]\b|\bzoë|\bzed\b|maidenhair|quillfeather|81234.?5000[12]|zq@|falconer|tallow|sesame|kestrel|73\.3441|96\.2386/i;
   const planted =
-    "accounts attachments comments contacts deals follow_ups history idempotency_keys " +
+    "accounts attachments comments contacts deals event_changes follow_ups history idempotency_keys " +
     "import_batches imports leads log_lines notifications tasks files";
   const places = (await placesOf(details)).map(([place]) => place);
   expect(planted.split(" ").filter((place) => !places.includes(place))).toEqual([]);
