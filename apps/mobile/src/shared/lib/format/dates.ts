@@ -45,5 +45,3 @@ export function dayBounds(day: Date): DayBounds {
 export function calendarDayText(day: string, today: string): string {
   return dayText(startOfDayIn(day), startOfDayIn(today));
 }
-
-export { daysBetween } from "@placecard/domain";
