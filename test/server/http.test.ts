@@ -34,6 +34,20 @@ test("health answers without a token, and no answer may be cached", async () => 
   expect((await mei.get("/leads")).headers["cache-control"]).toBe("no-store");
 });
 
+test.each([
+  ["gzip, br", "gzip"],
+  ["gzip;q=0", null],
+  ["identity", null],
+])("a long answer to Accept-Encoding: %s has the encoding %s", async (accepted, encoding) => {
+  const lead = await mei.create("/leads", aLead({ notes: "Inés 山 ".repeat(500).trim() }));
+  const response = await fetch(`${server.origin}/api/leads/${lead.id}`, {
+    headers: { authorization: `Bearer ${mei.session.access_token}`, "accept-encoding": accepted },
+  });
+
+  expect(response.headers.get("content-encoding")).toBe(encoding);
+  expect(await response.json()).toEqual(lead);
+});
+
 test("the OpenAPI document describes every route", async () => {
   const { paths, components } = (await server.send({ method: "GET", url: "/openapi.json" })).body;
 

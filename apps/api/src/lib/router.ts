@@ -11,11 +11,11 @@ import {
   TOUCHED_HEADER,
 } from "@placecard/domain";
 import type { Context, Handler } from "hono";
-import type { ContentfulStatusCode } from "hono/utils/http-status";
 
 import { type SessionEnv, signedInOnly } from "../middleware/signed-in";
 import type { AccessTokens } from "../modules/auth/access-tokens";
 import { performWrite, type Write } from "../modules/records/write";
+import { jsonAnswer } from "./json-answer";
 import { jsonBody } from "./json-body";
 import { describeEndpoint } from "./openapi";
 import type { Services } from "./services";
@@ -48,11 +48,6 @@ export type Router = {
 
 const idempotencyKey = requiredText(limits.shortText).optional();
 
-function jsonText(c: Context, text: string, status: number): Response {
-  if (status === 204) return c.body(null, 204);
-  return c.body(text, status as ContentfulStatusCode, { "content-type": "application/json" });
-}
-
 export function createRouter(
   api: OpenAPIHono<SessionEnv>,
   { database, clock }: Services,
@@ -76,14 +71,14 @@ export function createRouter(
     const request = { key, now: clock().toISOString(), savedAt, status: route.status ?? 200 };
     const outcome = await performWrite(c.var.database, request, change);
     c.header(TOUCHED_HEADER, outcome.touched);
-    return jsonText(c, outcome.answer, outcome.status);
+    return jsonAnswer(c, outcome.answer, outcome.status);
   };
 
   return {
     handle,
     perform,
     read: (route, answer) =>
-      handle(route, async (c, input) => jsonText(c, await answer(c.var.database, input), 200)),
+      handle(route, async (c, input) => jsonAnswer(c, await answer(c.var.database, input), 200)),
     write: (route, change) =>
       handle(route, (c, input) => {
         const savedAt = (input.body as { saved_at?: string } | undefined)?.saved_at;
