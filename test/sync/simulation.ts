@@ -81,7 +81,8 @@ export async function simulate(
       own.ended = new Promise((resolve) => {
         own.end = () => {
           [own.over, stats.kills] = [true, stats.kills + 1];
-          phone.session.stop();
+          // At an app's very first step, `start` has yet to hand its session to the phone.
+          queueMicrotask(() => phone.session.stop());
           resolve(null);
         };
       });
