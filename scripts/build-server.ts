@@ -9,6 +9,7 @@ export async function buildServer(folder: string): Promise<void> {
     entryPoints: ["apps/api/src/main.ts"],
     outdir: `${folder}/server`,
     bundle: true,
+    splitting: true,
     platform: "node",
     target: "node20",
     format: "esm",

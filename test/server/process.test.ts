@@ -18,13 +18,16 @@ const WAIT = { timeout: 60_000, interval: 10 };
 
 let scratch, database, link, server, port: number, origin: string, hotelId: string, mei: Person;
 
-async function start() {
-  server = await runSourceServer({
+const run = () =>
+  runSourceServer({
     DATABASE_URL: link.url,
     PORT: String(port),
     HOST: "127.0.0.1",
     TRUST_PROXY: "true",
   });
+
+async function start() {
+  server = await run();
 }
 
 beforeAll(async () => {
@@ -63,7 +66,8 @@ test("SIGTERM lets a long poll and an upload finish, and the process exits with 
   // Had these waited for the server's deadline, it would have cut the upload too.
   expect(await poll).toEqual(news);
   await unusedClosed;
-  await expect(mei.get("/health")).rejects.toThrow();
+  // The port closes once the last worker has heard.
+  await vi.waitFor(() => expect(mei.get("/health")).rejects.toThrow(), WAIT);
   sending.end(`the rest${FILE_END}`);
 
   expect(await answer).toMatchObject({ status: 201, body: { size_bytes: 17 } });
@@ -73,6 +77,23 @@ test("SIGTERM lets a long poll and an upload finish, and the process exits with 
 test("SIGTERM ends the process while PostgreSQL is silent", async () => {
   link.silence();
   expect(await server.stop("SIGTERM").finally(link.mend)).toBe(0);
+});
+
+test("a taken port is reported once, and a killed server leaves no worker behind", async () => {
+  const { message } = await run().catch((error) => error);
+  expect(message.match(/Port \d+ is taken/g)).toHaveLength(1);
+
+  const held = dial(port, "127.0.0.1");
+  held.write("GET /api/health HTTP/1.1\r\nHost: localhost\r\n\r\n");
+  await once(held, "data");
+  // This waits for the end of the server's output, which a living worker would hold open.
+  await server.stop("SIGKILL");
+  await vi.waitFor(() => expect(held.closed).toBe(true), WAIT);
+});
+
+test("a worker that dies ends the server with 1, for its supervisor to restart", async () => {
+  process.kill(await vi.waitUntil(server.workerPid, WAIT), "SIGKILL");
+  expect(await server.exitCode()).toBe(1);
 });
 
 test(

@@ -23,6 +23,8 @@ export function printed(child, text: string) {
 async function runServer(nodeArguments: string[], settings: Record<string, string>) {
   const env = {
     AUTH_SECRET,
+    WORKERS: "2",
+    DATABASE_CONNECTIONS: "16",
     PUBLIC_URL: "https://crm.example.com",
     FILES_DIR: filesOf(settings.DATABASE_URL),
     ...settings,
@@ -34,11 +36,17 @@ async function runServer(nodeArguments: string[], settings: Record<string, strin
     reject: false,
   });
   await printed(child, "Placecard is serving");
+  let workerPid: number | undefined;
+  child.all.on("data", (lines) => (workerPid ||= Number(/"pid":(\d+).*"route"/.exec(lines)?.[1])));
+  const exitCode = async () => (await child).exitCode;
   return {
     pid: child.pid,
-    async stop(signal: NodeJS.Signals = "SIGTERM") {
+    /** That of the first process to log a request. */
+    workerPid: () => workerPid,
+    exitCode,
+    stop(signal: NodeJS.Signals = "SIGTERM") {
       child.kill(signal);
-      return (await child).exitCode;
+      return exitCode();
     },
   };
 }

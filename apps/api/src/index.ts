@@ -3,6 +3,7 @@ export { createLogger } from "./lib/logger";
 export { runCommand } from "./lib/run-command";
 export { openServices, type Services } from "./lib/services";
 export { loadEnvironment, readVariables, type Settings, settingSchemas } from "./lib/settings";
+export { stopSignal } from "./lib/stop-signal";
 export { saveChecklistItem } from "./modules/events/checklists.service";
 export {
   invite,
@@ -23,4 +24,4 @@ export {
 } from "./modules/people/people.service";
 export { setTeamPhoto } from "./modules/people/team-photos";
 export { saveSpace } from "./modules/spaces/spaces.service";
-export { type RunningServer, startServer, stopSignal } from "./server";
+export { type RunningServer, startServer } from "./server";

@@ -1,22 +1,26 @@
-import { fileURLToPath } from "node:url";
+import cluster from "node:cluster";
 
-import { createApp } from "./app";
+import { reportToPrimary, startWorkers } from "./cluster";
 import { createLogger } from "./lib/logger";
 import { runCommand } from "./lib/run-command";
-import { openServices } from "./lib/services";
-import { loadEnvironment, readSettings } from "./lib/settings";
-import { webAppRoutes } from "./routes/web-app.routes";
-import { startServer, stopSignal } from "./server";
+import { loadEnvironment, readSettings, type Settings } from "./lib/settings";
+import { stopSignal } from "./lib/stop-signal";
+import type { RunningServer } from "./server";
 
-/** Where the build puts the web app, seen from this file's bundle. */
-const webRoot = fileURLToPath(new URL("../web", import.meta.url));
+/** Loaded only where it is needed, which keeps the primary process small. */
+async function serveHere(settings: Settings): Promise<RunningServer> {
+  return (await import("./serve")).serve(settings);
+}
 
 await runCommand(async () => {
   const settings = readSettings(loadEnvironment());
-  const services = await openServices(settings, createLogger("info"));
-  const server = await startServer(createApp(services).route("/", webAppRoutes(webRoot)), services);
-  services.logger.info({ port: server.port }, `Placecard is serving ${settings.publicUrl}`);
+  if (cluster.isWorker) return reportToPrimary(await serveHere(settings));
 
-  await stopSignal();
+  const server = await (settings.workers > 1
+    ? startWorkers(settings.workers)
+    : serveHere(settings));
+  const stopped = stopSignal();
+  createLogger("info").info({ port: server.port }, `Placecard is serving ${settings.publicUrl}`);
+  await stopped;
   await server.stop();
 });

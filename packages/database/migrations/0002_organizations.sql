@@ -122,3 +122,12 @@ create table idempotency_keys (
 );
 create index on idempotency_keys using brin (created_at);
 call isolate_by_organization('idempotency_keys');
+
+-- Holds a key until the transaction ends, and gives its first outcome if it has one. The lock makes
+-- a twin that arrives at once wait, and the next statement then sees the other's answer.
+create function claim_key(claimed text) returns setof idempotency_keys
+language plpgsql volatile strict rows 1 as $$
+begin
+  perform pg_advisory_xact_lock(hashtextextended(current_user_id() || claimed, 0));
+  return query select * from idempotency_keys where user_id = current_user_id() and key = claimed;
+end $$;

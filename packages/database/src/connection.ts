@@ -18,6 +18,7 @@ function nameOf(text: string): string {
 
 export function queriesOn(connection: pg.Pool | pg.PoolClient): Queries {
   async function rows<Row extends object>({ text, values }: Sql): Promise<Row[]> {
+    if (!(connection instanceof pg.Pool)) gatherWrites(connection);
     return (await connection.query<Row>({ name: nameOf(text), text, values })).rows;
   }
   return {
@@ -86,6 +87,13 @@ export function openPool({ url, size, role, onError }: PoolOptions): pg.Pool {
   return pool;
 }
 
+/** Makes one packet of the statements that are sent in one turn. */
+function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
+  if (stream.writableCorked) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
 /**
  * Runs `work` in a transaction. The connection is pipelined, so `begin` travels with the first
  * statements. `work` may call `commit` without waiting for its last ones, to save a round trip.
@@ -99,6 +107,7 @@ export async function transaction<T>(
   const commit = (): Promise<unknown> => (committing ??= client.query("commit"));
   let broken = false;
   try {
+    gatherWrites(client);
     const [, result] = await Promise.all([client.query("begin"), work(queriesOn(client), commit)]);
     await commit();
     return result;

@@ -1,16 +1,9 @@
-import { type Caller, unauthenticated } from "@placecard/domain";
 import type pg from "pg";
-import sql, { type Sql } from "sql-template-tag";
+import sql from "sql-template-tag";
 
 import { openPool, type Queries, queriesOn, transaction } from "./connection";
 import { prepareDatabase } from "./prepare";
-
-/** The database as one signed-in user sees it. Each call first checks that the session still holds. */
-export type UserDatabase = {
-  /** One statement, in one round trip. */
-  first<Row extends object>(statement: Sql): Promise<Row | undefined>;
-  transaction<T>(work: (queries: Queries, caller: Caller) => Promise<T>): Promise<T>;
-};
+import { type UserDatabase, userDatabase } from "./user-database";
 
 export type Database = {
   forSession(sessionId: string): UserDatabase;
@@ -26,45 +19,28 @@ export type Database = {
 
 export type DatabaseOptions = {
   url: string;
+  /** The most that the process may hold, with the one that listens for signals. */
+  connections?: number;
   /** Hears of idle connections that broke. The pools replace them by themselves. */
   onError(error: Error): void;
 };
 
-const TENANT_CONNECTIONS = 8;
-const SYSTEM_CONNECTIONS = 3;
-
-async function enterSession(queries: Queries, sessionId: string): Promise<Caller> {
-  const row = await queries.first<{ caller: Caller | null }>(
-    sql`select enter_session(${sessionId}) as caller`,
-  );
-  if (!row?.caller) throw unauthenticated();
-  return row.caller;
-}
+/** Leaves five for requests, of which imports may hold two. */
+export const LEAST_CONNECTIONS = 8;
 
 /** Migrates the database and opens its pools. */
-export async function openDatabase({ url, onError }: DatabaseOptions): Promise<Database> {
+export async function openDatabase({
+  url,
+  connections = 12,
+  onError,
+}: DatabaseOptions): Promise<Database> {
   const role = await prepareDatabase(url);
-  const tenants = openPool({ url, size: TENANT_CONNECTIONS, role, onError });
-  const system = openPool({ url, size: SYSTEM_CONNECTIONS, onError });
+  const forSystem = Math.floor(connections / 4);
+  const tenants = openPool({ url, size: connections - forSystem - 1, role, onError });
+  const system = openPool({ url, size: forSystem, onError });
 
   return {
-    forSession: (sessionId) => ({
-      first: <Row extends object>(statement: Sql) =>
-        transaction(tenants, async (queries, commit) => {
-          // Sent without waiting for the session check: should that fail, no organization is set
-          // and the statement sees no row.
-          const [, row] = await Promise.all([
-            enterSession(queries, sessionId),
-            queries.first<Row>(statement),
-            commit(),
-          ]);
-          return row;
-        }),
-      transaction: (work) =>
-        transaction(tenants, async (queries) =>
-          work(queries, await enterSession(queries, sessionId)),
-        ),
-    }),
+    forSession: (sessionId) => userDatabase(tenants, sessionId),
     inOrganization: (orgId, work) =>
       transaction(tenants, async (queries) => {
         await queries.rows(sql`select set_config('placecard.org_id', ${orgId}, true)`);

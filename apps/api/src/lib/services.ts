@@ -23,6 +23,7 @@ export async function openServices(settings: Settings, logger: Logger): Promise<
   const files = await openFileStore(settings.filesDir);
   const database = await openDatabase({
     url: settings.databaseUrl,
+    connections: settings.databaseConnections,
     onError: (err) => logger.warn({ err }, "lost an idle database connection"),
   });
   const signals = listenForSignals(settings.databaseUrl, (err) =>

@@ -1,7 +1,8 @@
 import { readFileSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { createSecureContext } from "node:tls";
 
-import { SetupError } from "@placecard/database";
+import { LEAST_CONNECTIONS, SetupError } from "@placecard/database";
 import { config } from "dotenv";
 import addressparser from "nodemailer/lib/addressparser";
 import * as z from "zod";
@@ -42,6 +43,12 @@ export const settingSchemas = {
     .max(65_535)
     .default(3000),
   HOST: z.string().optional(),
+  WORKERS: z.coerce.number("must be a number of processes, 1 or more").int().min(1).optional(),
+  DATABASE_CONNECTIONS: z.coerce
+    .number(`must be a number of connections, ${LEAST_CONNECTIONS} or more`)
+    .int()
+    .min(LEAST_CONNECTIONS)
+    .default(40),
   AUTH_SECRET: z
     .string("must be 32 characters or more: make one with `openssl rand -base64 32`")
     .min(32),
@@ -83,6 +90,8 @@ export function readVariables<S extends z.ZodRawShape>(
 
 export type Settings = {
   databaseUrl: string;
+  /** The most connections that this one process may hold. */
+  databaseConnections?: number;
   publicUrl: string;
   port: number;
   /** Undefined listens on every address. */
@@ -116,7 +125,16 @@ function readCertificate(cert?: string, key?: string): Settings["tls"] {
   }
 }
 
-export function readSettings(environment: Environment): Settings {
+function countWorkers(connections: number, chosen?: number): number {
+  const most = Math.floor(connections / LEAST_CONNECTIONS);
+  if (chosen !== undefined && chosen > most)
+    throw new SetupError(
+      `WORKERS needs ${LEAST_CONNECTIONS} database connections each: lower it to ${most}, or raise DATABASE_CONNECTIONS to ${chosen * LEAST_CONNECTIONS}.`,
+    );
+  return chosen ?? Math.min(availableParallelism(), most);
+}
+
+export function readSettings(environment: Environment): Settings & { workers: number } {
   const values = readVariables(settingSchemas, environment);
   const tls = readCertificate(values.TLS_CERT_FILE, values.TLS_KEY_FILE);
   if (!tls && !values.TRUST_PROXY) {
@@ -124,8 +142,11 @@ export function readSettings(environment: Environment): Settings {
       "Placecard is served over HTTPS only: set TLS_CERT_FILE and TLS_KEY_FILE, or TRUST_PROXY=true behind a proxy that ends TLS.",
     );
   }
+  const workers = countWorkers(values.DATABASE_CONNECTIONS, values.WORKERS);
   return {
+    workers,
     databaseUrl: values.DATABASE_URL,
+    databaseConnections: Math.floor(values.DATABASE_CONNECTIONS / workers),
     publicUrl: values.PUBLIC_URL,
     port: values.PORT,
     host: values.HOST ?? (values.TRUST_PROXY ? "127.0.0.1" : undefined),

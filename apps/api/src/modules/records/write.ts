@@ -14,39 +14,28 @@ type WriteRequest = { key?: string; now: string; savedAt?: string; status: numbe
 /** A write's answer, with its body and touched rows as JSON text. */
 type Outcome = { status: number; answer: string; touched: string };
 
-async function firstOutcome(queries: Queries, key: string): Promise<Outcome | undefined> {
-  // The lock makes a twin that arrives at once wait, and the next statement then sees its answer.
-  const [, outcome] = await Promise.all([
-    queries.rows(
-      sql`select pg_advisory_xact_lock(hashtextextended(current_user_id() || ${key}::text, 0))`,
-    ),
-    queries.first<Outcome>(
-      sql`select status, answer, touched from idempotency_keys
-          where user_id = current_user_id() and key = ${key}`,
-    ),
-  ]);
-  return outcome;
-}
-
 /** A refused write rolls back with its key, so it can be sent again once its cause is gone. */
 export function performWrite(
   database: UserDatabase,
   { key, now, savedAt, status }: WriteRequest,
   change: (write: Write) => Promise<unknown>,
 ): Promise<Outcome> {
-  return database.transaction(async (queries, caller) => {
-    const replay = key && (await firstOutcome(queries, key));
+  const firstOutcome = sql`select status, answer, touched from claim_key(${key})`;
+  return database.openedWith<Outcome, Outcome>(firstOutcome, async (queries, opened) => {
+    const { caller, row: replay, commit } = opened;
     if (replay) return replay;
 
     const write: Write = { ...caller, queries, now, savedAt: savedAtOf(savedAt, now), touched: [] };
     const answer = JSON.stringify((await change(write)) ?? null);
     const touched = JSON.stringify(write.touched);
-    if (key) {
-      await queries.rows(
-        sql`insert into idempotency_keys (key, status, answer, touched)
-            values (${key}, ${status}, ${answer}, ${touched})`,
-      );
-    }
+    await Promise.all([
+      key &&
+        queries.rows(
+          sql`insert into idempotency_keys (key, status, answer, touched)
+              values (${key}, ${status}, ${answer}, ${touched})`,
+        ),
+      commit(),
+    ]);
     return { status, answer, touched };
   });
 }
