@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { beforeAll, expect, test } from "vitest";
 
-import { workbookOf } from "../../../bench/workbook";
+import { workbookOf } from "../../../bench/import/workbook";
 import { realServerForSuite } from "../../support/backends";
 import { importingHotel } from "./importing";
 
