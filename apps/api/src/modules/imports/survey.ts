@@ -81,12 +81,17 @@ function isTotal({ cells }: SheetRow, mapping: Mapping): boolean {
   return words.length <= 1 && !hasPhone && !mayBeAccount;
 }
 
+function requireWithinLimit(rows: number): void {
+  if (rows > importLimits.rows) throw tooLarge("The file has more than 200,000 rows");
+}
+
 /** Reads the file through, so that a limit or a doubt stops the import before any row is stored. */
 export async function surveyFile(
   { sheet, headerLine, headers, isExport }: Layout,
   mapping: Mapping,
   options: ImportOptions,
 ): Promise<Survey> {
+  requireWithinLimit(((await sheet.countFullRows?.()) ?? 0) - headerLine);
   const dates = new Convention(dateOrders, dayAs);
   const amounts = new Convention(decimalMarks, amountAs);
   const percents = { fraction: false, whole: false };
@@ -132,7 +137,7 @@ export async function surveyFile(
     for (const { line } of tail.rows) leftOut.add(line);
     rows -= tail.rows.length;
   }
-  if (rows > importLimits.rows) throw tooLarge("The file has more than 200,000 rows");
+  requireWithinLimit(rows);
 
   return {
     rows,

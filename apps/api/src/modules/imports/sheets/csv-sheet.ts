@@ -5,6 +5,7 @@ import { getBOMEncoding, normalizeEncoding, TextDecoder } from "@exodus/bytes/en
 import { CsvError, type Options, parse } from "csv-parse";
 import { parse as parseAtOnce } from "csv-parse/sync";
 
+import { countFullRows } from "./count-rows";
 import {
   ChoiceNeeded,
   importLimits,
@@ -41,11 +42,18 @@ async function* textOf(path: string, encoding: string): AsyncGenerator<string> {
   }
 }
 
-/** The one that parts the most rows, then the most evenly, then into the most cells. */
-function separatorOf(start: string): string | undefined {
-  const announced = /^"?sep=(.)/i.exec(start)?.[1];
-  if (announced && SEPARATORS.includes(announced)) return announced;
-  const trials = SEPARATORS.map((delimiter) => {
+/** `width` is the usual number of cells in a row. */
+type Shape = { delimiter: string; width: number };
+
+/** Takes the separator that parts the most rows, then the most evenly, then into the most cells. */
+async function shapeOf(path: string, encoding: string): Promise<Shape> {
+  let start = "";
+  for await (start of textOf(path, encoding)) break;
+  // UTF-16 without its mark is valid UTF-8, with a NUL between the letters.
+  if (/\0[^\0]\0[^\0]\0/.test(start)) throw wrongEncoding(encoding);
+
+  const announced = /^"?sep=(.)/i.exec(start)?.[1] ?? "";
+  const trials = (SEPARATORS.includes(announced) ? [announced] : SEPARATORS).map((delimiter) => {
     const options = { ...dialect, delimiter, to: 100, skip_records_with_error: true };
     const widths = parseAtOnce(start, options)
       .map((cells) => cells.length)
@@ -54,24 +62,25 @@ function separatorOf(start: string): string | undefined {
     const even = Math.max(0, ...alike);
     return { delimiter, parted: widths.length, even, width: widths[alike.indexOf(even)] ?? 0 };
   });
-  return trials.sort((a, b) => b.parted - a.parted || b.even - a.even || b.width - a.width)[0]
-    ?.delimiter;
+  trials.sort((a, b) => b.parted - a.parted || b.even - a.even || b.width - a.width);
+  return trials[0] as Shape;
 }
 
 async function* csvRows(path: string, encoding: string): AsyncGenerator<SheetRow> {
-  let start = "";
-  for await (start of textOf(path, encoding)) break;
-  // UTF-16 without its mark is valid UTF-8, with a NUL between the letters.
-  if (/\0[^\0]\0[^\0]\0/.test(start)) throw wrongEncoding(encoding);
-  const parser = parse({ ...dialect, delimiter: separatorOf(start) });
+  const { delimiter, width } = await shapeOf(path, encoding);
+  // The parser builds an Error, slowly, for every row that is not as wide as its first, which may
+  // be a title. So it is given an empty row of the usual width first.
+  const rowZero = `${Array.from({ length: width }).join(delimiter)}\n`;
+  const parser = parse({ ...dialect, delimiter, from: 2 });
 
   // The parser's own limit does not count separators, of which one row could hold millions.
   async function* bounded(): AsyncGenerator<string> {
+    yield rowZero;
     let [records, characters] = [0, 0];
     for await (const text of textOf(path, encoding)) {
       characters = parser.info.records === records ? characters + text.length : 0;
       records = parser.info.records;
-      if (characters > importLimits.rowCharacters) throw rowTooLong(records + 1);
+      if (characters > importLimits.rowCharacters) throw rowTooLong(records);
       yield text;
     }
   }
@@ -84,7 +93,7 @@ async function* csvRows(path: string, encoding: string): AsyncGenerator<SheetRow
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw unreadable(
-      `Row ${parser.info.records + 1} has a quotation mark that is never closed, or the file is cut short.`,
+      `Row ${parser.info.records} has a quotation mark that is never closed, or the file is cut short.`,
     );
   }
 }
@@ -94,5 +103,10 @@ export function csvSheet(path: string, start: Uint8Array, label = "utf-8"): Shee
   const encoding = getBOMEncoding(start) ?? normalizeEncoding(label);
   if (!encoding || encoding === "replacement")
     throw new ChoiceNeeded("encoding", `"${label}" is not the name of an encoding.`);
-  return { name: "", rows: () => csvRows(path, encoding) };
+  return {
+    name: "",
+    rows: () => csvRows(path, encoding),
+    countFullRows: async () =>
+      countFullRows(textOf(path, encoding), (await shapeOf(path, encoding)).delimiter),
+  };
 }

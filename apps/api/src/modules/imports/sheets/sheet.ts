@@ -4,7 +4,12 @@ import { Refusal } from "@placecard/domain";
 export type SheetRow = { line: number; cells: string[] };
 
 /** Rows are read from the disk anew each time, so a file is never in memory whole. */
-export type Sheet = { name: string; rows(): AsyncIterable<SheetRow> };
+export type Sheet = {
+  name: string;
+  rows(): AsyncIterable<SheetRow>;
+  /** How many rows have two filled cells or more, where that is far quicker to tell than reading them. */
+  countFullRows?(): Promise<number>;
+};
 
 const MB = 1024 * 1024;
 
