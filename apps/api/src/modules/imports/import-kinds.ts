@@ -206,8 +206,8 @@ export const importKinds: Record<ImportKindName, ImportKind> = {
     records: deals,
     headers: dealHeaders,
     values: dealValues,
-    identifiedBy: ["name", "account_id", "amount", "expected_close"],
-    identity: ({ name, account_id, amount, expected_close }) =>
-      fold(`${name} ${account_id} ${amount} ${expected_close}`),
+    identifiedBy: ["name", "account_id", "amount", "expected_close", "event_date"],
+    identity: ({ name, account_id, amount, expected_close, event_date }) =>
+      fold(`${name} ${account_id} ${amount} ${expected_close} ${event_date}`),
   },
 };

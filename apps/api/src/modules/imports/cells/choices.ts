@@ -5,7 +5,7 @@ export type Wordings<Value extends string> = [Value, RegExp][];
 
 export const sourceWordings: Wordings<Lead["source"]> = [
   ["walk_in", /\bwalk ?in|in person|front desk|laufkund/],
-  ["referral", /refer|word of mouth|recom[me]|empfehl|indicacao|passaparola|partner/],
+  ["referral", /\brefer|word of mouth|recom[me]|empfehl|indicacao|passaparola|partner/],
   ["cold_call", /cold|outbound|telemarket|kaltakquise|en frio/],
   [
     "event",
@@ -21,26 +21,31 @@ export const ratingWordings: Wordings<Lead["rating"]> = [
   ["cold", /^(very )?(cold|cool|low|frio|froid|kalt|freddo)\b/],
 ];
 
-const LOST = /\blost\b|not won|perdid|perdu|verloren|\bpers[oa]\b|cancel|declined|\bdead\b|abandon/;
-const WON = /\bwon\b|ganad|gagne|gewonnen|\bvint[oa]\b|ganh[oa]/;
+const LOST =
+  /\b(closed)?lost\b|not won|(un|dis|not )qualifi|qualified out|reject|turned down|expired|perdid|perdu|verloren|\bpers[oa]\b|cancel|declined|\bdead\b|abandon/;
+const WON =
+  /(?<!yet |almost |nearly |be )\b(closed)?won\b|ganad|gagne|gewonnen|\bvint[oa]\b|ganh[oa]/;
 
 export const statusWordings: Wordings<Lead["status"]> = [
   ["lost", LOST],
-  ["lost", /(un|dis|not )qualifi|junk|not interested|not converted/],
-  ["new", /(not |un|not yet )contacted|^(new|open|created|nuev|nouveau|neu\b|nuov|novo)/],
+  ["lost", /junk|not interested|not converted/],
+  [
+    "new",
+    /(not |un|not yet )contacted|^(new|open(?! contacted)|created|nuev|nouveau|neu\b|nuov|novo)/,
+  ],
   ["converted", WON],
-  ["converted", /\bconvert|konvertiert|^customer$/],
+  ["converted", /(?<!yet |to |be )\bconvert|konvertiert|^customer$/],
   ["qualified", /^(sales |marketing )?(qualifi|c[u]?alifica)/],
   [
     "contacted",
-    /^(contacted|contactad|contacte|kontaktiert|contattat|working|in progress|connected)/,
+    /^((open )?contacted|contactad|contacte|kontaktiert|contattat|working|in progress|connected)/,
   ],
 ];
 
 export const stageWordings: Wordings<DealStage> = [
   ["lost", LOST],
   ["won", WON],
-  ["won", /^(definite|confirmed|booked|(contract )?signed)$/],
+  ["won", /^(definite|confirmed|booked|(contract )?signed|signed contract)$/],
   ["negotiation", /nego[tcz]ia|verhandl|trattativa|contract|tentative|bought ?in/],
   ["proposal", /propos(al|ta)|^proposition|propuesta|quot|angebot|offer|devis|presentation/],
   ["prospect", /prospe|qualif|calific|^(new|open|lead)\b|[ei]nquiry|anfrage|discovery|analysis/],

@@ -5,6 +5,9 @@ export type DateOrder = (typeof dateOrders)[number];
 
 const MONTH_LANGUAGES = ["en", "es", "fr", "de", "it", "pt", "nl", "tr", "pl", "ru", "id"];
 const TIME = /[t ,]+\d{1,2}:\d{2}.*$/;
+/** "25 Mar 27" and "Mar-25-27". In "12-14 March" and "Dec 12 & 13", the second number is no year. */
+const SHORT_YEAR =
+  /^(\p{L}+\.?, |(mon|tue|wed|thu|fri|sat|sun)\p{L}* )?\d+[^\d\p{L}]*\p{L}\D*\d\d$|^\p{L}+([-/.])\d+\3\d\d$/u;
 const DAY_MS = 86_400_000;
 
 let monthNames: string[][] | undefined;
@@ -47,9 +50,8 @@ function dayInWords(text: string): string | null {
     .findLast(Boolean);
   const [first = "", second = "", ...more] = text.match(/\d+/g) ?? [];
   const [year, date] = first.length === 4 ? [first, second] : [second, first];
-  return month && more.length === 0 && /^(\d\d){1,2}$/.test(year)
-    ? dayFrom(year, month, date)
-    : null;
+  const isYear = year.length === 4 || (year.length === 2 && SHORT_YEAR.test(text));
+  return month && more.length === 0 && isYear ? dayFrom(year, month, date) : null;
 }
 
 /** The calendar date in a cell, or null when there is none. */

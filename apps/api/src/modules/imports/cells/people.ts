@@ -4,10 +4,19 @@ export const HONORIFIC = /^(mrs?|ms|miss|mx|dr|prof|sir|shri|smt|herr|frau|sra?|
 const SUFFIX = /^(jr|sr|ii|iii|iv|ph\.?d|md|esq)\.?$/i;
 const ADDRESS = /[^\s<>(),;:"|]+@[^\s<>(),;:"|/]+/;
 
+/** As in "Jane Smith, CMP". After one word, as in "Rao, AK", capitals are initials. */
+const CREDENTIAL = /\p{Ll}\s[^,]*\p{Ll},\s*[A-Z.]{3,7}$/u;
+
 /** The first word is the first name, so that the two read as the whole did. "Rao, Anil" is turned. */
 export function splitName(fullName: string): { first: string; last: string } {
   const [family, given, ...more] = fullName.split(",").map((part) => part.trim());
-  if (family && given && more.length === 0 && !SUFFIX.test(given))
+  if (
+    family &&
+    given &&
+    more.length === 0 &&
+    !SUFFIX.test(given) &&
+    !CREDENTIAL.test(fullName.slice(-200))
+  )
     return { first: given, last: family };
   const words = fullName.split(/\s+/);
   const length = words.length > 2 && HONORIFIC.test(words[0] ?? "") ? 2 : 1;

@@ -49,18 +49,23 @@ function numbersIn({ text, dialCode }: PhoneCell, region: Region): string[] {
     const stored = /fax/i.test(typed) ? null : readNumber(typed.trim(), region, dialCode);
     return stored ? [stored] : [];
   };
-  // A slash or a comma may also stand inside one number.
+  // A slash or a comma may also stand inside one number, but "2345 6789 / 90" is two lines.
   return plainCharacters(text.slice(0, 200))
     .split(/:::|[;|]| or /)
     .flatMap((part) => {
       const whole = read(part);
-      return whole.length > 0 ? whole : part.split(/[,/]| (?=\+)/).flatMap(read);
+      const pieces = part.split(/[,/]| (?=\+)/);
+      if (pieces.length === 1 || whole.some(typeOf)) return whole;
+      const several = pieces.flatMap(read);
+      return whole.length === 0 || several.some(typeOf) ? several : whole;
     });
 }
 
 /** A mobile beats a landline, a fax is never used, and otherwise the first number wins. */
 export function bestPhone(cells: PhoneCell[], region: Region, label = "Phone"): string | null {
-  const filled = cells.filter(({ text, use }) => use !== "fax" && !isBlank(text));
+  const filled = cells.filter(
+    ({ text, use }) => use !== "fax" && !isBlank(text) && !/^0+$/.test(text),
+  );
   // With nothing to choose or mend, the number is read once, by the rules.
   const [only, another] = filled;
   if (only && !another && !only.dialCode && /^[+0(][\d ()-]{1,30}$/.test(only.text))

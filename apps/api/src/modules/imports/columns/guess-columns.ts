@@ -1,9 +1,12 @@
+import { fold } from "@placecard/domain";
+
 import { HONORIFIC, looksLikeEmail, looksLikePhone } from "../cells/people";
+import { addressPartOf } from "./mapped-row";
 import { readHeader, type Reading } from "./meanings";
 import { gatheringTargets, type HeaderPatterns, type Mapping, type Target } from "./targets";
 import type { Meaning } from "./vocabulary";
 
-type Column = Reading & { cells: string[] };
+type Column = Reading & { header: string; cells: string[] };
 
 const NEVER_LOOSELY: Meaning[] = ["about", "fax", "owner", "reference", "date", "borrowed"];
 const NAMES: Target[] = ["name", "full_name", "first_name", "last_name"];
@@ -33,6 +36,10 @@ function fits(column: Column, target: Target, pattern: string): boolean {
 function contradicts(column: Column, target: Target): boolean {
   if (target === "designation")
     return !column.meanings.has("job") && mostly(column, (cell) => HONORIFIC.test(cell));
+  if (target === "reference_name") return mostly(column, (cell) => /^https?:/i.test(cell));
+  // "Contact No" may be a serial number.
+  if (target === "phone" && !column.meanings.has("phone") && !column.meanings.has("mobile"))
+    return mostly(column, (cell) => /^([a-z]+-?0*)?[1-9]\d{0,4}$/i.test(cell));
   if (target === "dial_code") return mostly(column, looksLikePhone);
   if (target !== "full_name" || column.meanings.has("name")) return false;
   return mostly(column, looksLikePhone) || mostly(column, looksLikeEmail);
@@ -41,13 +48,13 @@ function contradicts(column: Column, target: Target): boolean {
 function bestTarget(
   column: Column,
   patterns: HeaderPatterns,
-): { target: Target; rank: number } | null {
+): { target: Target; rank: number; unknown: number } | null {
   if (column.meanings.size === 0) return null;
   const matches = (Object.entries(patterns) as [Target, string[]][]).flatMap(([target, list]) => {
     const rank = list.findIndex((pattern) => fits(column, target, pattern));
     return rank < 0 || contradicts(column, target)
       ? []
-      : { target, rank, loose: list[rank]?.endsWith("*") };
+      : { target, rank, unknown: column.unknown, loose: list[rank]?.endsWith("*") };
   });
   return matches.find(({ loose }) => !loose) ?? matches[0] ?? null;
 }
@@ -58,15 +65,41 @@ function settleBareName(mapping: Mapping, columns: Column[], sample: string[][])
     mapping.indexOf(target),
   ) as [number, number, number];
   if (first < 0 === last < 0) return;
-  // In any language, an unknown column just before the last name is the first name.
-  if (full < 0 && last > 0 && columns[last - 1]?.meanings.size === 0) {
+  // In a language that we know less well, an unknown column just before the last name is the first name.
+  const isEnglish = /last|surname|family/i.test(columns[last]?.header ?? "");
+  if (full < 0 && last > 0 && !isEnglish && columns[last - 1]?.meanings.size === 0) {
     if (sample.some((cells) => /^\D+$/.test(cells[last - 1] ?? "")))
       mapping[last - 1] ??= "first_name";
   }
   if (full < 0 || columns[full]?.meanings.has("full")) return;
   const part = Math.max(first, last);
+  // "Last campaign name" is no part of the name beside it.
+  if (columns[part]?.unknown || columns[part]?.meanings.has("agent")) {
+    mapping[part] = null;
+    return;
+  }
   const holdsPart = sample.every((cells) => cells[full]?.includes(cells[part] ?? "") !== false);
   if (!holdsPart) mapping[full] = first < 0 ? "first_name" : "last_name";
+}
+
+/** Beside a first and a last name, a "Customer" that seldom holds the first is somebody else. */
+function settleThirdName(mapping: Mapping, sample: string[][]): void {
+  const [full, first] = [mapping.indexOf("full_name"), mapping.indexOf("first_name")];
+  if (!mapping.includes("last_name")) return;
+  const both = sample.filter((cells) => cells[full] && cells[first]);
+  const alike = both.filter((cells) => fold(cells[full] ?? "").includes(fold(cells[first] ?? "")));
+  if (alike.length < both.length / 2) mapping[full] = null;
+}
+
+/** Where a file has the person's address and the company's, the two must not be shuffled together. */
+function settleAddress(mapping: Mapping, columns: Column[]): void {
+  const parts = columns.filter((_, index) => mapping[index] === "address");
+  const companyParts = parts.filter(({ meanings }) => meanings.has("company"));
+  const taken = new Set(companyParts.map(({ header }) => addressPartOf(header)));
+  for (const part of parts) {
+    if (!part.meanings.has("company") && taken.has(addressPartOf(part.header)))
+      mapping[columns.indexOf(part)] = null;
+  }
 }
 
 /** Goes by what the headers mean, and by the cells of some rows where the headers leave doubt. */
@@ -77,10 +110,13 @@ export function guessColumns(
 ): Mapping {
   const columns = headers.map((header, index) => ({
     ...readHeader(header),
+    header,
     cells: sample.flatMap((cells) => cells[index] || []),
   }));
   const matches = columns.map((column) => bestTarget(column, patterns));
-  const ranked = matches.filter((match) => match !== null).sort((a, b) => a.rank - b.rank);
+  const ranked = matches
+    .filter((match) => match !== null)
+    .sort((a, b) => a.rank - b.rank || a.unknown - b.unknown);
   const mapping = matches.map((match) => {
     if (!match) return null;
     const isBest = ranked.find(({ target }) => target === match.target) === match;
@@ -100,6 +136,8 @@ export function guessColumns(
     if (only && !another) mapping[columns.indexOf(only)] = target;
   }
   settleBareName(mapping, columns, sample);
+  settleThirdName(mapping, sample);
+  settleAddress(mapping, columns);
   return mapping;
 }
 

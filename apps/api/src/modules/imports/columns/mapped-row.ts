@@ -10,10 +10,11 @@ const ADDRESS_ORDER: Meaning[] = ["street", "city", "state", "postcode", "countr
 
 function phoneUseOf(words: string): PhoneUse {
   const { meanings } = readHeader(words);
+  if (meanings.has("agent")) meanings.add("borrowed");
   return (["fax", "borrowed", "mobile"] as const).find((use) => meanings.has(use)) ?? "plain";
 }
 
-function addressPartOf(header = ""): number {
+export function addressPartOf(header = ""): number {
   const { meanings } = readHeader(header);
   return Math.max(
     0,

@@ -60,8 +60,8 @@ const WHOSE = `${WHO} company? account? work?`;
 const LINE = `${WHOSE} elsewhere? borrowed? number? value?`;
 
 const personName: HeaderPatterns = {
-  first_name: [`first name? ${WHO}`, `first name ${WHO} *`],
-  last_name: [`last name? ${WHO}`, `last name ${WHO} *`],
+  first_name: [`first name? ${WHO}`, `first name ${WHO} agent? *`],
+  last_name: [`last name? ${WHO}`, `last name ${WHO} agent? *`],
   full_name: [
     `full name? ${WHO}`,
     "first last name?",
@@ -69,7 +69,7 @@ const personName: HeaderPatterns = {
     "name",
     "person client?",
     "client name?",
-    `full name ${WHO} *`,
+    `full name ${WHO} agent? *`,
   ],
 };
 
@@ -102,7 +102,7 @@ const owner = ["owner email person? deal?", "owner name person? deal?", "owner p
 const archived = ["archived"];
 const enquiry: HeaderPatterns = {
   category: ["category person? deal? event?", "event label"],
-  event_date: ["event date"],
+  event_date: ["event date", "eventDate"],
   guests: ["guests number? expected?"],
   guest_rooms: ["rooms number?"],
 };
@@ -121,7 +121,7 @@ export const leadHeaders: HeaderPatterns = {
   status: ["status person?", "stage person?"],
   reference_name: ["reference name", "reference"],
   reference_phone: ["reference phone number?", "reference mobile number?"],
-  notes: ["notes person? *"],
+  notes: ["notes person? agent? *"],
   owner,
   archived,
 };
@@ -144,7 +144,7 @@ export const accountHeaders: HeaderPatterns = {
 };
 
 export const dealHeaders: HeaderPatterns = {
-  name: ["deal name", "deal title", "deal", "name", "title", "event name?"],
+  name: ["deal name", "deal title", "deal", "name", "title", "event name?", "subject deal?"],
   account: [...company, "deal company name?", "client name?"],
   lead: ["person name deal?", "person deal?"],
   ...enquiry,
@@ -154,6 +154,7 @@ export const dealHeaders: HeaderPatterns = {
     "value deal?",
     "amount value? deal? expected? *",
     "value deal? expected? *",
+    "budget amount? deal? expected? *",
   ],
   currency: ["currency deal? value? amount?"],
   probability: ["probability deal? close? *"],

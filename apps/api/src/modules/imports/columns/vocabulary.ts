@@ -36,7 +36,8 @@ export const vocabulary = {
     אימייל อีเมล 邮箱 邮件 電郵 メール 이메일`,
   job: `job designation position role occupation function cargo puesto poste fonction funktion beruf
     ruolo qualifica functie stanowisko unvan jabatan должность الوظيفة पद 职位 职务 役職 직책`,
-  title: `title subject título titre titel titolo`,
+  title: `title título titre titel titolo`,
+  subject: `subject topic leadtitle asunto objet betreff oggetto assunto`,
   address: `address addr dirección domicilio adresse anschrift indirizzo endereço morada adres adress
     alamat адрес العنوان पता 地址 住所 アドレス 주소`,
   street: `street calle rue strasse straat rua ulica улица`,
@@ -46,7 +47,7 @@ export const vocabulary = {
   country: `country countryregion país pays land paese kraj ülke страна 国家`,
   industry: `industry sector industria secteur secteurdactivité branche settore setor отрасль 行业 業種`,
   source: `source channel origin fuente origen origine quelle herkunft fonte origem bron источник 来源`,
-  category: `category categories segment occasion eventtype typeofevent categoría catégorie kategorie
+  category: `category categories segment occasion eventtype typeofevent natureofevent categoría catégorie kategorie
     категория 类别`,
   rating: `rating temperature calificación valoración bewertung évaluation valutazione`,
   status: `status estado statut stato durum статус 状态 ステータス`,
@@ -55,36 +56,41 @@ export const vocabulary = {
     beschreibung observações opmerkingen uwagi notlar catatan заметки комментарий примечание ملاحظات
     टिप्पणी 备注 備考 メモ 메모`,
   reference: `reference referred referrer referral referido recommandé empfohlen`,
-  owner: `owner assigned assignee salesperson salesrep responsible propietario responsable vendedor
+  owner: `owner assigned assignee salesperson salesrep receiver responsible propietario responsable vendedor
     propriétaire besitzer verantwortlich zuständig proprietario responsável ответственный 负责人`,
   deal: `deal opportunity potential negocio oportunidad trato affaire opportunité transaction
     verkaufschance trattativa opportunità oportunidade сделка сделки 商机 商談`,
   event: `event booking evento événement veranstaltung`,
+  eventDate: `functiondate dateoffunction weddingdate dateofwedding`,
   guests: `guests pax attendees headcount guestcount covers persons personen personnes personas
     invitados invités gäste ospiti convidados`,
   rooms: `rooms guestrooms bedrooms habitaciones chambres zimmer camere quartos`,
   stage: `stage phase etapa fase étape stufe этап стадия 阶段 フェーズ`,
-  amount: `amount revenue price total budget importe monto valor montant valeur betrag wert umsatz
+  amount: `amount revenue price total importe monto valor montant valeur betrag wert umsatz
     importo valore bedrag kwota tutar сумма المبلغ राशि 金额 金額`,
   value: `value`,
+  budget: `budget presupuesto orçamento`,
   currency: `currency moneda devise währung valuta moeda валюта`,
   probability: `probability likelihood chance probabilidad probabilité wahrscheinlichkeit probabilità
     probabilidade вероятность 概率 確度`,
   close: `close closing closes cierre clôture abschluss chiusura fechamento fecho закрытия 成交 完了`,
   expected: `expected estimated est prevista previsto estimada prévue erwarteter erwartetes
     voraussichtlicher 预计 予定`,
-  date: `date fecha datum data дата 日期 日`,
+  /** A booking date is the day it was made, so it stands here and is no event's date. */
+  date: `date bookingdate dateofbooking fecha datum data дата 日期 日`,
   archived: `archived archivado archivé archiviert`,
   label: `label type tipo typ`,
   work: `work business office billing mailing trabajo bureau professionnel geschäftlich büro lavoro
     comercial рабочий`,
   elsewhere: `home other shipping personal private casa domicile privat weitere домашний`,
   borrowed: `assistant assistants asst secretary manager managers spouse emergency assistent`,
+  agent: `agent agents agente`,
   /** A column about a value, such as "Email opt out", rather than the value. */
   about: `id ids uuid opt optin optout consent verified valid bounced count score phonetic yomi
-    extension ext url domain weighted created modified updated reason parent`,
+    extension ext url domain weighted created modified updated reason parent leadno leadnumber
+    deposit advance balance paid due discount`,
   filler: `the of your what whats is by to for and or s e de del du la le l d da do di der des y et und
-    primary main principal associated related original line formatted pipeline sales win electrónico
+    primary main principal associated related original line formatted pipeline sales win grand sender electrónico
     électronique электронная эл الإلكتروني 电子 联系`,
 } as const;
 
