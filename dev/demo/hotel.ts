@@ -12,6 +12,7 @@ import { addDiary } from "./diary";
 import { addEvents } from "./events";
 import { addLeads } from "./leads";
 import { DEMO_PASSWORD, type DemoLogin, demoLogins } from "./logins";
+import { addPastBusiness } from "./past-business";
 import { portrait } from "./pictures";
 import { type Cast, dayAt, openStage } from "./stage";
 import { addTasks } from "./tasks";
@@ -44,6 +45,7 @@ export async function loadDemo(services: Services): Promise<string> {
     mei: await stage.signIn(staff.mei),
     olga: await stage.signIn(staff.olga),
   };
+  await addPastBusiness(stage, cast);
   await addDeals(stage, cast, await addLeads(stage, cast));
   await addDiary(services.database, hotelId, stage, cast);
   await addTasks(stage, cast);
