@@ -2,6 +2,8 @@ import { inOrder, leads, listFilter } from "@placecard/domain";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
+import { leadRows } from "../../apps/api/src/modules/leads/leads.queries";
+import { insertRecords } from "../../apps/api/src/modules/records/records.queries";
 import { realServerForSuite } from "../support/backends";
 import { aLead, openHotel } from "../support/hotel";
 
@@ -34,18 +36,27 @@ test("the server and an offline phone find the same leads in the same order", as
 
 test("a search that runs past the scanned rows into the index misses and repeats nothing", async () => {
   const mei = await (await openHotel(server)).hire("Mei");
-  const records = [];
-  for (let batch = 0; batch < 26; batch++) {
-    const values = Array.from({ length: 50 }, (_, n) =>
-      aLead({ last_name: n % 25 ? "Common" : "Rare", rating: n ? "hot" : "cold" }),
-    );
-    records.push(...(await Promise.all(values.map((lead) => mei.create("/leads", lead)))));
-  }
+  const model = await mei.create("/leads", aLead({ archived: true }));
+  // In list order. "Rare" is among the first rows and earns the long scan; "Late" is not.
+  const records = Array.from({ length: 4200 }, (_, place) => {
+    const nearAnEdge = [150, 4000].some((edge) => Math.abs(place - edge) < 3);
+    return {
+      ...model,
+      id: crypto.randomUUID(),
+      archived: false,
+      created_at: new Date(Date.parse(model.created_at) - place).toISOString(),
+      last_name: place % 200 === 0 || nearAnEdge || place > 4180 ? "Rare" : "Common",
+      company_name: place >= 150 && (place % 100 === 50 || nearAnEdge) ? "Late" : null,
+      rating: place % 3 ? "hot" : "cold",
+    };
+  });
+  await insertRecords(server.services.database.system, leadRows, records);
 
   for (const query of [
     { q: "rare" },
     { q: "rare priya", rating: "hot" },
-    { q: "common" },
+    { q: "late" },
+    { q: "common", rating: "cold" },
     { q: "absent" },
   ]) {
     expect(await everyPage(mei, query)).toEqual(offline(records, query));

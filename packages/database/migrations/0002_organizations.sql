@@ -1,7 +1,6 @@
 -- Up Migration
 
 create extension if not exists pg_trgm;
-create extension if not exists btree_gin;
 
 create function current_org_id() returns uuid
 language sql stable parallel safe

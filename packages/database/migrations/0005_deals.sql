@@ -34,6 +34,9 @@ create table deals (
   amount numeric(14, 2) not null check (amount >= 0 and amount <> 'NaN'),
   probability integer not null check (probability between 0 and 100),
   expected_value numeric(14, 2) not null check (expected_value = round(amount * probability * 0.01, 2)),
+  -- For the pipeline's totals: whole numbers add up several times faster.
+  amount_cents bigint not null generated always as (amount * 100) stored,
+  expected_cents bigint not null generated always as (expected_value * 100) stored,
   expected_close date,
   closed_at timestamptz(3),
   owner_id uuid not null,
@@ -51,6 +54,7 @@ create table deals (
 );
 call complete_record_table('deals');
 create index on deals (org_id, archived, stage, sort_key, id);
+create index on deals (org_id, stage) include (amount_cents, expected_cents) where not archived;
 create index on deals (org_id, account_id);
 create index on deals (org_id, lead_id);
 create index on deals (org_id, owner_id, sort_key, id) where not archived and stage not in ('won', 'lost');

@@ -30,3 +30,5 @@ create index on follow_ups (org_id, account_id) where account_id is not null;
 create index on follow_ups (org_id, deal_id) where deal_id is not null;
 create index on follow_ups (org_id, kind, archived, sort_key, id);
 create index on follow_ups (org_id, assigned_to, next_at);
+create index on follow_ups (org_id, assigned_to, next_at)
+  where not archived and status in ('pending', 'rescheduled');

@@ -17,7 +17,9 @@ call isolate_by_organization('checklist_items');
 
 -- Here, because deals are created after tasks.
 alter table tasks add foreign key (org_id, deal_id) references deals;
-create index on tasks (org_id, deal_id) where deal_id is not null;
+-- With all that it takes to tell who has yet to see a change.
+create index on tasks (org_id, deal_id) include (assignee_ids, created_at, archived)
+  where deal_id is not null;
 
 -- The tasks that a checklist made. A deal that has any gets no more.
 create table checklist_tasks (

@@ -36,7 +36,7 @@ export function fold(text: string): string {
     .normalize("NFC");
 }
 
-function wordsOf(text: string): string[] {
+export function wordsOf(text: string): string[] {
   return fold(text)
     .split(" ")
     .filter(Boolean)
@@ -51,9 +51,14 @@ export function searchText(names: (string | null)[], phones: (string | null)[] =
   ].join(" ");
 }
 
+/** Any other query is its `wordsOf` in every region. */
+export function mayBePhone(query: string): boolean {
+  return query !== "" && !/\p{L}/u.test(query);
+}
+
 /** The pieces that a record's search text must all contain. */
 export function searchWords(query: string, region: Region): string[] {
-  const phone = /\p{L}/u.test(query) ? null : readPhone(query, region);
+  const phone = mayBePhone(query) ? readPhone(query, region) : null;
   if (!phone) return wordsOf(query);
   // Without a plus these may be the last digits of a foreign number, so no country is assumed.
   return [query.includes("+") ? digitsOf(phone.number) : phone.nationalNumber];

@@ -1,4 +1,4 @@
-import { type Sql, sql } from "@placecard/database";
+import { join, type Sql, sql } from "@placecard/database";
 import {
   type Deal,
   type DealFilters,
@@ -40,12 +40,10 @@ export function summaryQuery(filters: DealFilters, words: string[]): Sql {
         'stage', stage, 'count', count, 'amount', amount::text, 'expected_value', expected::text
       ) order by place)
     )::text as json
-    from (
-      select stage, place, coalesce(count, 0) as count, coalesce(amount, 0.00) as amount, coalesce(expected, 0.00) as expected
-      from unnest(${dealStages}::text[]) with ordinality stages (stage, place)
-      left join (
-        select r.stage, count(*), sum(r.amount) as amount, sum(r.expected_value) as expected
-        from ${matchingRows(dealRows, filters, words)} group by r.stage
-      ) summed using (stage)
+    from unnest(array[${join([...dealStages])}]) with ordinality stages (stage, place), lateral (
+      select count(*),
+        coalesce(sum(r.amount_cents), 0) * 0.01 as amount,
+        coalesce(sum(r.expected_cents), 0) * 0.01 as expected
+      from ${matchingRows(dealRows, filters, words)} and r.stage = stages.stage
     ) totals`;
 }

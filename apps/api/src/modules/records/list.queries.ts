@@ -11,7 +11,9 @@ import {
 import { type Condition, recordJson, type Table, whether } from "./table";
 
 /** A search reads this many rows in list order before it turns to the trigram index. */
-const SCAN_WINDOW = 1000;
+const SCANNED = raw("150");
+/** As many, when those first rows hold a match, which suggests a common word. */
+const SCANNED_IF_COMMON = raw("4000");
 
 function allOf(conditions: Condition[]): Sql {
   return join([sql`true`, ...conditions.filter(Boolean)], " and ");
@@ -59,12 +61,17 @@ function searchedRows(table: Table, wanted: Sql, words: string[]): Sql {
   return sql`
     with head as (
       select r.id, r.sort_key, r.search from ${raw(table.name)} r where ${wanted}
-      order by r.sort_key, r.id limit ${raw(String(SCAN_WINDOW))}
+      order by r.sort_key, r.id limit ${SCANNED_IF_COMMON}
+    ), scanned as (
+      select case
+        when exists (select from (table head limit ${SCANNED}) h where search like all (${patterns}))
+        then ${SCANNED_IF_COMMON} else ${SCANNED}
+      end
     ), found as (
-      select id from head where search like all (${patterns})
+      select id from (table head limit (table scanned)) h where search like all (${patterns})
       union all
       select rest.id
-      from (select id, sort_key from head offset ${raw(String(SCAN_WINDOW - 1))}) edge, lateral (
+      from (table head offset (table scanned) - 1 limit 1) edge, lateral (
         select s.id from search_index(${table.name}, ${patterns}) s
         where (s.sort_key collate "C", s.id) > (edge.sort_key, edge.id)
         order by s.sort_key collate "C", s.id

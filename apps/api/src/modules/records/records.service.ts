@@ -7,6 +7,7 @@ import {
   createRecord,
   type EditBody,
   editRecord,
+  mayBePhone,
   newAssignees,
   notFound,
   type Paging,
@@ -15,6 +16,7 @@ import {
   searchWords,
   type TrackedRecord,
   type Values,
+  wordsOf,
 } from "@placecard/domain";
 
 import { notify } from "../notifications/notify";
@@ -36,13 +38,13 @@ export async function readJson(
   return row.json;
 }
 
-/** Like `readJson`, for a statement that searches. Only a search waits to learn the phone region. */
+/** Like `readJson`, for a statement that searches. Only a number waits to learn the phone region. */
 export function readSearched(
   database: UserDatabase,
-  q: string | undefined,
+  q: string | undefined = "",
   statement: (words: string[]) => Sql,
 ): Promise<string> {
-  if (!q) return readJson(database, statement([]));
+  if (!mayBePhone(q)) return readJson(database, statement(wordsOf(q)));
   return database.transaction((queries, { organization }) =>
     readJson(queries, statement(searchWords(q, organization.region))),
   );
