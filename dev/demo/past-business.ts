@@ -112,9 +112,9 @@ export async function addPastBusiness(stage: Stage, { nadia, tomas, mei }: Cast)
     await nadia.call(setTargets, {
       month: yearMonthOf(dayOf(month)),
       items: [
-        { user_id: tomas.id, amount: 55000 + lift },
-        { user_id: mei.id, amount: 50000 + lift },
-        { user_id: nadia.id, amount: 25000 + lift },
+        { user_id: tomas.id, amount: 80000 + lift },
+        { user_id: mei.id, amount: 70000 + lift },
+        { user_id: nadia.id, amount: 40000 + lift },
       ],
     });
   }

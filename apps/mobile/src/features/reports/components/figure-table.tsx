@@ -29,7 +29,7 @@ type FigureTableProps<Id> = {
 
 // Rows are laid out one by one, so that a screen reader reads across. Their columns line up by
 // widths taken from the longest text.
-const widths = { digit: 9.4, headingLetter: 6.2, gap: 6, leastCell: 44, leastLabel: 84 };
+const widths = { digit: 9.4, headingLetter: 6.2, gap: 11, leastCell: 44, leastLabel: 84 };
 
 export function FigureTable<Id extends string>({
   title,

@@ -22,7 +22,7 @@ export const reports = {
   earlier: "Due before {{month}}",
   later: "Due after {{month}}",
   dueIn: "Due {{period}}",
-  undated: "No closing date",
+  undated: "No close date",
   scales: {
     ones: "{{currency}}",
     thousands: "{{currency}} thousands",
