@@ -41,6 +41,34 @@ test("a due lead is called, the result recorded and the next planned in 4 taps",
   expect((await mei.read(`/leads/${lead.id}`)).status).toBe("contacted");
 });
 
+test("a due visit is checked in at, and the next planned, in 3 taps without signal", async ({
+  app,
+  mei,
+  page,
+  context,
+}) => {
+  const account = await mei.create("/accounts", { name: "Ostrel" });
+  await mei.create("/follow-ups", { account_id: account.id, is_visit: true, ...due() });
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 53.3382, longitude: -6.2591 });
+  await app.signIn(mei, { tab: "Dashboard" });
+  await app.row("Ostrel").waitFor();
+  await context.setOffline(true);
+
+  const taps = await countTaps(page, async () => {
+    await app.press("Check in now: Ostrel");
+    await app.chip("Next week").click();
+    await app.press("Save");
+  });
+
+  expect(taps).toBe(3);
+  await expect(app.text(/^Visit saved/)).toBeVisible();
+  await context.setOffline(false);
+  await expect
+    .poll(() => mei.list("/follow-ups", { account_id: account.id }))
+    .toMatchObject([{ status: "pending" }, { status: "done", checkin_lat: 53.3382 }]);
+});
+
 test("a due task is closed with a photo in 5 taps", async ({ app, mei, page }) => {
   const task = await mei.create("/tasks", { title: "Floor plan", assignee_ids: [mei.id] });
   await app.signIn(mei, { tab: "Dashboard" });
@@ -84,4 +112,19 @@ test("a deal in any open stage moves to the next in 4 taps, and Undo takes it ba
 
   await app.press("Undo");
   await stored.toMatchObject({ stage: "negotiation", probability: 75, closed_at: null });
+});
+
+test("an open page reminds of a follow-up at its time", async ({ app, mei, page }) => {
+  const deal = await mei.create("/deals", { name: "Summit" });
+  await page.clock.install();
+  await app.signIn(mei, { tab: "Dashboard" });
+  await page.goto(`/deals/${deal.id}`);
+  await app.press("Add follow-up");
+  await app.chip("In an hour").click();
+  await app.press("Save");
+  await expect(app.row("Next follow-up")).toBeVisible();
+
+  await page.clock.setSystemTime(inHours(1.2));
+
+  await expect(app.text(/^Follow up with Summit/)).toBeVisible();
 });

@@ -144,6 +144,8 @@ test("a lead is assigned, messaged, archived and brought back from its detail @b
   await page.evaluate(() => void (window.open = (url) => void (document.title = url)));
   await app.press("WhatsApp");
   await expect(page).toHaveTitle("https://wa.me/918123456789");
+  await expect(app.sheet).toContainText("How did it go?");
+  await app.press("Close");
 
   await app.press("Archive");
   await expect(app.text("No leads yet – add your first")).toBeVisible();

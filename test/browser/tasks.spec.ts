@@ -54,7 +54,7 @@ test("check 8: a 12 MB PDF is refused, and a camera photo uploads with its thumb
   await expect
     .poll(() => mei.list("/attachments"))
     .toMatchObject([{ file_name: "floor #3.pdf" }, { has_thumbnail: true }]);
-  await expect(app.row("photo-").locator("img")).toHaveJSProperty("naturalWidth", 400);
+  await expect(app.row("photo-").locator("img").last()).toHaveJSProperty("naturalWidth", 400);
 
   await app.row("photo-").click();
   await expect(page.getByRole("img", { name: /^photo-/ }).last()).toHaveJSProperty(
