@@ -6,6 +6,7 @@ import {
   deals,
   type DealStage,
   fold,
+  followUps,
   type Lead,
 } from "@placecard/domain";
 
@@ -28,6 +29,13 @@ const business: [name: string, DealStage, amount: string, closesIn: number][] = 
   ["Quillon board meeting", "won", "4250", -66],
   ["Autumn book launch", "proposal", "6900", 30],
 ];
+
+/** Prospects have none, so that the dashboard has deals without a next step to name. */
+const nextSteps: Partial<Record<DealStage, string>> = {
+  proposal: "Ask what they made of the proposal",
+  negotiation: "Agree the room rate and the deposit",
+  won: "Drop in with next year's dates and rates",
+};
 
 export async function addDeals(
   stage: Stage,
@@ -64,6 +72,13 @@ export async function addDeals(
       await seller.edit(deals, deal, {
         stage: dealStage,
         probability: dealStage === "proposal" ? 50 : 75,
+      });
+    const notes = nextSteps[dealStage];
+    if (notes)
+      await seller.create(followUps, {
+        ...(dealStage === "won" ? { account_id, is_visit: true } : { deal_id: deal.id }),
+        next_at: dayAt(index % 4, 9 + (index % 7), 15).toISOString(),
+        notes,
       });
   }
 
