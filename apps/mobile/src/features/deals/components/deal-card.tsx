@@ -28,7 +28,6 @@ export const DealCard = memo(function DealCard({ record: deal }: RowProps<Deal>)
   const nextStage = useNextStage(deal);
   return (
     <View className="mb-2">
-      {" "}
       <Card
         {...useOpening("deal", deal.id)}
         className={clsx("px-5 pt-4", nextStage ? "pb-2" : "pb-4")}
