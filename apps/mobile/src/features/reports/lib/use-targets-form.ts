@@ -1,6 +1,7 @@
 import { money, NO_TARGET, type SalesTarget } from "@placecard/domain";
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
+import { useDraft } from "@/shared/components/form/use-draft";
 import type { FormFlow } from "@/shared/components/form/use-record-form";
 import { showFailure, showSuccess } from "@/shared/components/ui/toasts";
 import { haptics } from "@/shared/lib/device/haptics";
@@ -22,12 +23,25 @@ export type TargetsForm = FormFlow & {
 /** What is typed stays while the manager moves between months, so that one Save can plan a year. */
 export function useTargetsForm(targets: SalesTarget[], firstMonth: string): TargetsForm {
   const workspace = useWorkspace();
-  const [month, setMonth] = useState(firstMonth);
-  const [typed, setTyped] = useState<SalesTarget[]>([]);
+  const draft = useDraft();
+  const [typed, setTyped] = useState((draft.restored?.values.typed ?? []) as SalesTarget[]);
+  const [month, setMonth] = useState(typed.at(-1)?.month ?? firstMonth);
   const [refused, setRefused] = useState<SalesTarget[]>([]);
   const [stops, setStops] = useState(0);
-  const guard = useLeaveGuard(typed.length > 0, () => setTyped([]));
+  const guard = useLeaveGuard(typed.length > 0, startAgain);
   const saving = useRef(false);
+  const title = t("reports.targets");
+
+  const keep = useEffectEvent(() => {
+    if (!saving.current) draft.keep({ title, seen: null, start: { typed: [] } }, { typed });
+  });
+  useEffect(() => keep(), [typed]);
+
+  function startAgain(): void {
+    draft.drop();
+    setTyped([]);
+    setRefused([]);
+  }
 
   const isFor =
     (person: string, wanted = month) =>
@@ -41,6 +55,7 @@ export function useTargetsForm(targets: SalesTarget[], firstMonth: string): Targ
         .map(({ user_id, amount }) => ({ user_id, amount }));
       await queueTargets(workspace, { month: each, items });
     }
+    draft.drop();
     guard.lift();
     goBack();
     showSuccess(t("reports.targetsSaved"));
@@ -64,11 +79,12 @@ export function useTargetsForm(targets: SalesTarget[], firstMonth: string): Targ
   }
 
   return {
-    title: t("reports.targets"),
+    title,
     seen: null,
     touched: typed.length > 0,
     guard,
     stops,
+    startAgain: draft.restored && startAgain,
     save,
     month,
     setMonth,
