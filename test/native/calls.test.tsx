@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { requestForegroundPermissionsAsync } from "expo-location";
 import { Linking } from "react-native";
 
 import { aLead, inHours } from "../support/hotel";
@@ -55,6 +56,32 @@ test("a message leaves today's visit planned, and its note is not dropped withou
     { status: "pending", is_visit: true },
     { status: "done", is_visit: false, notes: "Running late" },
   ]);
+});
+
+test("a call closes the visit that was left open for it, and both count", async () => {
+  const checkin_at = "2025-03-12T06:00:00.000Z";
+  const { mei } = await openLead({ next_at: inHours(1), is_visit: true, checkin_at });
+  await tap("Call");
+  await tap("Spoke", "radio");
+  await tap("Save");
+  await wait(1000);
+
+  expect(await mei.list("/follow-ups")).toMatchObject([
+    { status: "pending", is_visit: false },
+    { status: "done", is_visit: false, outcome: "spoke" },
+    { status: "done", is_visit: true, done_at: checkin_at },
+  ]);
+});
+
+test("a check-in is not dropped without a question", async () => {
+  requestForegroundPermissionsAsync.mockResolvedValue({ status: "denied" });
+  await openLead({ next_at: inHours(1), is_visit: true });
+  await tap(/^Check in now/);
+  await screen.findByText("No check-in location");
+  await tap("Close");
+  await wait(500);
+
+  expect(await screen.findByText("Discard your check-in?")).toBeOnTheScreen();
 });
 
 test("a call that the phone did not place asks nothing", async () => {

@@ -89,12 +89,18 @@ export function DebriefSheet({
   const arrive = useEffectEvent(() => way === "visit" && !restored && checkIn.start());
   useEffect(() => void arrive(), []);
 
+  const atStake = debrief.note.trim() ? "note" : debrief.checkIn.checkin_at && "checkIn";
+
   return (
     <Sheet
       open={open}
-      onClose={() => (debrief.note.trim() ? setOpen(false) : end())}
+      onClose={() => (atStake ? setOpen(false) : end())}
       onHidden={afterClosing}
-      title={t(discarding ? "follow_up.debrief.discardTitle" : "follow_up.debrief.title")}
+      title={t(
+        discarding && atStake
+          ? `follow_up.debrief.discardTitle.${atStake}`
+          : "follow_up.debrief.title",
+      )}
       note={dotted(
         t(`follow_up.debrief.ways.${way}`, { name }),
         momentText(new Date(startedAt), today),

@@ -47,19 +47,24 @@ export function startDebrief(reach: Reach, newId: () => string): Debrief {
 type Plan = {
   /** The follow-up that this call or visit was. */
   due?: FollowUp;
+  /** Or else an earlier visit that was left open for this one. It keeps its own check-in. */
+  visited?: FollowUp;
   /** The soonest other one that lies ahead. */
   ahead?: FollowUp;
 };
 
-/** `planned` is the parent's follow-ups, in list order. A call never closes a visit. */
+/** `planned` is the parent's follow-ups, in list order. A call never closes a visit that is still to be made. */
 export function planOf(debrief: Debrief, planned: FollowUp[], userId: string): Plan {
   const open = planned.filter((each) => isToDo(each) && each.id !== debrief.ids.next);
-  const alike = open.filter(({ is_visit }) => is_visit === (debrief.way === "visit"));
+  const alike = open.filter(
+    ({ is_visit, checkin_at }) => checkin_at || is_visit === (debrief.way === "visit"),
+  );
   const { before } = dayBounds(new Date(debrief.startedAt));
   const due =
     alike.find(({ id }) => id === debrief.followUpId) ??
     alike.find(({ assigned_to, next_at }) => assigned_to === userId && next_at < before);
-  return { due, ahead: open.find((each) => each !== due && each.next_at > debrief.startedAt) };
+  const ahead = open.find((each) => each !== due && each.next_at > debrief.startedAt);
+  return due?.checkin_at ? { visited: due, ahead } : { due, ahead };
 }
 
 export function nextChoice(
@@ -91,7 +96,7 @@ export async function saveDebrief(
     next_at: startedAt,
     assigned_to: context.profile.id,
     notes: [plan.due?.notes, debrief.note.trim()].filter(Boolean).join("\n"),
-    ...(debrief.way === "visit" && !plan.due?.checkin_at && { is_visit: true, ...debrief.checkIn }),
+    ...(debrief.way === "visit" && { is_visit: true, ...debrief.checkIn }),
   };
 
   // Nothing is written unless all of it can be.
@@ -107,6 +112,11 @@ export async function saveDebrief(
         debrief.name,
       );
   }
+  if (plan.visited)
+    await writes.edit(followUps, plan.visited, {
+      status: "done",
+      next_at: plan.visited.checkin_at,
+    });
   return next
     ? (records.lookup(followUps, ids.next) ?? createFollowUp(workspace, next, debrief.name))
     : undefined;

@@ -41,7 +41,7 @@ export const follow_up = {
     ahead: "Already planned: {{when}}",
     saved: { call: "Call saved", whatsApp: "Message saved", visit: "Visit saved" },
     nextAt: "Next: {{when}}",
-    discardTitle: "Discard your note?",
+    discardTitle: { note: "Discard your note?", checkIn: "Discard your check-in?" },
     keep: "Keep editing",
     discard: "Discard",
   },
