@@ -30,7 +30,14 @@ const PATH = "/admin/checklists";
 const OWNER = "The deal’s owner";
 
 const columns: Column<ChecklistItem>[] = [
-  { heading: "Task", cell: ({ id, title }) => <a href={`${PATH}/${id}`}>{title}</a> },
+  {
+    heading: "Task",
+    cell: ({ id, title }) => (
+      <a class="identity" href={`${PATH}/${id}`}>
+        <strong>{title}</strong>
+      </a>
+    ),
+  },
   { heading: "Type", cell: ({ type }) => type },
   {
     heading: "Assignee",
@@ -73,7 +80,7 @@ async function showAll(c: ConsoleContext): Promise<Response> {
         return (
           rows.length > 0 && (
             <Group title={category}>
-              <Table label={`${category} checklist`} columns={columns} rows={rows} />
+              <Table label={`${category} checklist`} columns={columns} rows={rows} aligned />
             </Group>
           )
         );

@@ -31,6 +31,7 @@ tr > .end { text-align: right; font-variant-numeric: tabular-nums; }
 td :focus-visible { outline-offset: -2px; }
 td .button, td time { white-space: nowrap; }
 @media (min-width: 60rem) { td { min-width: clamp(6rem, 11vw, 9rem); } td.end .actions { flex-wrap: nowrap; justify-content: end; } }
+@media (min-width: 60rem) { .aligned { table-layout: fixed; } .aligned th:first-child { width: 40%; } .aligned th:last-child { width: 6rem; } }
 /* Where columns would not fit, a row becomes its first cell with the others as lines below. */
 @media not all and (min-width: 60rem) {
   thead { display: none; }

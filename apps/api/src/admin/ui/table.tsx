@@ -10,13 +10,19 @@ export type Column<Row> = {
   unheaded?: boolean;
 };
 
-type TableProps<Row> = { label: string; columns: Column<Row>[]; rows: readonly Row[] };
+type TableProps<Row> = {
+  label: string;
+  columns: Column<Row>[];
+  rows: readonly Row[];
+  /** Its columns line up with those of other tables on the page, whatever each holds. */
+  aligned?: boolean;
+};
 
 /** On a narrow screen each row is its first cell, with the others as labelled lines. */
-export function Table<Row>({ label, columns, rows }: TableProps<Row>): JSX.Element {
+export function Table<Row>({ label, columns, rows, aligned }: TableProps<Row>): JSX.Element {
   return (
     <div class="table" role="group" aria-label={label} tabindex={0}>
-      <table>
+      <table class={aligned ? "aligned" : undefined}>
         <thead>
           <tr>
             {columns.map(({ heading, end, unheaded }) => (

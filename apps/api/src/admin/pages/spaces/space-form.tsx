@@ -101,11 +101,13 @@ export const SpacePage: FC<Props> = ({ space, all, form }) => {
           </Group>
         )}
         {space && (
-          <CheckField
-            name="archived"
-            label="Archived"
-            hint="It leaves the diary. Deals keep their past bookings of it."
-          />
+          <Group title="No longer in use">
+            <CheckField
+              name="archived"
+              label="Archived"
+              hint="It leaves the diary. Deals keep their past bookings of it."
+            />
+          </Group>
         )}
         <Button kind="main">Save</Button>
       </Form>
