@@ -63,6 +63,17 @@ test("whoever wins a deal starts its category's checklist, once", async () => {
   expect((await linesFor(olga)).map(({ after }) => after)).toEqual(["won", "negotiation"]);
 });
 
+test("a deal whose owner has left is still won, and the owner's tasks go to whoever wins it", async () => {
+  const { admin, mei, olga, sell, edit } = await openVenue();
+  const deal = await sell({ stage: "proposal" });
+  await admin.post(`/people/${mei.id}/deactivate`);
+  expect(await edit(deal, { stage: "won" }, olga)).toMatchObject({
+    stage: "won",
+    owner_id: mei.id,
+  });
+  expect(await olga.list("/tasks", { q: "Deposit" })).toMatchObject([{ assignee_ids: [olga.id] }]);
+});
+
 test("the checklist waits for a date, which a confirmed booking also gives", async () => {
   const { mei, olga, sell, edit, book, tasksOf } = await openVenue();
   const [typed, booked] = [await sell({ event_date: null }), await sell({ event_date: null })];
@@ -167,6 +178,19 @@ test("time, space, notes and a cancellation are changes, and settling the option
   ]);
 });
 
+test("those who were told of a new option are told what becomes of it", async () => {
+  const { mei, olga, sell, book } = await openVenue();
+  const deal = await sell();
+  for (const status of ["released", "confirmed"])
+    await mei.edit("/bookings", await book(deal, DAY, "option"), { status });
+  expect(await linesFor(olga)).toMatchObject([
+    { what: "status", before: "option", after: "confirmed" },
+    { what: "booking", before: null },
+    { what: "booking", after: null },
+    { what: "booking", before: null },
+  ]);
+});
+
 test("a deal and its booking can be edited at the same moment", async () => {
   const { mei, sell, book } = await openVenue();
   for (const day of ["2090-07-01", "2090-07-02", "2090-07-03", "2090-07-04"]) {
@@ -186,7 +210,9 @@ test("the console keeps checklists to their hotel, and shows them only beside sp
   expect((await other.admin.get("/people")).html).not.toContain("Checklists");
   expect((await admin.get("/people")).html).toContain("Checklists");
 
-  const [path] = /\/checklists\/[\w-]{36}(?=">Deposit)/.exec((await admin.get("/checklists")).html);
+  const [path] = /\/checklists\/[\w-]{36}(?="><strong>Deposit)/.exec(
+    (await admin.get("/checklists")).html,
+  );
   const item = { category: "Wedding", title: "<b>Deposit", type: "Billing", days_before: "7" };
   for (const each of [path, `${path}/remove`])
     expect((await other.admin.post(each, item)).status).toBe(404);

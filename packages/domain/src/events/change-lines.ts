@@ -27,18 +27,23 @@ const timesOf = ({ starts_at, ends_at }: Booking): string => `${starts_at}/${end
 const fullName = ({ name, space_name }: Booking): string =>
   name ? `${name}, ${space_name}` : space_name;
 
-/** The same for a booking of a won deal. Confirming or releasing its options belongs to winning, and is no change. */
-export function bookingChangeLines(previous: Booking | null, booking: Booking): ChangeLine[] {
+/**
+ * The same for a booking of a won deal. Confirming or releasing the options that it was won with belongs
+ * to winning, and is no change. One taken since was announced, so its outcome is too.
+ */
+export function bookingChangeLines(
+  previous: Booking | null,
+  booking: Booking,
+  deal: Deal,
+): ChangeLine[] {
   if (!previous || !isLive(previous))
     return isLive(booking)
       ? lineIfChanged("booking", fullName(booking), null, timesOf(booking))
       : [];
 
-  const wasConfirmed = previous.status === "confirmed";
+  const countedOn = previous.status === "confirmed" || previous.held_since > (deal.closed_at ?? "");
   if (!isLive(booking))
-    return wasConfirmed
-      ? lineIfChanged("booking", fullName(previous), timesOf(previous), null)
-      : [];
+    return countedOn ? lineIfChanged("booking", fullName(previous), timesOf(previous), null) : [];
 
   const part = booking.name ?? booking.space_name;
   return [
@@ -46,6 +51,6 @@ export function bookingChangeLines(previous: Booking | null, booking: Booking): 
     ...lineIfChanged("space", booking.name, previous.space_name, booking.space_name),
     ...lineIfChanged("guests", part, previous.guests, booking.guests),
     ...lineIfChanged("layout", part, previous.layout, booking.layout),
-    ...(wasConfirmed ? lineIfChanged("status", part, previous.status, booking.status) : []),
+    ...(countedOn ? lineIfChanged("status", part, previous.status, booking.status) : []),
   ];
 }

@@ -1,6 +1,7 @@
 import { sql } from "@placecard/database";
 import { datesAfterMove, dayIn, type Deal, dueBefore, type EventMove } from "@placecard/domain";
 
+import { findColleagues } from "../people/people.queries";
 import { matchingRows } from "../records/list.queries";
 import { change, create, hold } from "../records/records.service";
 import type { Write } from "../records/write";
@@ -30,6 +31,9 @@ async function startChecklist(write: Write, deal: Deal, { to, today }: EventMove
   if (!deal.category || (await plannedTasks(queries, deal.id)).length > 0) return;
   // An administrator chose the assignees, so whoever wins the deal needs no right to assign them.
   const entitled = { ...write, organization: { ...organization, staff_assign_tasks: true } };
+  // Nothing can be assigned to an owner who has left, and that must not stop the win.
+  const [owner] = await findColleagues(queries, [deal.owner_id]);
+  const seller = owner?.active ? owner.id : write.profile.id;
 
   for (const item of await checklistOf(queries, deal.category)) {
     const { title, type, days_before } = item;
@@ -40,7 +44,7 @@ async function startChecklist(write: Write, deal: Deal, { to, today }: EventMove
       deal_id: deal.id,
       start_date: due,
       due_date: due,
-      assignee_ids: [item.assignee_active ? item.assignee_id : deal.owner_id],
+      assignee_ids: [item.assignee_active ? item.assignee_id : seller],
     });
     await storePlan(queries, deal.id, { task_id: task.id, days_before, planned_for: due });
   }

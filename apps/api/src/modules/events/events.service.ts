@@ -65,7 +65,7 @@ export async function followBooking(
     event_date === deal.event_date ? deal : await change(write, dealRows, deal, { event_date });
   await announce(write, dated, [
     ...dealChangeLines(deal, dated, true),
-    ...bookingChangeLines(previous, booking),
+    ...bookingChangeLines(previous, booking, deal),
   ]);
   await planTasks(write, dated, deal);
 }
