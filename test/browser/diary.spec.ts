@@ -90,6 +90,40 @@ test("offline, next year is readable and a confirmation is only requested, until
   expect(await mei.list("/deals", { stage: "won" })).toHaveLength(1);
 });
 
+test("a deal knows its own option, warns when its date leaves it, and passes nobody unasked", async ({
+  app,
+  hotel,
+  mei,
+  page,
+}) => {
+  const hall = await hotel.addSpace({ name: "Hall", capacity: 200 });
+  const nadia = await hotel.hire("Nadia", "manager");
+  await hold(mei, "Forum", hall, "option");
+  const { deal_id } = await hold(nadia, "Gala", hall, "option");
+  await app.signIn(nadia);
+  await page.goto(`/deals/${deal_id}`);
+  await expect(app.row("Hall")).toContainText("2nd option");
+
+  await app.press("Edit");
+  const answer = page.getByRole("status", { name: /^Spaces/ }).getByRole("listitem");
+  const warning = app.text(/^No space is held on the event date/);
+  await app.pickDay("Event date", 15);
+  await expect(answer).toBeInViewport();
+  await expect(warning).toBeVisible();
+  await app.pickDay("Event date", 14);
+  await expect(answer).toHaveText(/This deal 08:00–16:00.*2nd option/);
+  await expect(warning).toBeHidden();
+
+  await app.fill({ Guests: "250" });
+  await page.getByRole("combobox", { name: "Stage" }).selectOption("Won");
+  await app.press("Save");
+  await expect(app.sheet).toContainText("passes the earlier option of Forum");
+  await expect(app.button("Confirm none")).toBeVisible();
+  await app.sheet.getByRole("checkbox").click();
+  await app.press("Confirm 1 booking");
+  await expect(app.row("Hall")).toHaveText(/Confirmed.*Hall holds 200 at most/);
+});
+
 test("without spaces there is no diary, but a lost deal still asks why", async ({
   app,
   mei,

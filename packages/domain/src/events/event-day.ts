@@ -12,6 +12,12 @@ function isOnTheDay(booking: Booking, { day, timeZone }: Schedule): boolean {
   );
 }
 
+/** A new date moves no booking, since the space may be taken then. Until they follow, the event has no room. */
+export function missesItsBookings(schedule: Schedule): boolean {
+  const { day, live } = schedule;
+  return day !== null && live.length > 0 && !live.some((booking) => isOnTheDay(booking, schedule));
+}
+
 /** The deal's own date while anything is booked on it, or else the first confirmed day. */
 export function bookedDay(schedule: Schedule): string | null {
   const { day, live, timeZone } = schedule;

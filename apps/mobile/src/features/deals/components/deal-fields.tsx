@@ -11,7 +11,7 @@ import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { AccountField } from "@/features/accounts/components/account-field";
-import { LosingWarning } from "@/features/diary/components/deal-bookings";
+import { DateWarning, LosingWarning } from "@/features/diary/components/deal-bookings";
 import { EnquiryFields } from "@/features/diary/components/enquiry-fields";
 import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { FieldPair } from "@/shared/components/form/field-pair";
@@ -56,7 +56,7 @@ function ExpectedValue({ form }: Props): ReactNode {
 
 /** `company` is the account that the deal gets when none is chosen. */
 export function DealFormFields({ form, company }: Props & { company?: string | null }): ReactNode {
-  const stage = useWatch({ control: form.control, name: "stage" });
+  const [stage, day] = useWatch({ control: form.control, name: ["stage", "event_date"] });
   const { categories } = useIdentity().organization;
 
   function chooseStage(next: DealStage): void {
@@ -81,7 +81,9 @@ export function DealFormFields({ form, company }: Props & { company?: string | n
       <FormAssignee form={form} name="owner_id" />
       <WithSpaces>
         <FormChips form={form} name="category" values={categories} columns={3} />
-        <EnquiryFields form={form} />
+        <EnquiryFields form={form}>
+          {form.seen && <DateWarning dealId={form.seen.id} day={day} />}
+        </EnquiryFields>
       </WithSpaces>
     </>
   );

@@ -1,4 +1,4 @@
-import { type BookingFields, fits, seatsOf, spaces } from "@placecard/domain";
+import { type BookingFields, deals, fits, seatsOf, spaces } from "@placecard/domain";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 
@@ -6,13 +6,16 @@ import { Remark } from "@/shared/components/ui/badge";
 import { useSavedRecord } from "@/shared/lib/data/use-record";
 import { t } from "@/shared/lib/i18n/i18n";
 
-/** More guests than the layout holds never stops a booking. */
+/** More guests than the layout holds never stops a booking. One without a count is for all of its deal's. */
 export function CapacityWarning({
+  deal_id,
   space_id,
   layout,
-  guests,
-}: Pick<BookingFields, "space_id" | "layout" | "guests">): ReactNode {
+  guests: ownGuests,
+}: Pick<BookingFields, "deal_id" | "space_id" | "layout" | "guests">): ReactNode {
   const space = useSavedRecord(spaces, space_id);
+  const deal = useSavedRecord(deals, deal_id);
+  const guests = ownGuests ?? deal?.guests;
   if (!space || typeof guests !== "number" || fits(space, guests, layout)) return null;
   const words = { space: space.name, seats: seatsOf(space, layout) };
   return (

@@ -28,7 +28,9 @@ import { SpaceBar } from "./space-bar";
 export function DayView({ day, diary }: { day: string; diary: Diary }): ReactNode {
   const clock = useHotelClock();
   const bounds = hotelDay(day, clock.zone);
-  const shown = diary.bookings.filter((booking) => spansOverlap(spanOf(booking), bounds));
+  const shown = diary.bookings
+    .filter((booking) => spansOverlap(spanOf(booking), bounds))
+    .sort((a, b) => (a.starts_at + a.held_since < b.starts_at + b.held_since ? -1 : 1));
   const ticks = ticksOf(day, bounds, shown, clock.zone);
   const bar = { from: Math.min(...ticks), to: bounds.to };
   const counts = (["confirmed", "requested", "option"] as const).map((standing) => {

@@ -1,4 +1,4 @@
-import { bookings, type Deal, isLive } from "@placecard/domain";
+import { bookings, type Deal, isLive, missesItsBookings } from "@placecard/domain";
 import Plus from "lucide-react-native/icons/plus";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
@@ -9,6 +9,7 @@ import { Button } from "@/shared/components/ui/button";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Text } from "@/shared/components/ui/text";
 import { useList } from "@/shared/lib/data/use-list";
+import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { startBooking } from "../lib/start-booking";
@@ -30,6 +31,7 @@ export function DealBookings({ deal }: { deal: Deal }): ReactNode {
           />
         )}
       </SectionTitle>
+      <DateWarning dealId={deal.id} day={deal.event_date} />
       {shown.map((booking, index) => (
         <BookingRow
           key={booking.id}
@@ -46,6 +48,17 @@ export function DealBookings({ deal }: { deal: Deal }): ReactNode {
           <ReadFallback state={list} count={1} />
         ))}
     </>
+  );
+}
+
+/** Says that a deal's bookings are all on other days than its event. */
+export function DateWarning({ dealId, day }: { dealId: string; day: string | null }): ReactNode {
+  const live = useList(bookings, { deal_id: dealId }, { whole: true }).items.filter(isLive);
+  const { zone } = useHotelClock();
+  return (
+    missesItsBookings({ day, live, timeZone: zone }) && (
+      <Remark strong icon={TriangleAlert} tone="caution" label={t("booking.notOnTheDay")} />
+    )
   );
 }
 

@@ -1,14 +1,4 @@
-import {
-  type Diary,
-  fits,
-  freeStretches,
-  type HotelDay,
-  hotelDay,
-  occupancyOf,
-  seatsOf,
-  type Space,
-} from "@placecard/domain";
-import Check from "lucide-react-native/icons/check";
+import { type Diary, fits, type HotelDay, hotelDay, seatsOf, type Space } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -18,34 +8,18 @@ import { dotted } from "@/shared/lib/format/text";
 import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 
+import { availabilityOf } from "../lib/availability";
 import { useDiary } from "../lib/use-diary";
 import { DiaryAge } from "./diary-age";
 
-function SpaceLine({
-  space,
-  day,
-  diary,
-}: {
-  space: Space;
-  day: HotelDay;
-  diary: Diary;
-}): ReactNode {
+/** `askerId` is the record that asks. A deal's own bookings are not in its way. */
+type SpaceLineProps = { space: Space; day: HotelDay; diary: Diary; askerId?: string };
+
+function SpaceLine({ space, day, diary, askerId }: SpaceLineProps): ReactNode {
   const { timesText } = useHotelClock();
-  const stretches = freeStretches(space, { from: day.opens, to: day.to }, diary);
-  const allDay = stretches.some(({ from, to }) => from === day.opens && to === day.to);
+  const { look, own, stretches } = availabilityOf(space, day, diary, askerId);
   const seats = seatsOf(space);
-  const badges = {
-    free: {
-      label: t(allDay ? "diary.freeAllDay" : "diary.occupancy.free"),
-      tone: "good",
-      icon: Check,
-    },
-    option: { label: t("diary.onOption"), tone: "caution" },
-    confirmed:
-      stretches.length > 0
-        ? ({ label: t("diary.partlyTaken"), tone: "caution" } as const)
-        : ({ label: t("diary.taken"), tone: "bad" } as const),
-  } as const;
+  const times = (own.length > 0 ? own : stretches).map(timesText).join(", ");
   return (
     <View role="listitem" className="flex-row items-center justify-between gap-3">
       <View className="shrink">
@@ -53,19 +27,19 @@ function SpaceLine({
         <Text variant="note" tone="quiet">
           {dotted(
             seats !== null && t("space.seats", { count: seats }),
-            !allDay &&
-              stretches.length > 0 &&
-              t("diary.freeAt", { times: stretches.map(timesText).join(", ") }),
+            times && t(own.length > 0 ? "diary.ownAt" : "diary.freeAt", { times }),
           )}
         </Text>
       </View>
-      <Badge {...badges[occupancyOf(space, day, diary)]} />
+      <Badge {...look} />
     </View>
   );
 }
 
+type FreeSpacesProps = Pick<SpaceLineProps, "askerId"> & { day: string; guests: number | null };
+
 /** The spaces that hold this many, with what is free of each on the day. The tightest fit comes first. */
-export function FreeSpaces({ day, guests }: { day: string; guests: number | null }): ReactNode {
+export function FreeSpaces({ day, guests, askerId }: FreeSpacesProps): ReactNode {
   const read = useDiary([day]);
   const { diary } = read;
   const { zone, dayText } = useHotelClock();
@@ -85,7 +59,7 @@ export function FreeSpaces({ day, guests }: { day: string; guests: number | null
       {diary && (
         <View role="list" className="gap-3">
           {fitting?.map((space) => (
-            <SpaceLine key={space.id} space={space} day={bounds} diary={diary} />
+            <SpaceLine key={space.id} space={space} day={bounds} diary={diary} askerId={askerId} />
           ))}
         </View>
       )}

@@ -171,14 +171,16 @@ export function MonthGrid({ day: chosen, diary, onChoose }: MonthGridProps): Rea
         <Text variant="note" tone="quiet" className="grow">
           {t("diary.legend")}
         </Text>
-        {(["confirmed", "option", "free"] as const).map((occupancy) => (
-          <View key={occupancy} className="flex-row items-center gap-1">
-            <Mark occupancy={occupancy} />
-            <Text variant="note" tone="quiet">
-              {t(`diary.occupancy.${occupancy}`)}
-            </Text>
-          </View>
-        ))}
+        <View className="shrink flex-row flex-wrap gap-x-2">
+          {(["confirmed", "option", "free"] as const).map((occupancy) => (
+            <View key={occupancy} className="flex-row items-center gap-1">
+              <Mark occupancy={occupancy} />
+              <Text variant="note" tone="quiet">
+                {t(`diary.occupancy.${occupancy}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
       </View>
       <CalendarSheet
         {...calendar}

@@ -28,15 +28,12 @@ import { failureText } from "@/shared/lib/i18n/failure-text";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useOffline, useWorkspace } from "@/shared/lib/session/use-session";
 
-import { rankText } from "../lib/booking-looks";
+import { namesOf, rankText } from "../lib/booking-looks";
 import { useDiaryAround } from "../lib/use-diary";
 import { DiaryAge } from "./diary-age";
 
 /** Stands for a deal that is not chosen yet, to which every booking is another deal's. */
 const NO_ID = "00000000-0000-0000-0000-000000000000";
-
-const namesOf = (held: Booking[]): string =>
-  [...new Set(held.map(({ deal_name }) => deal_name))].join(", ");
 
 function verdictOn(
   booking: Booking,

@@ -26,6 +26,8 @@ import { startBooking } from "../lib/start-booking";
 
 const LANE_HEIGHT = 44;
 const LANE_GAP = 4;
+/** A block narrower than this would cut its times short, so it leaves them to the scale and the list. */
+const SHARE_FOR_TIMES = 0.45;
 
 const holdLooks = {
   firm: "border-good bg-good",
@@ -44,10 +46,12 @@ type SpaceBarProps = { space: Space; day: HotelDay; bar: Span; diary: Diary };
 function BookingBlock({
   booking,
   space,
+  bar,
   diary,
-}: Pick<SpaceBarProps, "space" | "diary"> & { booking: Booking }): ReactNode {
+}: SpaceBarProps & { booking: Booking }): ReactNode {
   const look = lookOf(booking, diary);
   const times = useHotelClock().timesText(spanOf(booking));
+  const roomy = shareOf(spanOf(booking), bar).width >= SHARE_FOR_TIMES;
   // A combination's bar only says which of its parts is in use. The part's own bar says for whom.
   const elsewhere = space.part_ids.length > 0 && booking.space_id !== space.id;
   const hold = elsewhere ? "elsewhere" : look.hold;
@@ -65,7 +69,7 @@ function BookingBlock({
         {elsewhere ? booking.space_name : booking.deal_name}
       </Text>
       <Text variant="tag" tone={tone ?? look.tone} numberOfLines={1}>
-        {dotted(look.label, times)}
+        {dotted(look.label, roomy && times)}
       </Text>
     </Touchable>
   );
@@ -131,7 +135,7 @@ export function SpaceBar(props: SpaceBarProps): ReactNode {
             className="absolute px-px"
             style={{ ...across(spanOf(booking), bar), top: topOf(lane), height }}
           >
-            <BookingBlock booking={booking} space={space} diary={diary} />
+            <BookingBlock {...props} booking={booking} />
           </View>
         ))}
       </View>

@@ -1,9 +1,11 @@
-import { type Booking, bookings, obstacleTo, spanOf } from "@placecard/domain";
+import { type Booking, bookings, obstacleTo, optionsAhead, spanOf } from "@placecard/domain";
 import DoorOpen from "lucide-react-native/icons/door-open";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { IconWell } from "@/shared/components/ui/avatar";
+import { Remark } from "@/shared/components/ui/badge";
 import { Button } from "@/shared/components/ui/button";
 import { ChoiceRow } from "@/shared/components/ui/choice-row";
 import { ErrorText } from "@/shared/components/ui/field";
@@ -18,6 +20,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
 import type { OutboxEntry } from "@/shared/lib/sync/entry";
 
+import { namesOf } from "../lib/booking-looks";
 import { useQueueOf } from "../lib/use-diary";
 
 function wins({ subject, effects: [own] }: OutboxEntry): boolean {
@@ -47,7 +50,9 @@ function OptionsSheet({
 
   const rows = options.map((option) => {
     const obstacle = diary && obstacleTo(option, option, diary, identity);
-    return { option, obstacle, chosen: ticks[option.id] ?? !obstacle };
+    // A manager may pass an earlier option, but only by choosing to.
+    const ahead = diary ? namesOf(optionsAhead(option, diary)) : "";
+    return { option, obstacle, ahead, chosen: ticks[option.id] ?? (!obstacle && !ahead) };
   });
   const count = rows.filter(({ chosen }) => chosen).length;
   const close = (): void => setAnswered(options);
@@ -70,7 +75,7 @@ function OptionsSheet({
       note={deal.title}
     >
       <View>
-        {rows.map(({ option, obstacle, chosen }, index) => (
+        {rows.map(({ option, obstacle, ahead, chosen }, index) => (
           <View key={option.id}>
             <ChoiceRow
               multiple
@@ -78,10 +83,18 @@ function OptionsSheet({
               title={dotted(option.space_name, option.name)}
               note={spanText(spanOf(option))}
               chosen={chosen}
-              last={index === rows.length - 1 || Boolean(obstacle)}
+              last={index === rows.length - 1 || Boolean(obstacle ?? ahead)}
               onPress={() => setTicks({ ...ticks, [option.id]: !chosen })}
             />
             {obstacle && <ErrorText message={failureText(obstacle)} />}
+            {!obstacle && ahead !== "" && (
+              <Remark
+                strong
+                icon={TriangleAlert}
+                tone="caution"
+                label={t("booking.passes", { names: ahead })}
+              />
+            )}
           </View>
         ))}
       </View>

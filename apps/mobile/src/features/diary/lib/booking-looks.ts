@@ -20,6 +20,11 @@ export function rankText(rank: number): string {
   return t("booking.rank", { nth: enUS.localize.ordinalNumber(rank) });
 }
 
+/** The deals that hold these bookings. */
+export function namesOf(held: Booking[]): string {
+  return [...new Set(held.map(({ deal_name }) => deal_name))].join(", ");
+}
+
 /** Without the diary around it, an option's rank is not known. */
 export function lookOf(booking: Booking, diary: Diary | undefined): BookingLook {
   const standing = standingOf(booking);

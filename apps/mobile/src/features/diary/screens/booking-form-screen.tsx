@@ -108,16 +108,20 @@ function StatusFields({ form }: Props): ReactNode {
 
 function SeatingFields({ form }: Props): ReactNode {
   const layout = useField<Layout, BookingFields>({ form, name: "layout" });
-  const [spaceId, guests] = useWatch({ control: form.control, name: ["space_id", "guests"] });
+  const [dealId, spaceId, guests] = useWatch({
+    control: form.control,
+    name: ["deal_id", "space_id", "guests"],
+  });
   return (
     <>
       <ChipsField
         {...layout}
+        columns={3}
         choices={choicesOf("booking", "layout", layouts)}
         onChange={(chosen) => layout.onChange(chosen === layout.value ? null : chosen)}
       />
       <FormCount form={form} name="guests" />
-      <CapacityWarning space_id={spaceId} layout={layout.value} guests={guests} />
+      <CapacityWarning deal_id={dealId} space_id={spaceId} layout={layout.value} guests={guests} />
     </>
   );
 }

@@ -44,7 +44,7 @@ export function DiaryScreen(): ReactNode {
     >
       {wide ? (
         <View className="flex-1 flex-row">
-          <View className="w-[348px] border-r border-rule">
+          <View className="w-[348px] lg:w-[390px] border-r border-rule">
             <ScrollView>
               <View className="px-5">
                 {month}

@@ -5,6 +5,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { DateWarning } from "@/features/diary/components/deal-bookings";
 import { Tick } from "@/features/tasks/components/task-row";
 import { dueOf } from "@/features/tasks/lib/task-looks";
 import { ColleagueName } from "@/shared/components/records/colleague";
@@ -37,6 +38,7 @@ export function Schedule({ sheet, whole }: PartProps): ReactNode {
   return (
     <>
       <SectionTitle title={t("event.schedule")} />
+      <DateWarning dealId={sheet.deal.id} day={sheet.deal.event_date} />
       {whole && slots.length === 0 && <Text tone="quiet">{t("event.noSchedule")}</Text>}
       {slots.map(({ id, day, from, until, title, details, confirmed }) => (
         <Fragment key={id}>

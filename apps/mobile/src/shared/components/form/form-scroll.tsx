@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useRef } from "react";
+import { createContext, type ReactNode, useCallback, useRef } from "react";
 import { View } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -9,6 +9,9 @@ import { RevealErrorContext } from "../ui/field";
 
 /** The pinned main button, and some air, between the keyboard and the field being typed in. */
 const ABOVE_KEYBOARD = 120;
+
+/** Brings a part of the form to its top. */
+export const ScrollToContext = createContext<((part: View) => void) | null>(null);
 
 type FormScrollProps = {
   /** Each time this goes up, the first field in error is scrolled into view. */
@@ -21,13 +24,18 @@ export function FormScroll({ stops, children }: FormScrollProps): ReactNode {
   const content = useRef<View>(null);
   const handled = useRef(0);
 
+  const scrollTo = useCallback((part: View) => {
+    if (content.current)
+      part.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - 16 }));
+  }, []);
+
   const reveal = useCallback(
     (field: View) => {
-      if (handled.current === stops || !content.current) return;
+      if (handled.current === stops) return;
       handled.current = stops;
-      field.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - 16 }));
+      scrollTo(field);
     },
-    [stops],
+    [stops, scrollTo],
   );
 
   return (
@@ -42,7 +50,9 @@ export function FormScroll({ stops, children }: FormScrollProps): ReactNode {
         collapsable={false}
         className="w-full max-w-form grow gap-4 self-center px-5 py-4"
       >
-        <RevealErrorContext value={reveal}>{children}</RevealErrorContext>
+        <ScrollToContext value={scrollTo}>
+          <RevealErrorContext value={reveal}>{children}</RevealErrorContext>
+        </ScrollToContext>
       </View>
     </KeyboardAwareScrollView>
   );

@@ -1,4 +1,6 @@
 import Check from "lucide-react-native/icons/check";
+import Square from "lucide-react-native/icons/square";
+import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ComponentProps, ReactNode } from "react";
 
 import { haptics } from "@/shared/lib/device/haptics";
@@ -14,12 +16,14 @@ type ChoiceRowProps = Pick<ComponentProps<typeof Row>, "start" | "title" | "note
 };
 
 export function ChoiceRow({ chosen, multiple, onPress, ...row }: ChoiceRowProps): ReactNode {
+  const [on, off] = multiple ? [SquareCheck, Square] : [Check];
+  const mark = chosen ? on : off;
   return (
     <Row
       {...row}
       role={multiple ? "checkbox" : "radio"}
       checked={chosen}
-      end={chosen && <Icon glyph={Check} tone="accent" />}
+      end={mark && <Icon glyph={mark} tone={chosen ? "accent" : "quiet"} />}
       onPress={() => {
         haptics.selection();
         onPress();
