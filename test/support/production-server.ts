@@ -6,6 +6,7 @@ import { execa } from "execa";
 import { generate } from "selfsigned";
 
 import { freePort } from "../../dev/ports";
+import { buildServer } from "../../scripts/build-server";
 import { AUTH_SECRET, filesOf } from "./real-server";
 
 /** Resolves when a process has printed `text`, and fails if it ends first. */
@@ -55,9 +56,12 @@ async function runServer(nodeArguments: string[], settings: Record<string, strin
 export const runBuiltServer = (settings: Record<string, string>) =>
   runServer(["dist/server/main.js"], settings);
 
-/** Runs the same entry point from its source, which needs no build. */
-export const runSourceServer = (settings: Record<string, string>) =>
-  runServer(["--import", "tsx", "apps/api/src/main.ts"], settings);
+/** Runs the same entry point as its source now stands, without the web app. */
+export async function runSourceServer(settings: Record<string, string>) {
+  const folder = `${filesOf(settings.DATABASE_URL)}/build`;
+  await buildServer(folder);
+  return runServer([`${folder}/server/main.js`], settings);
+}
 
 /** The production build over HTTPS, with a certificate made for it. */
 export async function startProductionServer(databaseUrl: string, settings = {}) {
