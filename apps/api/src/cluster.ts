@@ -35,6 +35,7 @@ export async function startWorkers(count: number): Promise<RunningServer> {
 
   // The first goes alone, so that a taken port or a missing database is reported once.
   const port = await startOne();
+  // It takes requests from now on, so a signal must already let those finish.
   void stopSignal().then(stop);
   await Promise.all(Array.from({ length: count - 1 }, startOne));
   return { port, stop };

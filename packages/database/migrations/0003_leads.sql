@@ -59,6 +59,7 @@ create table leads (
 );
 call complete_record_table('leads');
 create index on leads (org_id, assigned_to, archived, sort_key, id);
+create index on leads (org_id, status, archived, sort_key, id);
 create index on leads (org_id, phone);
 create index on leads (org_id, assigned_to, sort_key, id)
   where not archived and status not in ('converted', 'lost');

@@ -17,7 +17,7 @@ create table tasks (
   check ((status = 'closed') = (closed_at is not null))
 );
 call complete_record_table('tasks');
-create index on tasks (org_id, type) where not archived;
+create index on tasks (org_id, type) include (status, assignee_ids) where not archived;
 create index on tasks (org_id, due_date);
 create index on tasks (org_id, due_date) where status <> 'closed';
 

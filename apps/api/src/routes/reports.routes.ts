@@ -1,13 +1,13 @@
 import { report, requireTargetSetter, salesTargets, setTargets } from "@placecard/domain";
 
 import type { Router } from "../lib/router";
-import { readJson } from "../modules/records/records.service";
+import { readForCaller } from "../modules/records/records.service";
 import { reportQuery } from "../modules/reports/reports.queries";
 import { findTargets, storeTargets } from "../modules/reports/targets.queries";
 
 export function serveReports(router: Router): void {
   router.read(report, (database, { query }) =>
-    database.transaction((queries, caller) => readJson(queries, reportQuery(query, caller))),
+    readForCaller(database, (caller) => reportQuery(query, caller)),
   );
   router.read(salesTargets, async (database) =>
     JSON.stringify({ items: await database.transaction(findTargets) }),

@@ -3,7 +3,7 @@ import { dashboard, dashboardWindow, taskAssignees, taskSummary } from "@placeca
 import type { Router } from "../lib/router";
 import type { Services } from "../lib/services";
 import { dashboardQuery } from "../modules/dashboard/dashboard.queries";
-import { readJson, readSearched } from "../modules/records/records.service";
+import { readForCaller, readJson, readSearched } from "../modules/records/records.service";
 import { assigneesQuery, summaryQuery, taskTable } from "../modules/tasks/tasks.queries";
 import { serveRecords } from "./records.routes";
 
@@ -15,9 +15,9 @@ export function serveTasks(router: Router, { clock }: Services): void {
   router.read(taskAssignees, (database, { id }) => readJson(database, assigneesQuery(id), "task"));
 
   router.read(dashboard, (database, { query }) =>
-    database.transaction((queries, { profile, organization }) => {
+    readForCaller(database, ({ profile, organization }) => {
       const window = dashboardWindow(query, organization.time_zone, clock().toISOString());
-      return readJson(queries, dashboardQuery(window, profile.id));
+      return dashboardQuery(window, profile.id);
     }),
   );
 }

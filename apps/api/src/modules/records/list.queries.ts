@@ -60,15 +60,16 @@ function searchedRows(table: Table, wanted: Sql, words: string[]): Sql {
   const patterns = likePatterns(words);
   return sql`
     with head as (
-      select r.id, r.sort_key, r.search from ${raw(table.name)} r where ${wanted}
+      select r.id, r.sort_key, r.search like all (${patterns}) as matches
+      from ${raw(table.name)} r where ${wanted}
       order by r.sort_key, r.id limit ${SCANNED_IF_COMMON}
     ), scanned as (
       select case
-        when exists (select from (table head limit ${SCANNED}) h where search like all (${patterns}))
+        when exists (select from (table head limit ${SCANNED}) h where matches)
         then ${SCANNED_IF_COMMON} else ${SCANNED}
       end
     ), found as (
-      select id from (table head limit (table scanned)) h where search like all (${patterns})
+      select id from (table head limit (table scanned)) h where matches
       union all
       select rest.id
       from (table head offset (table scanned) - 1 limit 1) edge, lateral (

@@ -1,8 +1,9 @@
-import type { Queries, Sql, UserDatabase } from "@placecard/database";
+import { type Queries, type Sql, sql, type UserDatabase } from "@placecard/database";
 import {
   alreadyExists,
   type BaseFilters,
   type BaseRecord,
+  type Caller,
   type CreateBody,
   createRecord,
   type EditBody,
@@ -38,6 +39,17 @@ export async function readJson(
   return row.json;
 }
 
+/** Like `readJson`, for a statement that depends on who asks. That takes a second round trip. */
+export function readForCaller(
+  database: UserDatabase,
+  statement: (caller: Caller) => Sql,
+): Promise<string> {
+  return database.openedWith(sql`select`, async (queries, { caller, commit }) => {
+    const [json] = await Promise.all([readJson(queries, statement(caller)), commit()]);
+    return json;
+  });
+}
+
 /** Like `readJson`, for a statement that searches. Only a number waits to learn the phone region. */
 export function readSearched(
   database: UserDatabase,
@@ -45,8 +57,8 @@ export function readSearched(
   statement: (words: string[]) => Sql,
 ): Promise<string> {
   if (!mayBePhone(q)) return readJson(database, statement(wordsOf(q)));
-  return database.transaction((queries, { organization }) =>
-    readJson(queries, statement(searchWords(q, organization.region))),
+  return readForCaller(database, ({ organization }) =>
+    statement(searchWords(q, organization.region)),
   );
 }
 
