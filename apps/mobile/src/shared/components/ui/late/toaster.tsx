@@ -1,0 +1,81 @@
+import { createAnimations } from "@tamagui/animations-reanimated";
+import { createTamagui, TamaguiProvider } from "@tamagui/core";
+import { PortalProvider } from "@tamagui/portal";
+import { Toast, toast, type ToastItemRenderProps } from "@tamagui/toast";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { t } from "@/shared/lib/i18n/i18n";
+import { tabBar, useIsWide } from "@/shared/lib/theme/layout";
+
+import type { Action } from "../button";
+import { FLOATING_BUTTON_ROOM } from "../floating-button";
+import { Text } from "../text";
+import { Touchable } from "../touchable";
+
+// The toast is all that Tamagui is here for, and our own components draw it.
+const config = createTamagui({
+  animations: createAnimations({ quick: { type: "timing", duration: 180 } }),
+  tokens: { color: {}, space: { true: 0 }, size: { true: 0 }, radius: {}, zIndex: {} },
+  themes: { plain: {} },
+  settings: { addThemeClassName: false },
+});
+
+const UNDER_SHEETS = 100;
+
+export function presentToast(message: string, action?: Action): void {
+  toast.dismiss();
+  toast(message, {
+    duration: action || message.length > 40 ? 7000 : 3500,
+    action: action && { label: action.label, onClick: action.onPress },
+  });
+}
+
+function renderToast({ toast: item, index, handleClose }: ToastItemRenderProps): ReactNode {
+  const { action } = item;
+  return (
+    <Toast.Item toast={item} index={index}>
+      <View className="min-h-12 flex-row items-center rounded-field bg-ink pl-5 pr-2">
+        <Text variant="strong" tone="page" className="flex-1 py-3 pr-3">
+          {item.title as string}
+        </Text>
+        {action && (
+          <Touchable
+            className="min-h-11 justify-center rounded-full px-3"
+            onPress={() => {
+              (action.onClick as Action["onPress"])();
+              handleClose();
+            }}
+          >
+            <Text variant="strong" tone="page" className="underline">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </Toast.Item>
+  );
+}
+
+/** Shows toasts above the tab bar and the floating button, where they cover no control. */
+export function Toaster(): ReactNode {
+  const tabs = useIsWide() ? tabBar.margin : tabBar.margin + tabBar.height;
+  const bottom = useSafeAreaInsets().bottom + tabs + FLOATING_BUTTON_ROOM;
+  return (
+    <TamaguiProvider config={config} defaultTheme="plain">
+      <PortalProvider>
+        <Toast position="bottom-center" visibleToasts={1}>
+          <Toast.Viewport
+            label={t("common.messages")}
+            offset={{ bottom }}
+            portalZIndex={UNDER_SHEETS}
+            zIndex={UNDER_SHEETS}
+          >
+            <Toast.List renderItem={renderToast} />
+          </Toast.Viewport>
+        </Toast>
+      </PortalProvider>
+    </TamaguiProvider>
+  );
+}
