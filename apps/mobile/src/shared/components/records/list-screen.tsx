@@ -28,6 +28,7 @@ import type { SkeletonShape } from "../ui/skeleton";
 import { Spinner } from "../ui/spinner";
 import { Text } from "../ui/text";
 import { ReadFallback } from "./read-fallback";
+import { useCommitted } from "./use-committed";
 
 export type RowProps<R> = { record: R; last?: boolean };
 export type Group = { title: string; note?: string };
@@ -71,6 +72,9 @@ function linesOf<R extends BaseRecord>(records: R[], groupOf?: (record: R) => Gr
   });
 }
 
+/** As on phones. In a browser FlashList would draw twice as far. */
+const DRAWN_AHEAD = 250;
+
 const keyOf = ({ key }: Line<unknown>): string => key;
 const typeOf = (line: Line<unknown>): string => ("group" in line ? "group" : "row");
 // Otherwise the list holds its old first row in place, and a new record lands out of sight above it.
@@ -95,7 +99,7 @@ export function ListScreen<R extends BaseRecord>({
   const refresher = useRefresher();
   const offline = useOffline();
   const clearance = useBottomClearance() + FLOATING_BUTTON_ROOM;
-  const lines = useMemo(() => linesOf(list.items, groupOf), [list.items, groupOf]);
+  const lines = useCommitted(useMemo(() => linesOf(list.items, groupOf), [list.items, groupOf]));
 
   const scroller = useRef<FlashListRef<Line<R>>>(null);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [list.filters]);
@@ -166,6 +170,7 @@ export function ListScreen<R extends BaseRecord>({
         maintainVisibleContentPosition={followTheTop}
         onEndReached={list.loadMore}
         onEndReachedThreshold={1}
+        drawDistance={DRAWN_AHEAD}
         refreshControl={refresher.control}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<View className="w-full max-w-page self-center px-5">{header}</View>}

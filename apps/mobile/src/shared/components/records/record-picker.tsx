@@ -1,6 +1,6 @@
 import type { BaseRecord, ListedKind } from "@placecard/domain";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { useList } from "@/shared/lib/data/use-list";
@@ -35,7 +35,7 @@ export function RecordPicker<R extends BaseRecord>({
   extra,
 }: RecordPickerProps<R>): ReactNode {
   const [typed, setTyped] = useState("");
-  const q = useDeferredValue(typed.trim());
+  const q = typed.trim();
   const list = useList(kind, { q: q || undefined });
   const found = list.items.slice(0, MOST_SHOWN);
 

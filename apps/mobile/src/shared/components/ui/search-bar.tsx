@@ -3,7 +3,7 @@ import { clsx } from "clsx";
 import Search from "lucide-react-native/icons/search";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, startTransition, useOptimistic, useState } from "react";
 import { View } from "react-native";
 
 import { t } from "@/shared/lib/i18n/i18n";
@@ -32,6 +32,16 @@ export function SearchBar({
   filters,
 }: SearchBarProps): ReactNode {
   const [focused, setFocused] = useState(false);
+  const [shown, show] = useOptimistic(value);
+
+  /** The key shows at once, and the screen around the bar follows when there is time. */
+  function change(text: string): void {
+    startTransition(() => {
+      show(text);
+      onChange(text);
+    });
+  }
+
   return (
     <View className="flex-row gap-2">
       <View
@@ -45,9 +55,9 @@ export function SearchBar({
           role="searchbox"
           aria-label={label}
           placeholder={placeholder}
-          value={value}
+          value={shown}
           autoFocus={autoFocus}
-          onChangeText={onChange}
+          onChangeText={change}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           maxLength={limits.shortText}
@@ -55,8 +65,8 @@ export function SearchBar({
           autoCorrect={false}
           enterKeyHint="search"
         />
-        {value !== "" && (
-          <IconButton icon={X} label={t("list.clearSearch")} onPress={() => onChange("")} />
+        {shown !== "" && (
+          <IconButton icon={X} label={t("list.clearSearch")} onPress={() => change("")} />
         )}
       </View>
       {filters && (

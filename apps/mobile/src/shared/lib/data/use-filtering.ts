@@ -1,5 +1,5 @@
 import type { BaseFilters } from "@placecard/domain";
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 
 export type Filtering<Filters> = {
   typed: string;
@@ -17,8 +17,7 @@ export type Filtering<Filters> = {
 export function useFiltering<Filters extends BaseFilters>(): Filtering<Filters> {
   const [typed, setTyped] = useState("");
   const [chosen, setChosen] = useState<Partial<Filters>>({});
-  // The key shows at once, and the list follows.
-  const q = useDeferredValue(typed.trim()) || undefined;
+  const q = typed.trim() || undefined;
   const count = Object.values(chosen).filter((value) => value !== undefined).length;
 
   function showAll(): void {
