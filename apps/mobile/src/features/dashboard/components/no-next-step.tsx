@@ -9,7 +9,6 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Handshake from "lucide-react-native/icons/handshake";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
 
 import { stageOf } from "@/features/deals/lib/deal-looks";
 import { planFollowUp } from "@/features/follow-ups/lib/plan-follow-up";
@@ -22,6 +21,7 @@ import { SectionTitle } from "@/shared/components/ui/section-title";
 import { dotted } from "@/shared/lib/format/text";
 import { t } from "@/shared/lib/i18n/i18n";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
+import { useScreenStore } from "@/shared/lib/navigation/use-screen-store";
 import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
 
 /** Of each kind, until the user asks for more. */
@@ -58,7 +58,7 @@ function countText(kind: keyof Unplanned, count: number): string | false {
 export function NoNextStep({ fetched }: { fetched: Unplanned }): ReactNode {
   const { records } = useWorkspace();
   const identity = useIdentity();
-  const pending = useStore(records.store, (state) => state.pending);
+  const pending = useScreenStore(records.store, (state) => state.pending);
   const shown = useMemo(
     () => withNewlyUnplanned(fetched, pending, identity, (kind) => records.all(kind)),
     [fetched, pending, identity, records],

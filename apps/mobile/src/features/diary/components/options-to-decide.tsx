@@ -1,5 +1,5 @@
 import { bookings, instantAtStartOf } from "@placecard/domain";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { useList } from "@/shared/lib/data/use-list";
@@ -11,7 +11,7 @@ import { useQueueOf } from "../lib/use-diary";
 import { BookingRow } from "./booking-row";
 
 /** The user's options whose decision date has come. */
-export function OptionsToDecide(): ReactNode {
+export const OptionsToDecide = memo(function OptionsToDecide(): ReactNode {
   const { zone, today } = useHotelClock();
   const { items } = useList(
     bookings,
@@ -37,4 +37,4 @@ export function OptionsToDecide(): ReactNode {
       ))}
     </>
   );
-}
+});

@@ -2,6 +2,7 @@ import {
   type BaseFields,
   checkWrite,
   differences,
+  type FieldProblems,
   formatPhone,
   type RecordKind,
   type TrackedRecord,
@@ -114,14 +115,14 @@ export function useRecordForm<R extends TrackedRecord, Fields extends BaseFields
     };
   }
 
+  const problemsOf = (values: Fields): FieldProblems =>
+    checkWrite(kind, previous, given(values), writes.context()).problems;
+
   const form = useForm<Fields>({
     values: start as Fields,
     resetOptions: { keepDirtyValues: true },
     shouldFocusError: false,
-    resolver: resolverFor(
-      (values) => checkWrite(kind, previous, given(values), writes.context()).problems,
-      (field, problem) => problemText(kind.entity, field, problem),
-    ),
+    resolver: resolverFor(problemsOf, (field, problem) => problemText(kind.entity, field, problem)),
   });
   const touched = Object.keys(form.formState.dirtyFields).length > 0;
 
@@ -159,6 +160,8 @@ export function useRecordForm<R extends TrackedRecord, Fields extends BaseFields
   }
 
   async function passes(names?: Path<Fields>[]): Promise<boolean> {
+    // `trigger` draws the whole form again, even with nothing to show.
+    if (Object.keys({ ...errors, ...problemsOf(form.getValues()) }).length === 0) return true;
     if (await form.trigger(names)) return true;
     haptics.refusal();
     setStops((count) => count + 1);

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useFocusEffect } from "expo-router";
-import { useCallback } from "react";
+import { useNavigation } from "expo-router/react-navigation";
+import { useEffect, useEffectEvent } from "react";
 
 import { Unreachable } from "../api/api-client";
 import { useOffline, useWorkspace } from "../session/use-session";
@@ -25,28 +25,25 @@ type Result = Pick<UseQueryResult, "isPending" | "isFetching" | "error"> & {
 };
 
 /** Also fetches a stale query again when its screen comes back into view, since tabs stay mounted. */
-export function useReadState(
-  key: DataKey,
-  { isPending, isFetching, error, refetch }: Result,
-): ReadState {
+export function useReadState(key: DataKey, result: Result): ReadState {
   const { queryClient } = useWorkspace();
   const offline = useOffline();
-  const keyText = JSON.stringify(key);
-
-  useFocusEffect(
-    useCallback(() => {
-      const queryKey = JSON.parse(keyText) as DataKey;
-      void queryClient.refetchQueries(
-        { queryKey, exact: true, stale: true },
-        { cancelRefetch: false },
-      );
-    }, [queryClient, keyText]),
+  const navigation = useNavigation();
+  const freshen = useEffectEvent(() =>
+    queryClient.refetchQueries(
+      { queryKey: key, exact: true, stale: true },
+      { cancelRefetch: false },
+    ),
   );
+  // Not `useFocusEffect`, which draws its component a second time as it mounts.
+  useEffect(() => navigation.addListener("focus", () => void freshen()), [navigation]);
 
+  // A query draws its screen again for each field that was read, so `isFetching` is read last.
+  const { isPending, error, refetch } = result;
   const noSignal = error instanceof Unreachable && !error.timedOut;
   return {
     loading: isPending && !offline,
-    error: noSignal || isFetching ? null : error,
+    error: !error || noSignal || result.isFetching ? null : error,
     retry: () => void refetch(),
   };
 }

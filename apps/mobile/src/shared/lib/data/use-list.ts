@@ -10,9 +10,9 @@ import {
 } from "@placecard/domain";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
-import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import { useScreenStore } from "../navigation/use-screen-store";
 import { useIdentity, useOffline, useWorkspace } from "../session/use-session";
 import { listQuery } from "./queries";
 import { lifetimeOf, type ReadState, useReadState } from "./read-state";
@@ -54,8 +54,8 @@ export function useList<R extends BaseRecord, Filters extends BaseFilters>(
   });
   const pages = query.data?.pages;
   const needsSaved = !pages || (offline && query.hasNextPage);
-  const saved = useStore(records.store, () => (needsSaved ? records.listable(kind) : null));
-  const pending = useStore(
+  const saved = useScreenStore(records.store, () => (needsSaved ? records.listable(kind) : null));
+  const pending = useScreenStore(
     records.store,
     useShallow((state) => changesTo(kind, state.pending)),
   );

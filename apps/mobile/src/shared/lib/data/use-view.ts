@@ -1,9 +1,9 @@
 import { asNew, type BaseFilters, kinds, type View } from "@placecard/domain";
 import { useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
-import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import { useScreenStore } from "../navigation/use-screen-store";
 import { useIdentity, useOffline, useWorkspace } from "../session/use-session";
 import { viewQuery } from "./queries";
 import { lifetimeOf, type ReadState, useReadState } from "./read-state";
@@ -39,13 +39,13 @@ export function useView<Answer, Query>(
   });
   const fetched = result.data as Answer | undefined;
   const needsSaved = (useOffline() || view.finds) && fetched === undefined;
-  const saved = useStore(
+  const saved = useScreenStore(
     records.store,
     useShallow(() =>
       needsSaved ? view.reads.map((entity) => records.listable(kinds[entity])) : null,
     ),
   );
-  const pending = useStore(
+  const pending = useScreenStore(
     records.store,
     useShallow((state) => state.pending.filter(({ entity }) => view.reads.includes(entity))),
   );

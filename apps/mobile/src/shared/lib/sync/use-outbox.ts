@@ -1,11 +1,12 @@
 import { useStore } from "zustand";
 
+import { useScreenStore } from "../navigation/use-screen-store";
 import { useWorkspace } from "../session/use-session";
 import type { Draft } from "./drafts";
 import type { OutboxEntry } from "./entry";
 
 export function useOutboxEntries(): OutboxEntry[] {
-  return useStore(useWorkspace().outbox.store, ({ entries }) => entries);
+  return useScreenStore(useWorkspace().outbox.store, ({ entries }) => entries);
 }
 
 /** The first unsent write about a record. If any was refused, it is this one. */
