@@ -16,6 +16,18 @@ body {
 * {
   scrollbar-width: thin;
 }
+.scene {
+  contain: strict;
+}
+/* Where it can, a browser skips a covered screen whole, rather than restyle each of its elements. */
+.covered {
+  content-visibility: hidden;
+}
+@supports not (content-visibility: hidden) {
+  .covered {
+    visibility: hidden;
+  }
+}
 :root :focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 2px;

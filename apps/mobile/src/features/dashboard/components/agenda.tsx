@@ -1,5 +1,5 @@
 import type { FollowUp } from "@placecard/domain";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useDeferredValue } from "react";
 
 import { FollowUpControl } from "@/features/follow-ups/components/follow-up-control";
 import { timingOf } from "@/features/follow-ups/lib/follow-up-looks";
@@ -15,6 +15,9 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 
 import type { AgendaItem } from "../lib/use-dashboard";
+
+/** The other rows follow once these are on screen. */
+const ABOVE_THE_FOLD = 7;
 
 const DueFollowUp = memo(function DueFollowUp({
   record: followUp,
@@ -40,13 +43,14 @@ const DueFollowUp = memo(function DueFollowUp({
 });
 
 export function Agenda({ items, empty }: { items: AgendaItem[]; empty: string }): ReactNode {
+  const drawn = useDeferredValue(Infinity, ABOVE_THE_FOLD);
   if (items.length === 0)
     return (
       <Text tone="quiet" className="py-2">
         {empty}
       </Text>
     );
-  return items.map((item, index) => {
+  return items.slice(0, drawn).map((item, index) => {
     const last = index === items.length - 1;
     return "task" in item ? (
       <TaskRow key={item.id} record={item.task} last={last} />

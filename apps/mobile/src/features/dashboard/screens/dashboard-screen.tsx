@@ -13,6 +13,7 @@ import { ColleagueAvatar } from "@/shared/components/records/colleague";
 import { ReadFallback } from "@/shared/components/records/read-fallback";
 import { useRefresher } from "@/shared/components/shell/refresh";
 import { Page, Screen } from "@/shared/components/shell/screen";
+import { BelowTheFold } from "@/shared/components/ui/below-the-fold";
 import { Button, IconButton } from "@/shared/components/ui/button";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Segments } from "@/shared/components/ui/segments";
@@ -78,29 +79,31 @@ function OwnWork({ answer, agenda }: { answer: Dashboard; agenda: AgendaItem[] }
         </Text>
       )}
       <Agenda items={due} empty={t("dashboard.nothingDue")} />
-      <WithSpaces>
-        <OptionsToDecide />
-      </WithSpaces>
-      <SectionTitle
-        title={t("dashboard.upcoming")}
-        note={t("dashboard.until", { day: calendarDayText(plusDays(date, UPCOMING_DAYS), date) })}
-      />
-      <Agenda items={agenda.slice(due.length)} empty={t("dashboard.nothingUpcoming")} />
-      <NoNextStep fetched={answer.unplanned} />
-      <View className="flex-row flex-wrap gap-2 pt-4">
-        <Button
-          icon={Plus}
-          label={t("lead.new")}
-          onPress={() => router.navigate("/leads/new")}
-          className="grow"
+      <BelowTheFold>
+        <WithSpaces>
+          <OptionsToDecide />
+        </WithSpaces>
+        <SectionTitle
+          title={t("dashboard.upcoming")}
+          note={t("dashboard.until", { day: calendarDayText(plusDays(date, UPCOMING_DAYS), date) })}
         />
-        <Button
-          icon={Plus}
-          label={t("task.new")}
-          onPress={() => router.navigate("/tasks/new")}
-          className="grow"
-        />
-      </View>
+        <Agenda items={agenda.slice(due.length)} empty={t("dashboard.nothingUpcoming")} />
+        <NoNextStep fetched={answer.unplanned} />
+        <View className="flex-row flex-wrap gap-2 pt-4">
+          <Button
+            icon={Plus}
+            label={t("lead.new")}
+            onPress={() => router.navigate("/leads/new")}
+            className="grow"
+          />
+          <Button
+            icon={Plus}
+            label={t("task.new")}
+            onPress={() => router.navigate("/tasks/new")}
+            className="grow"
+          />
+        </View>
+      </BelowTheFold>
     </>
   );
 }

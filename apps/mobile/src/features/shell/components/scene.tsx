@@ -9,7 +9,9 @@ import { Platform, View } from "react-native";
 export const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
 function Scene({ children }: { children: ReactNode }): ReactNode {
-  return <View className={useIsFocused() ? "flex-1" : "flex-1 web:invisible"}>{children}</View>;
+  return (
+    <View className={useIsFocused() ? "scene flex-1" : "scene covered flex-1"}>{children}</View>
+  );
 }
 
 export function sceneLayout({ children }: { children: ReactNode }): ReactElement {
