@@ -30,10 +30,10 @@ export const DealCard = memo(function DealCard({ record: deal }: RowProps<Deal>)
     <View className="mb-2">
       <Card
         {...useOpening("deal", deal.id)}
-        className={clsx("px-5 pt-4", nextStage ? "pb-2" : "pb-4")}
+        className={clsx("px-5 pt-4", nextStage ? "pb-3" : "pb-4")}
       >
         <View className={line}>
-          <Text variant="strong" numberOfLines={2} className="shrink">
+          <Text variant="strong" numberOfLines={2} className="shrink grow basis-1/2">
             {deal.name}
           </Text>
           <Text variant="strong">{moneyText(deal.amount)}</Text>
@@ -51,8 +51,10 @@ export const DealCard = memo(function DealCard({ record: deal }: RowProps<Deal>)
         </View>
         <View
           className={clsx(
-            "mt-3 flex-row flex-wrap content-center items-center gap-x-4 gap-y-1 border-t border-rule",
-            nextStage ? "min-h-[53px] pr-32 pt-2" : "pt-3",
+            "mt-3 border-t border-rule",
+            nextStage
+              ? "min-h-[53px] items-start justify-center gap-0.5 pr-32 pt-2"
+              : "flex-row flex-wrap items-center gap-x-4 gap-y-1 pt-3",
           )}
         >
           <Remark
@@ -67,7 +69,7 @@ export const DealCard = memo(function DealCard({ record: deal }: RowProps<Deal>)
       </Card>
       {/* Over the card rather than in it, since a button cannot hold another. */}
       {nextStage && (
-        <View className="absolute bottom-2 right-4 max-w-32">
+        <View className="absolute bottom-3 right-4 max-w-32">
           <PillButton
             {...nextStage}
             label={`${nextStage.label}: ${deal.name}`}

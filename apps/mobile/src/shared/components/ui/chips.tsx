@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { haptics } from "@/shared/lib/device/haptics";
 
@@ -31,6 +31,8 @@ export function Chips<T>({
   columns,
 }: ChipsProps<T>): ReactNode {
   const fillsRows = columns !== undefined || choices.length <= 4;
+  // With large text, a long label needs a row to itself.
+  const halves = useWindowDimensions().fontScale <= 1.3 && columns === 2;
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {choices.map((choice) => {
@@ -49,6 +51,7 @@ export function Chips<T>({
               "min-h-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border py-1",
               fillsRows ? "grow px-1.5" : "px-4",
               columns && columnWidths[columns],
+              halves && "basis-[45%]",
               chosen ? "border-accent bg-tint" : ["bg-well", error ? "border-bad" : "border-well"],
             )}
           >
