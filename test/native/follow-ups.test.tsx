@@ -42,9 +42,11 @@ test("checks 3 and 4: the first follow-up is fresh, and one for today is repeat 
 test("check 5: with location denied, a visit is saved without one", async () => {
   const mei = await openLead();
   await checkIn("denied");
+  expect(screen.queryByRole("radio", { name: "Next week" })).toBeNull();
   await tap("Save");
 
   expect(await find("button", /Visit · Done/)).toHaveTextContent(/No check-in location/);
+  expect(await find("button", /Visit · Done/)).toHaveTextContent(/By Mei Chow/);
   expect(await mei.list("/follow-ups")).toMatchObject([{ is_visit: true, checkin_lat: null }]);
 });
 

@@ -1,5 +1,6 @@
-import type { FollowUpFields } from "@placecard/domain";
+import { type FollowUpFields, isToDo } from "@placecard/domain";
 import { type ReactNode, useState } from "react";
+import { useWatch } from "react-hook-form";
 
 import { useField } from "@/shared/components/form/use-field";
 import type { RecordForm } from "@/shared/components/form/use-record-form";
@@ -18,6 +19,9 @@ export function NextTimeField({ form }: { form: RecordForm<FollowUpFields> }): R
     name: "next_at",
   });
   const [quick, setQuick] = useState<{ name: QuickTime; gave: string } | null>(null);
+  const today = useToday();
+  // On one that is over, "Tomorrow" would look like a plan and remind nobody.
+  const planning = isToDo({ status: useWatch({ control: form.control, name: "status" }) });
 
   function chooseQuick(name: QuickTime): void {
     const gave = quickTimes(new Date())[name].toISOString();
@@ -26,15 +30,17 @@ export function NextTimeField({ form }: { form: RecordForm<FollowUpFields> }): R
   }
 
   return (
-    <Field label={label} error={error}>
+    <Field label={planning ? label : t("follow_up.when")} error={error}>
       <MomentBoxes value={value} error={error} onChange={onChange} />
-      <Chips
-        label={t("follow_up.quick.label")}
-        columns={2}
-        choices={quickChoices(useToday())}
-        value={quick?.gave === value ? quick.name : null}
-        onChange={chooseQuick}
-      />
+      {planning && (
+        <Chips
+          label={t("follow_up.quick.label")}
+          columns={2}
+          choices={quickChoices(today)}
+          value={quick?.gave === value ? quick.name : null}
+          onChange={chooseQuick}
+        />
+      )}
     </Field>
   );
 }

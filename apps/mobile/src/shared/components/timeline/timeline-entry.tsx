@@ -31,7 +31,7 @@ import { ChangeLine } from "./change-line";
 type Place = { when: string; last: boolean };
 
 function FollowUpEntry({ followUp, ...place }: Place & { followUp: FollowUp }): ReactNode {
-  const { id, is_visit, status, outcome, notes } = followUp;
+  const { id, is_visit, status, outcome, notes, assigned_to_name: name } = followUp;
   return (
     <TimelineItem
       {...place}
@@ -40,9 +40,10 @@ function FollowUpEntry({ followUp, ...place }: Place & { followUp: FollowUp }): 
         t(is_visit ? "follow_up.visit" : "follow_up.call"),
         choiceLabel("follow_up", outcome ? "outcome" : "status", outcome ?? status),
       )}
-      note={notes}
+      note={t(status === "done" ? "timeline.by" : "timeline.for", { name })}
       onPress={() => openRecord("follow_up", id)}
     >
+      {notes ? <Text className="w-full">{notes}</Text> : null}
       <CheckInRemark visit={followUp} />
       <SyncBadge id={id} />
     </TimelineItem>

@@ -11,6 +11,7 @@ export const follow_up = {
   call: "Call",
   visit: "Visit",
   about: "About",
+  when: "Date and time",
   choose: { lead: "Choose a lead", account: "Choose an account", deal: "Choose a deal" },
   segments: { fresh: "Fresh", repeat: "Repeat", today: "My today's" },
   empty: {

@@ -6,6 +6,7 @@ export const timeline = {
   restored: "Restored",
   erased: "Personal details erased",
   by: "By {{name}}",
+  for: "For {{name}}",
   byAdministrator: "By an administrator",
   unknownRecord: "Another record",
   earlier: "Show earlier",
