@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { invite, issueResetLink, listInvitations, revokeInvitation } from "@placecard/api";
+import { sql } from "@placecard/database";
 import { execa } from "execa";
 import { expect, test } from "vitest";
 
@@ -116,4 +117,16 @@ test.each([true, false])("add-user without a password invites (SMTP: %s)", async
   expect(stderr).toContain(smtp ? "is queued" : "SMTP_URL is not set");
   await follow(smtp ? (await mail.next(mei.email)).link : /https:\S+/.exec(stderr)[0], CHOSEN);
   expect((await logIn(mei.email, CHOSEN)).body.profile.id).toBe(stdout);
+});
+
+test("an administrator who is deactivated cannot come back by a link that they kept", async () => {
+  const hotel = await openHotel(server);
+  const leaver = await hotel.addAccount("Leaver", undefined, true);
+  const { link } = await invite(withoutSmtp(), await aNewcomer({ organization: hotel.id }));
+
+  await server.services.database.inOrganization(hotel.id, (queries) =>
+    queries.rows(sql`update members set active = false where id = ${leaver.id}`),
+  );
+
+  expect((await follow(link, CHOSEN)).status).toBe(404);
 });

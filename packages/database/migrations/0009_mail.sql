@@ -36,3 +36,15 @@ create table reset_links (
   foreign key (org_id, user_id) references members
 );
 call isolate_by_organization('reset_links');
+
+-- An administrator may have kept any link that is still open, and could come back in by it.
+create function revoke_open_links() returns trigger
+language plpgsql as $$
+begin
+  delete from invitations where org_id = old.org_id;
+  delete from reset_links where org_id = old.org_id;
+  return null;
+end $$;
+create trigger revoke_open_links after update on members for each row
+  when (old.is_admin and old.active and not (new.is_admin and new.active))
+  execute function revoke_open_links();
