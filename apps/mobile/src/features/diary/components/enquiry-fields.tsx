@@ -49,9 +49,13 @@ export function EnquiryFields<Fields extends Enquiry>(props: {
       </FieldPair>
       <WithSpaces>
         {date.value && (
-          <View key={date.value} onLayout={showAnswer}>
-            <FreeSpaces day={date.value} guests={guests ?? null} askerId={form.seen?.id} />
-          </View>
+          <FreeSpaces
+            key={date.value}
+            day={date.value}
+            guests={guests ?? null}
+            askerId={form.seen?.id}
+            onAnswer={showAnswer}
+          />
         )}
       </WithSpaces>
     </View>

@@ -36,10 +36,15 @@ function SpaceLine({ space, day, diary, askerId }: SpaceLineProps): ReactNode {
   );
 }
 
-type FreeSpacesProps = Pick<SpaceLineProps, "askerId"> & { day: string; guests: number | null };
+type FreeSpacesProps = Pick<SpaceLineProps, "askerId"> & {
+  day: string;
+  guests: number | null;
+  /** The diary has arrived, and its answer is laid out. */
+  onAnswer(): void;
+};
 
 /** The spaces that hold this many, with what is free of each on the day. The tightest fit comes first. */
-export function FreeSpaces({ day, guests, askerId }: FreeSpacesProps): ReactNode {
+export function FreeSpaces({ day, guests, askerId, onAnswer }: FreeSpacesProps): ReactNode {
   const read = useDiary([day]);
   const { diary } = read;
   const { zone, dayText } = useHotelClock();
@@ -57,7 +62,7 @@ export function FreeSpaces({ day, guests, askerId }: FreeSpacesProps): ReactNode
     >
       <Text variant="label">{title}</Text>
       {diary && (
-        <View role="list" className="gap-3">
+        <View role="list" onLayout={onAnswer} className="gap-3">
           {fitting?.map((space) => (
             <SpaceLine key={space.id} space={space} day={bounds} diary={diary} askerId={askerId} />
           ))}

@@ -10,7 +10,7 @@ import { RevealErrorContext } from "../ui/field";
 /** The pinned main button, and some air, between the keyboard and the field being typed in. */
 const ABOVE_KEYBOARD = 120;
 
-/** Brings a part of the form to its top. */
+/** Brings a part of the form to its top. It jumps, since in a browser a closing sheet cuts a glide short. */
 export const ScrollToContext = createContext<((part: View) => void) | null>(null);
 
 type FormScrollProps = {
@@ -24,16 +24,18 @@ export function FormScroll({ stops, children }: FormScrollProps): ReactNode {
   const content = useRef<View>(null);
   const handled = useRef(0);
 
-  const scrollTo = useCallback((part: View) => {
+  const scrollTo = useCallback((part: View, animated = false) => {
     if (content.current)
-      part.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - 16 }));
+      part.measureLayout(content.current, (_x, y) =>
+        scroller.current?.scrollTo({ y: y - 16, animated }),
+      );
   }, []);
 
   const reveal = useCallback(
     (field: View) => {
       if (handled.current === stops) return;
       handled.current = stops;
-      scrollTo(field);
+      scrollTo(field, true);
     },
     [stops, scrollTo],
   );
