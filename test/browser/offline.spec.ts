@@ -3,12 +3,12 @@ import { aLead, inHours } from "../support/hotel";
 import { type App, appOn } from "./support/app";
 import { expect, test } from "./support/fixtures";
 
-/** Signs in, and waits until the day is in the device's storage. */
+/** Signs in, and waits until the day is in the device's storage. The month's tasks are its last list. */
 async function startTheDay(app: App, person) {
   await app.signIn(person, { tab: "Dashboard" });
   await expect
     .poll(() => app.page.evaluate(() => Object.keys(localStorage).join()))
-    .toContain("/deals/summary");
+    .toContain("due_from");
 }
 
 async function addTask(app: App, title: string) {
