@@ -10,6 +10,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { useUnsentWrite } from "@/shared/lib/sync/use-outbox";
 
 import { ReadFallback } from "../records/read-fallback";
+import { BelowTheFold } from "../ui/below-the-fold";
 import { Button } from "../ui/button";
 import { SectionTitle } from "../ui/section-title";
 import { Text } from "../ui/text";
@@ -86,7 +87,9 @@ export function Timeline({ kind, id }: TimelineProps): ReactNode {
   return (
     view && (
       <View>
-        <Pages key={id} kind={kind} id={id} view={view} />
+        <BelowTheFold>
+          <Pages key={id} kind={kind} id={id} view={view} />
+        </BelowTheFold>
       </View>
     )
   );
