@@ -1,11 +1,11 @@
 import { type Booking, type Diary, rankOf, standingOf, takenBy } from "@placecard/domain";
-import { enUS } from "date-fns/locale/en-US";
 import Check from "lucide-react-native/icons/check";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 
 import type { StatusTone } from "@/shared/components/ui/badge";
 import type { Glyph } from "@/shared/components/ui/icon";
 import { t } from "@/shared/lib/i18n/i18n";
+import { ordinalText } from "@/shared/lib/i18n/language";
 
 export type BookingLook = {
   label: string;
@@ -17,7 +17,7 @@ export type BookingLook = {
 
 /** Not i18next's ordinals, which need `Intl.PluralRules`: Hermes has none. */
 export function rankText(rank: number): string {
-  return t("booking.rank", { nth: enUS.localize.ordinalNumber(rank) });
+  return t("booking.rank", { nth: ordinalText(rank) });
 }
 
 /** The deals that hold these bookings. */

@@ -10,6 +10,7 @@ import {
 import { call } from "@/shared/lib/api/api-client";
 import { listQuery } from "@/shared/lib/data/queries";
 import { fetchPreferences } from "@/shared/lib/data/use-preferences";
+import { loadLanguage } from "@/shared/lib/i18n/language";
 import { holdSession } from "@/shared/lib/session/held-session";
 import type { AppServices } from "@/shared/lib/session/services";
 import type { Workspace } from "@/shared/lib/session/workspace";
@@ -44,6 +45,7 @@ async function fetchPlanned({
 
 /** Alerts the user to what is new, and brings the reminders up to date. It needs no screen to be mounted. */
 export async function lookAtFeed(services: AppServices): Promise<void> {
+  await loadLanguage();
   const { session, started, release } = holdSession(services);
   await started;
   const { workspace } = session.store.getState();

@@ -1,6 +1,6 @@
 import { MOST_FOUND, searchAll } from "@placecard/domain";
 import SearchX from "lucide-react-native/icons/search-x";
-import type { ReactNode } from "react";
+import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 
 import { AccountRow } from "@/features/accounts/components/account-row";
@@ -8,6 +8,7 @@ import { ContactRow } from "@/features/contacts/components/contact-row";
 import { DealRow } from "@/features/deals/components/deal-row";
 import { LeadRow } from "@/features/leads/components/lead-row";
 import { TaskRow } from "@/features/tasks/components/task-row";
+import type { RowProps } from "@/shared/components/records/list-screen";
 import { ReadFallback } from "@/shared/components/records/read-fallback";
 import { Notice } from "@/shared/components/ui/notice";
 import { SectionTitle } from "@/shared/components/ui/section-title";
@@ -41,7 +42,9 @@ export function SearchResults({ q }: { q: string }): ReactNode {
           {t("sync.searchingSaved")}
         </Text>
       )}
-      {groups.map(([entity, Row]) => {
+      {groups.map(([entity, row]) => {
+        // Only records of its own kind reach it.
+        const Row = row as ComponentType<RowProps<(typeof items)[number]["record"]>>;
         const found = items.filter((item) => item.entity === entity);
         return (
           found.length > 0 && (
@@ -52,7 +55,7 @@ export function SearchResults({ q }: { q: string }): ReactNode {
                 className="pb-1 pt-3"
               />
               {found.map(({ id, record }, index) => (
-                <Row key={id} record={record as never} last={index === found.length - 1} />
+                <Row key={id} record={record} last={index === found.length - 1} />
               ))}
             </View>
           )

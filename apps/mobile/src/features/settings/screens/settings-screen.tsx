@@ -18,7 +18,8 @@ import { Text } from "@/shared/components/ui/text";
 import { showFailure } from "@/shared/components/ui/toasts";
 import { hostOf } from "@/shared/lib/api/server-address";
 import { choosePreferences } from "@/shared/lib/data/use-preferences";
-import { t } from "@/shared/lib/i18n/i18n";
+import { languages, t } from "@/shared/lib/i18n/i18n";
+import { chooseLanguage, type LanguageChoice, useLanguage } from "@/shared/lib/i18n/language";
 import { useIdentity, useSessionControl, useWorkspace } from "@/shared/lib/session/use-session";
 import { chooseTheme, useAppearance } from "@/shared/lib/theme/theme";
 
@@ -30,6 +31,7 @@ export function SettingsScreen(): ReactNode {
   const session = useSessionControl();
   const { profile, organization } = useIdentity();
   const workspace = useWorkspace();
+  const language = useLanguage((state) => state.choice);
   const theme = useAppearance((state) => state.theme);
 
   return (
@@ -59,6 +61,18 @@ export function SettingsScreen(): ReactNode {
               choosePreferences(workspace, { theme: value }),
             ]).catch(showFailure)
           }
+        />
+
+        <SectionTitle title={t("settings.language")} className="pb-3 pt-6" />
+        <Chips<LanguageChoice>
+          label={t("settings.language")}
+          columns={3}
+          choices={[...languages, "device" as const].map((value) => ({
+            value,
+            label: t(`settings.languages.${value}`),
+          }))}
+          value={language}
+          onChange={(value) => void chooseLanguage(value).catch(showFailure)}
         />
 
         <AlertSettings />

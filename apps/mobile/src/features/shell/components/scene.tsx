@@ -2,6 +2,8 @@ import { useIsFocused } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { Platform, View } from "react-native";
 
+import { useLanguage } from "@/shared/lib/i18n/language";
+
 /**
  * In a browser a navigator takes the screens under the open one out of the layout, and FlashList
  * then measures its rows as empty. With this they stay laid out, and `Scene` hides them instead.
@@ -9,8 +11,11 @@ import { Platform, View } from "react-native";
 export const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
 function Scene({ children }: { children: ReactNode }): ReactNode {
+  const language = useLanguage((state) => state.language);
   return (
-    <View className={useIsFocused() ? "scene flex-1" : "scene covered flex-1"}>{children}</View>
+    <View key={language} className={useIsFocused() ? "scene flex-1" : "scene covered flex-1"}>
+      {children}
+    </View>
   );
 }
 

@@ -9,6 +9,7 @@ import { useStore } from "zustand";
 import { alerts } from "@/features/notifications/lib/alerts";
 import { wantBackgroundTask } from "@/features/notifications/lib/background-task";
 import { ToastHost } from "@/shared/components/ui/toasts";
+import { loadLanguage, useLanguage } from "@/shared/lib/i18n/language";
 import type { SessionControl } from "@/shared/lib/session/session";
 import { useRunningSession } from "@/shared/lib/session/use-running-session";
 import { SessionContext } from "@/shared/lib/session/use-session";
@@ -43,7 +44,10 @@ function GuardedRoutes({ session }: { session: SessionControl }): ReactNode {
 
 export function RootLayout(): ReactNode {
   const session = useRunningSession();
-  const ready = [useAppliedTheme(), useInter()].every(Boolean);
+  useEffect(() => void loadLanguage(), []);
+  const ready = [useLanguage(({ choice }) => choice !== null), useAppliedTheme(), useInter()].every(
+    Boolean,
+  );
   const theme = useNavigationTheme();
   if (!session || !ready) return null;
   return (

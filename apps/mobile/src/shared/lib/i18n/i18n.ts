@@ -1,6 +1,7 @@
 import { createInstance } from "i18next";
 
 import * as en from "./locales/en";
+import * as es from "./locales/es";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -8,14 +9,19 @@ declare module "i18next" {
   }
 }
 
+export const languages = ["en", "es"] as const;
+export type Language = (typeof languages)[number];
+
 const i18n = createInstance();
 
 void i18n.init({
   lng: "en",
-  resources: { en: { translation: { ...en } } },
+  fallbackLng: "en",
+  resources: { en: { translation: { ...en } }, es: { translation: { ...es } } },
   initAsync: false,
   // React draws text as text; escaping here would show the entities.
   interpolation: { escapeValue: false },
 });
 
-export const { t } = i18n;
+/** Call `t` while drawing, never as a module loads: screens are drawn anew when the language changes. */
+export const { t, changeLanguage: speak } = i18n;

@@ -51,6 +51,8 @@ export const settings = {
   title: "Settings",
   theme: "Theme",
   themes: { light: "Light", dark: "Dark", system: "System" },
+  language: "Language",
+  languages: { en: "English", es: "Español", device: "Automatic" },
   account: "Account",
   organization: "Hotel",
   server: "Server",

@@ -1,0 +1,121 @@
+import type * as en from "../en";
+
+export const enquiry: typeof en.enquiry = {
+  fields: {
+    event_date: "Fecha del evento",
+    guests: "Asistentes",
+    guest_rooms: "Habitaciones",
+    lost_reason: "Motivo de la pérdida",
+  },
+  lostReasons: {
+    price: "Precio",
+    date_not_free: "Fecha ocupada",
+    other_venue: "Otro lugar",
+    cancelled: "Cancelado",
+    no_reply: "Sin respuesta",
+    other: "Otro",
+  },
+  askReason: "¿Por qué se perdió? (opcional)",
+};
+
+export const space: typeof en.space = {
+  one: "Espacio",
+  seats_one: "{{count}} plaza",
+  seats_other: "{{count}} plazas",
+};
+
+export const diary: typeof en.diary = {
+  title: "Salones",
+  previousMonth: "Mes anterior",
+  nextMonth: "Mes siguiente",
+  goToDate: "Ir a una fecha",
+  legend: "Una marca por espacio",
+  occupancy: { confirmed: "Confirmado", option: "Opción", free: "Libre" },
+  dayLabel: "{{day}}, libres: {{free}} de {{all}}",
+  confirmedCount: "{{count}} en firme",
+  requestedCount: "{{count}} por confirmar",
+  optionCount_one: "{{count}} opción",
+  optionCount_other: "{{count}} opciones",
+  freeAllDay: "Libre todo el día",
+  freeAt: "Libre {{times}}",
+  ownAt: "Este negocio {{times}}",
+  onOption: "En opción",
+  taken: "Ocupado",
+  partlyTaken: "Ocupado en parte",
+  book: "Reservar {{space}}, libre {{times}}",
+  fetched: "Actualizado: {{when}}",
+  spacesOn: "Espacios · {{day}}",
+  noneFits: "Ningún espacio admite {{count}} asistentes",
+  checking: "Mirando los salones…",
+  unknown:
+    "Las reservas de esta fecha no están en este dispositivo, así que no se sabe qué hay libre",
+};
+
+export const booking: typeof en.booking = {
+  one: "Reserva",
+  many: "Reservas",
+  new: "Nueva reserva",
+  add: "Añadir reserva",
+  saved: "Reserva guardada",
+  none: "Aún no hay espacios reservados",
+  chooseDeal: "Elige o añade un negocio",
+  startTime: "Hora de inicio",
+  endTime: "Hora de fin",
+  hotelTime: "Las horas son las del hotel ({{zone}})",
+  rank: "{{nth}} opción",
+  waiting: "Lista de espera",
+  requested: "Solicitada",
+  requestedNote: "Figura como solicitada hasta que el servidor la acepte",
+  isFree: "{{space}} está libre a esa hora",
+  isHeld: "{{space}} está en firme para este negocio",
+  behind: "{{rank}}, detrás de {{names}}",
+  ahead: "Por delante de {{names}}",
+  passes: "Pasa por delante de la opción anterior de {{names}}, y se avisa a quien la lleva",
+  tooMany: "{{space}} admite {{seats}} como máximo",
+  tooManyFor: "{{space}} admite {{seats}} con este montaje",
+  notOnTheDay:
+    "No hay ningún espacio reservado en la fecha del evento. Mueve cada reserva a esa fecha.",
+  decideBy: "Decisión: {{day}}",
+  toDecide: "Opciones por decidir",
+  losing_one: "Al guardar se libera la reserva de este negocio",
+  losing_other: "Al guardar se liberan las {{count}} reservas de este negocio",
+  won: {
+    title: "¿Qué opciones se confirman?",
+    confirm_zero: "No confirmar ninguna",
+    confirm_one: "Confirmar {{count}} reserva",
+    confirm_other: "Confirmar {{count}} reservas",
+    releaseOthers: "Liberar las demás",
+  },
+  fields: {
+    deal_id: "Negocio",
+    space_id: "Espacio",
+    starts_at: "Empieza",
+    ends_at: "Termina",
+    status: "Estado",
+    name: "Nombre",
+    layout: "Montaje",
+    guests: "Asistentes",
+    decision_date: "Fecha de decisión",
+  },
+  choices: {
+    status: { option: "Opción", confirmed: "Confirmada", released: "Liberada" },
+    layout: {
+      banquet: "Banquete",
+      theatre: "Teatro",
+      classroom: "Escuela",
+      cabaret: "Cabaré",
+      boardroom: "Imperial",
+      u_shape: "En U",
+      reception: "Cóctel",
+    },
+  },
+  problems: {
+    deal_id: { required: "Elige un negocio" },
+    space_id: { required: "Elige un espacio" },
+    ends_at: {
+      before_start: "Debe terminar después de empezar",
+      out_of_range: "Una reserva dura un año como máximo",
+    },
+    guests: { invalid: "Escribe un número de asistentes" },
+  },
+};

@@ -1,0 +1,43 @@
+import type * as en from "../en";
+
+export const notification: typeof en.notification = {
+  one: "Aviso",
+  many: "Avisos",
+  bell_zero: "Avisos",
+  bell_one: "Avisos, {{count}} sin leer",
+  bell_other: "Avisos, {{count}} sin leer",
+  unread: "Sin leer",
+  unreadCount: "{{count}} sin leer",
+  markAllRead: "Marcar todo como leído",
+  empty: "Aún no hay nada – aquí verás asignaciones, cambios y vencimientos",
+  groups: { reminders: "Para hoy y con retraso", news: "Asignaciones y cambios" },
+  followUpWith: "Gestión con {{name}}",
+  someone: "Alguien",
+  assigned: {
+    lead: "{{name}} te asignó este lead",
+    follow_up: "{{name}} te asignó esta gestión",
+    task: "{{name}} te asignó esta tarea",
+    deal: "{{name}} te pasó este negocio",
+    booking: "{{name}} te pasó esta reserva",
+  },
+  updated: {
+    lead: "{{name}} cambió este lead",
+    follow_up: "{{name}} cambió esta gestión",
+    task: "{{name}} cambió esta tarea",
+    deal: "{{name}} cambió este negocio",
+    booking: "{{name}} cambió esta reserva",
+  },
+  date_free: "La fecha está libre: {{day}}",
+  moved_up: "Tu opción ha subido: {{day}}",
+  passed_over: "{{name}} confirmó por delante de tu opción",
+  several: "{{count}} avisos nuevos",
+  channel: "Asignaciones y recordatorios",
+  toggles: {
+    notify_assigned: "Lo que me asignan",
+    notify_due: "Para hoy y con retraso",
+    notify_updates: "Cambios en mi trabajo",
+  },
+  togglesNote: "Silencian las alertas y el correo. En Avisos siempre está todo.",
+  allow: "Permitir alertas en este dispositivo",
+  blocked: "Las alertas están bloqueadas – permítelas para este sitio en los ajustes del navegador",
+};
