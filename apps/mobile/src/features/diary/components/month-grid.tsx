@@ -149,7 +149,7 @@ export function MonthGrid({ day: chosen, diary, onChoose }: MonthGridProps): Rea
             style={SEVENTH}
             className="text-center"
           >
-            {format(setDay(start, firstWeekday + index), "EEE")}
+            {format(setDay(start, (firstWeekday + index) % 7), "EEE")}
           </Text>
         ))}
       </View>

@@ -10,7 +10,9 @@ export function Footer({ children }: { children: ReactNode }): ReactNode {
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
       <View className="bg-page" style={{ paddingBottom: bottom + 16 }}>
-        <View className="w-full max-w-form flex-row gap-2 self-center px-5 pt-2">{children}</View>
+        <View className="w-full max-w-form flex-row flex-wrap gap-2 self-center px-5 pt-2">
+          {children}
+        </View>
       </View>
     </KeyboardStickyView>
   );

@@ -39,7 +39,7 @@ export function Screen({
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: Math.max(top, 8) }}>
       <View className="min-h-11 flex-row items-center border-b border-rule px-2">
-        <View className="min-w-[88px] flex-1 flex-row">
+        <View className="min-w-11 flex-1 flex-row">
           {canGoBack ? (
             <IconButton icon={ChevronLeft} label={t("common.goBack")} onPress={onBack} />
           ) : (
