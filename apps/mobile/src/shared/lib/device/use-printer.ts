@@ -1,6 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { File } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
 
 import { useIdentity } from "../session/use-session";
 import { cabinet } from "./cabinet";
@@ -36,7 +37,7 @@ export function usePrinter({ title, html }: Paper): Printer {
       const uri = await cabinet
         .download(pdf, () => made.arrayBuffer())
         .finally(() => made.delete());
-      await cabinet.open(uri, pdf);
+      await shareAsync(uri, { mimeType: pdf.type, dialogTitle: name });
     },
   };
 }
