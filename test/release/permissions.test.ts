@@ -27,6 +27,7 @@ test("the phone apps declare only permissions that they use, in our own words", 
     "ACCESS_FINE_LOCATION",
     "INTERNET",
     "READ_EXTERNAL_STORAGE",
+    "SCHEDULE_EXACT_ALARM",
     "VIBRATE",
     "WRITE_EXTERNAL_STORAGE",
   ]);

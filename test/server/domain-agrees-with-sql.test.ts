@@ -96,7 +96,12 @@ test("pipeline totals and dashboard counts worked out on a phone equal the serve
   for (const date of fc.sample(days, { seed: 6, numRuns: 25 })) {
     const window = dashboardWindow({ date }, "Asia/Kolkata", "");
     expect(await mei.read("/dashboard", { date })).toEqual(
-      dashboard.apply(dashboard.empty, [...asNew("task", tasks), ...asNew("deal", deals)], window, mei.session),
+      dashboard.apply(
+        dashboard.empty,
+        [...asNew("task", tasks), ...asNew("deal", deals)],
+        window,
+        mei.session,
+      ),
     );
   }
 });
