@@ -21,6 +21,35 @@ async function addTask(app: App, title: string) {
 test.describe("with the app's files kept by the browser", () => {
   test.use({ serviceWorkers: "allow" });
 
+  test("a lead made offline can be edited after a restart, and arrives once", async ({
+    app,
+    mei,
+    page,
+    context,
+  }) => {
+    await startTheDay(app, mei);
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await context.setOffline(true);
+    await app.tab("Leads").click();
+    await app.press("New lead");
+    await app.fill({ "First name": "Priya", "Last name": "Rao", Phone: "+91 98450 12345" });
+    await app.press("Next", "Next");
+    for (const choice of ["Web", "Wedding", "Warm"]) await app.chip(choice).click();
+    await app.press("Next", "Save");
+
+    await page.goto("/leads");
+    await app.row("Priya").click();
+    await app.press("Edit");
+    await expect(app.field("Last name")).toHaveValue("Rao");
+    await app.fill({ "Last name": "Raman" });
+    await app.press("Save");
+    await context.setOffline(false);
+
+    await expect
+      .poll(async () => (await mei.list("/leads")).map((lead) => lead.last_name))
+      .toEqual(["Raman"]);
+  });
+
   test("50 changes and two photos made offline survive a reload and all arrive", async ({
     app,
     mei,
