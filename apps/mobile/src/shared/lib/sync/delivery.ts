@@ -111,9 +111,8 @@ export function createDelivery({
       if (!isFinal(error)) throw error;
       // A notification that is gone has nothing left to mark, and nobody typed anything.
       if (entry.action === "read") return outbox.remove([entry.key]);
-      if (isAlreadySo(entry, error))
-        return onRefused(entry, error).then(() => outbox.remove([entry.key]));
       await onRefused(entry, error);
+      if (isAlreadySo(entry, error)) return outbox.remove([entry.key]);
       await outbox.setRefusal(entry.key, error.toJSON());
     }
   }
