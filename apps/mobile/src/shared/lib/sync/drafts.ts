@@ -43,8 +43,10 @@ export async function openDrafts(
   }));
   const at: Drafts["at"] = (route) =>
     store.getState().drafts.find((draft) => draftName(draft.route) === draftName(route));
-  const without = (route: Draft["route"]): Draft[] =>
-    store.getState().drafts.filter((draft) => draft !== at(route));
+  const without = (route: Draft["route"]): Draft[] => {
+    const found = at(route);
+    return store.getState().drafts.filter((draft) => draft !== found);
+  };
 
   return {
     store,
