@@ -35,6 +35,8 @@ async function runServer(nodeArguments: string[], settings: Record<string, strin
     all: true,
     buffer: false,
     reject: false,
+    // A job that is under way when the database falls silent ends only at its time limit.
+    forceKillAfterDelay: 60_000,
   });
   await printed(child, "Placecard is serving");
   let workerPid: number | undefined;
