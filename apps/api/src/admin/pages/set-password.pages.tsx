@@ -1,5 +1,5 @@
 import { passwordLength } from "@placecard/domain";
-import type { Hono } from "hono";
+import type { Context, Hono } from "hono";
 import type { FC } from "hono/jsx";
 import { Globe, Settings, Smartphone } from "lucide-static";
 
@@ -81,16 +81,18 @@ const DeadLinkPage: FC = () => (
   </PublicPage>
 );
 
+function deadLink(c: Context): Response | Promise<Response> {
+  c.status(404);
+  return c.render(<DeadLinkPage />);
+}
+
 /** Where an invitation or a reset link leads. The link is all that it asks for. */
 export function setPasswordPages(services: Services): Hono<LinkEnv> {
   const { publicUrl, trustProxy } = services.settings;
   return pageRouter<LinkEnv>(services)
     .use("/:token", async (c, next) => {
       const holder = await readLink(services, c.req.param("token"));
-      if (!holder) {
-        c.status(404);
-        return c.render(<DeadLinkPage />);
-      }
+      if (!holder) return deadLink(c);
       c.set("holder", holder);
       return next();
     })
@@ -101,6 +103,7 @@ export function setPasswordPages(services: Services): Hono<LinkEnv> {
         async ({ password }) => {
           const address = clientAddress(c, trustProxy);
           const holder = await setPasswordByLink(services, c.req.param("token"), password, address);
+          if (!holder) return deadLink(c);
           return c.render(<ReadyPage holder={holder} publicUrl={publicUrl} />);
         },
         (form) => c.render(<PasswordPage holder={c.var.holder} path={c.req.path} form={form} />),

@@ -1,5 +1,5 @@
 import type { Queries } from "@placecard/database";
-import { newPassword, notFound, parseOrRefuse } from "@placecard/domain";
+import { newPassword, parseOrRefuse } from "@placecard/domain";
 import { hashPassword } from "better-auth/crypto";
 
 import type { Services } from "../../lib/services";
@@ -12,7 +12,8 @@ import { hashToken } from "./link-tokens";
 /** Whom a link is for, and what it does. */
 export type LinkHolder = Omit<Account, "inUse"> & { purpose: "invitation" | "reset" };
 
-type Link = { holder: LinkHolder; redeem(passwordHash: string): Promise<void> };
+/** `redeem` uses the link up, and tells whether it set the password. */
+type Link = { holder: LinkHolder; redeem(passwordHash: string): Promise<boolean> };
 
 const logTexts = {
   invitation: "Accepted their invitation",
@@ -27,8 +28,8 @@ async function findLink(system: Queries, token: string, now: Date): Promise<Link
       holder: { ...invitation, hasProfile: role !== null, purpose: "invitation" },
       async redeem(passwordHash) {
         const person = { ...invitation, organization: orgId, role: role ?? undefined };
-        await createAccount(system, id, person, passwordHash);
         await deleteInvitation(system, orgId, id);
+        return createAccount(system, id, person, passwordHash);
       },
     };
   }
@@ -36,7 +37,7 @@ async function findLink(system: Queries, token: string, now: Date): Promise<Link
   return (
     account && {
       holder: { ...account, purpose: "reset" },
-      redeem: (passwordHash) => replacePassword(system, account.id, passwordHash),
+      redeem: (passwordHash) => replacePassword(system, account.id, passwordHash).then(() => true),
     }
   );
 }
@@ -49,18 +50,20 @@ export async function readLink(
   return (await findLink(database.system, token, clock()))?.holder;
 }
 
-/** An invitation only ever creates an account: it is refused when its address has one by now. */
+/**
+ * Gives nothing for a link that no longer works. An invitation only ever creates an account, so it
+ * ends that way too when its address has one, with no word of why.
+ */
 export async function setPasswordByLink(
   services: Services,
   token: string,
   password: unknown,
   address: string,
-): Promise<LinkHolder> {
+): Promise<LinkHolder | undefined> {
   const passwordHash = await hashPassword(parseOrRefuse(newPassword, password, "password"));
   return services.database.system.transaction(async (system) => {
     const link = await findLink(system, token, services.clock());
-    if (!link) throw notFound("link");
-    await link.redeem(passwordHash);
+    if (!link || !(await link.redeem(passwordHash))) return undefined;
     const { id: userId, orgId, purpose } = link.holder;
     await writeLog(system, { orgId, userId, address }, "change", logTexts[purpose]);
     return link.holder;

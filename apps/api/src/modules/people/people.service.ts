@@ -51,18 +51,20 @@ const newUser = newcomer.extend({ password: newPassword });
 
 export type NewUser = z.input<typeof newUser>;
 
-/** Call it in a transaction. It stands in for Better Auth's sign-up, which could leave an account half made. */
+/**
+ * False when the address has an account. Call it in a transaction: it stands in for Better Auth's
+ * sign-up, which could leave an account half made.
+ */
 export async function createAccount(
   system: Queries,
   userId: string,
   { organization: orgId, email, name, role, admin }: z.output<typeof newcomer>,
   passwordHash: string,
-): Promise<void> {
+): Promise<boolean> {
   if (!(await findOrganization(system, orgId))) throw notFound("organization");
   const account = { id: userId, orgId, email, name, passwordHash, isAdmin: admin };
-  if (!(await insertAccount(system, account)))
-    throw new Refusal("already_exists", `${email} already has an account`);
-  if (!role) return;
+  if (!(await insertAccount(system, account))) return false;
+  if (!role) return true;
   const now = new Date().toISOString();
   await insertRecord(system, profileTable, {
     id: userId,
@@ -75,14 +77,16 @@ export async function createAccount(
     created_at: now,
     updated_at: now,
   });
+  return true;
 }
 
 export async function addUser(database: Database, input: NewUser): Promise<string> {
   const { password, ...person } = parseOrRefuse(newUser, input);
   const userId = crypto.randomUUID();
   const passwordHash = await hashPassword(password);
-  await database.system.transaction((system) =>
+  const created = await database.system.transaction((system) =>
     createAccount(system, userId, person, passwordHash),
   );
+  if (!created) throw new Refusal("already_exists", `${person.email} already has an account`);
   return userId;
 }
