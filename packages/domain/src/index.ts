@@ -38,6 +38,7 @@ export * from "./timeline";
 export * from "./values/characters";
 export * from "./values/days";
 export * from "./values/money";
+export * from "./values/once-each";
 export * from "./values/parse";
 export * from "./values/phone";
 export * from "./values/schemas";

@@ -1,3 +1,4 @@
+import { onceEach } from "../values/once-each";
 import { type Booking, isLive } from "./booking";
 import { hallsOf, MAX_BUFFER_MINUTES, type Space } from "./space";
 
@@ -12,16 +13,10 @@ export type Place = Pick<Booking, "space_id" | "starts_at" | "ends_at">;
 const MINUTE_MS = 60_000;
 
 // A month's grid asks for every booking's span on each of its days, and records are never mutated.
-const spans = new WeakMap<object, Span>();
-
-export function spanOf(place: Omit<Place, "space_id">): Span {
-  let span = spans.get(place);
-  if (!span) {
-    span = { from: Date.parse(place.starts_at), to: Date.parse(place.ends_at) };
-    spans.set(place, span);
-  }
-  return span;
-}
+export const spanOf = onceEach((place: Omit<Place, "space_id">): Span => ({
+  from: Date.parse(place.starts_at),
+  to: Date.parse(place.ends_at),
+}));
 
 export function spansOverlap(a: Span, b: Span): boolean {
   return a.from < b.to && b.from < a.to;

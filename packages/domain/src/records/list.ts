@@ -1,4 +1,5 @@
 import type { Change } from "../contract/view";
+import { onceEach } from "../values/once-each";
 import type { Region } from "../values/phone";
 import { searchWords } from "../values/search";
 import type { BaseFilters, BaseRecord, ListedKind } from "./kind";
@@ -9,7 +10,7 @@ export const PAGE_SIZE = 30;
 export type Page<R> = { items: R[]; next_cursor: string | null };
 
 // Searching runs over every saved record at each key press, and records are never mutated.
-const searchTexts = new WeakMap<BaseRecord, string>();
+const searchTextsOf = onceEach((kind: Pick<ListedKind, "searchText">) => onceEach(kind.searchText));
 
 /** Whether a record belongs in the list with these filters: the twin of the server's `where`. */
 export function listFilter<R extends BaseRecord, Filters extends BaseFilters>(
@@ -18,11 +19,7 @@ export function listFilter<R extends BaseRecord, Filters extends BaseFilters>(
   region: Region,
 ): (record: R) => boolean {
   const words = filters.q ? searchWords(filters.q, region) : [];
-  const textOf = (record: R): string => {
-    const text = searchTexts.get(record) ?? kind.searchText(record);
-    searchTexts.set(record, text);
-    return text;
-  };
+  const textOf = searchTextsOf(kind);
   return (record) =>
     ("archived" in record && record.archived) === (filters.archived ?? false) &&
     (!filters.ids || filters.ids.includes(record.id)) &&

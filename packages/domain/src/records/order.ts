@@ -2,7 +2,9 @@ import type { BaseRecord, ListedKind } from "./kind";
 
 /** A part of a sort key that puts later instants or dates first. */
 export function latestFirst(instant: string): string {
-  return instant.replace(/\D/g, "").replace(/\d/g, (digit) => String(9 - Number(digit)));
+  let key = "";
+  for (const sign of instant) if (sign >= "0" && sign <= "9") key += 9 - Number(sign);
+  return key;
 }
 
 /** A string whose plain order is the record's place in its list. */

@@ -1,6 +1,7 @@
 import type * as z from "zod";
 
 import { type FieldProblems, invalid, Refusal } from "../refusal";
+import { onceEach } from "../values/once-each";
 import { type Parsed, tryParse } from "../values/parse";
 import { normalizePhone, type Region } from "../values/phone";
 import { valueTypeOf } from "../values/schemas";
@@ -9,18 +10,34 @@ import type { BaseFields, BaseRecord, RecordKind, TrackedRecord, WriteContext } 
 /** Field values as someone typed or sent them. One that is undefined was not given. */
 export type Values = Record<string, unknown>;
 
+type Field = { name: string; schema: z.ZodType; whenNull: Parsed<unknown> };
+
+// Most of a record's fields are blank, so what a blank reads as is worked out once.
+const listOf = onceEach((fields: Record<string, z.ZodType>): Field[] =>
+  Object.entries(fields).map(([name, schema]) => ({
+    name,
+    schema,
+    whenNull: tryParse(schema, null, name),
+  })),
+);
+
 function readField(
-  name: string,
-  schema: z.ZodType,
+  { name, schema, whenNull }: Field,
   input: unknown,
   region: Region,
 ): Parsed<unknown> {
+  if (input === null) return whenNull;
   const parsed = tryParse(schema, input, name);
   if (parsed.problems || typeof parsed.value !== "string") return parsed;
   if (valueTypeOf(schema) !== "phone") return parsed;
   const value = normalizePhone(parsed.value, region);
   return value ? { value } : { problems: { [name]: "invalid_phone" } };
 }
+
+/** Filling a copy of this is several times faster than adding each name to an empty object. */
+const unfilled = onceEach((fields: object): Values =>
+  Object.fromEntries(Object.keys(fields).map((name) => [name, undefined])),
+);
 
 /**
  * Cleans the given values and finds every problem at once. An edit is judged on the fields that it
@@ -33,15 +50,16 @@ export function checkWrite<R extends TrackedRecord, Fields extends BaseFields>(
   context: WriteContext,
 ): { fields: Partial<Fields>; problems: FieldProblems } {
   const defaults: Values = previous ? {} : { archived: false, ...kind.defaults(context, values) };
-  const fields: Values = {};
+  const fields: Values = previous ? {} : { ...unfilled(kind.fields) };
   const problems: FieldProblems = {};
 
-  for (const [name, schema] of Object.entries<z.ZodType>(kind.fields)) {
+  for (const field of listOf(kind.fields)) {
+    const { name } = field;
     if (previous && values[name] === undefined) continue;
     const input = values[name] === undefined ? (defaults[name] ?? null) : values[name];
-    const parsed = readField(name, schema, input, context.organization.region);
+    const parsed = readField(field, input, context.organization.region);
     fields[name] = parsed.problems ? undefined : parsed.value;
-    Object.assign(problems, parsed.problems);
+    if (parsed.problems) Object.assign(problems, parsed.problems);
   }
 
   const draft = (previous ? { ...previous, ...fields } : fields) as Partial<Fields>;

@@ -22,5 +22,5 @@ export function plainCharacters(text: string): string {
         .replace(/\p{Cf}/gu, "")
         .replace(/[\p{Pd}\u2212]/gu, "-")
         .replace(/(?![0-9])\p{Nd}/gu, asciiDigit);
-  return plain.replace(/\s+/g, " ").trim();
+  return plain.replace(/\s{2,}|[^\S ]/g, " ").trim();
 }

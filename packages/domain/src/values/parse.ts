@@ -1,6 +1,7 @@
-import type * as z from "zod";
+import * as z from "zod";
 
 import { type FieldProblems, invalid, type Problem, problemTexts } from "../refusal";
+import { onceEach } from "./once-each";
 
 const MOST_PROBLEMS = 40;
 
@@ -10,12 +11,15 @@ function problemOf(issue: z.core.$ZodIssue): Problem {
   return issue.code === "too_big" || issue.code === "too_small" ? "out_of_range" : "invalid";
 }
 
+/** The app may not make code at run time, and says so in zod's settings. */
+const compiled = onceEach((schema: z.ZodType) => (z.config().jitless ? schema : z.compile(schema)));
+
 export type Parsed<T> = { value: T; problems?: undefined } | { problems: FieldProblems };
 
 /** Gives each field's first problem. One with the value as a whole is filed under `whole`. */
 export function tryParse<T>(schema: z.ZodType<T>, input: unknown, whole = "body"): Parsed<T> {
   // Options make zod several times slower, so only a value that fails is parsed with them.
-  const quick = schema.safeParse(input);
+  const quick = (compiled(schema) as typeof schema).safeParse(input);
   const result = quick.success ? quick : schema.safeParse(input, { reportInput: true });
   if (result.success) return { value: result.data };
 

@@ -3,7 +3,7 @@ import {
   getCountries,
   isSupportedCountry,
   parsePhoneNumberFromString,
-  type PhoneNumber,
+  PhoneNumber,
 } from "libphonenumber-js/min";
 
 import { plainCharacters } from "./characters";
@@ -44,7 +44,7 @@ export function digitsOf(text: string): string {
 /** A stored number's digits as dialled from abroad and at home. */
 export function phoneSpellings(stored: string): string[] {
   const abroad = digitsOf(stored);
-  const home = digitsOf(parsePhoneNumberFromString(stored)?.formatNational() ?? "");
+  const home = digitsOf(new PhoneNumber(`+${abroad}`).formatNational());
   return abroad.includes(home) ? [abroad] : [abroad, home];
 }
 

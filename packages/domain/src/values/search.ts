@@ -45,10 +45,9 @@ export function wordsOf(text: string): string[] {
 
 /** What a record is found by. The server stores it, and the app works it out when offline. */
 export function searchText(names: (string | null)[], phones: (string | null)[] = []): string {
-  return [
-    ...wordsOf(names.join(" ")),
-    ...phones.flatMap((phone) => (phone ? phoneSpellings(phone) : [])),
-  ].join(" ");
+  const words = wordsOf(names.join(" "));
+  for (const phone of phones) if (phone) words.push(...phoneSpellings(phone));
+  return words.join(" ");
 }
 
 /** Any other query is its `wordsOf` in every region. */
