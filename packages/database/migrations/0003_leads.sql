@@ -15,8 +15,7 @@ create table record_template (
 );
 
 -- What `like` does not copy: the keys to people, the list and search indexes, and the policy.
--- The search index leaves out `org_id`, whose one long entry would cost more than the words do. Every
--- search reads through its pending list, which is therefore kept short.
+-- The search index leaves out `org_id`, whose one long entry would cost more than the words do.
 create procedure complete_record_table(record_table regclass)
 language plpgsql as $$
 begin
@@ -25,7 +24,7 @@ begin
        add foreign key (org_id) references organizations,
        add foreign key (org_id, created_by) references profiles;
      create index on %1$s (org_id, archived, sort_key, id);
-     create index on %1$s using gin (search gin_trgm_ops) with (gin_pending_list_limit = 256);',
+     create index on %1$s using gin (search gin_trgm_ops);',
     record_table
   );
   call isolate_by_organization(record_table);

@@ -8,6 +8,7 @@ create table imports (
   file_name text not null,
   status text not null default 'draft' check (status in ('draft', 'running', 'done', 'undone')),
   options jsonb not null,
+  surveyed jsonb,
   failure text,
   headers text[] not null default '{}',
   total integer not null default 0,

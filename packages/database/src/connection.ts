@@ -1,5 +1,5 @@
 import pg from "pg";
-import type { Sql } from "sql-template-tag";
+import sql, { type Sql } from "sql-template-tag";
 
 /** Runs statements, on a pool or inside a transaction. */
 export type Queries = {
@@ -16,10 +16,11 @@ function nameOf(text: string): string {
   return name;
 }
 
-export function queriesOn(connection: pg.Pool | pg.PoolClient): Queries {
+export function queriesOn(connection: pg.Pool | pg.PoolClient, patienceMs?: number): Queries {
   async function rows<Row extends object>({ text, values }: Sql): Promise<Row[]> {
     if (!(connection instanceof pg.Pool)) gatherWrites(connection);
-    return (await connection.query<Row>({ name: nameOf(text), text, values })).rows;
+    const query = { name: nameOf(text), text, values, query_timeout: patienceMs };
+    return (await connection.query<Row>(query)).rows;
   }
   return {
     rows,
@@ -44,7 +45,14 @@ const SESSION_SETTINGS = [
   // PostgreSQL may never hear that we gave up on a transaction, whose locks would block the retry.
   `set statement_timeout = ${PATIENCE_MS}`,
   `set idle_in_transaction_session_timeout = ${3 * PATIENCE_MS}`,
+  // Every search reads through the entries that a trigram index has yet to sort in.
+  "set gin_pending_list_limit = '128kB'",
 ].join(";");
+
+/** For the rest of the transaction, trigram indexes sort new entries in seldom, which halves the cost of a row. */
+export async function expectManyInserts(queries: Queries): Promise<void> {
+  await queries.rows(sql`set local gin_pending_list_limit = '4MB'`);
+}
 
 /** Connections die together, as in a failover. Left in the pool, each would fail one more request. */
 function dropIdleConnectionsOnLoss(pool: pg.Pool): void {
@@ -101,6 +109,7 @@ function gatherWrites({ connection: { stream } }: pg.PoolClient): void {
 export async function transaction<T>(
   pool: pg.Pool,
   work: (queries: Queries, commit: () => Promise<unknown>) => Promise<T>,
+  patienceMs?: number,
 ): Promise<T> {
   const client = await pool.connect();
   let committing: Promise<unknown> | undefined;
@@ -108,7 +117,10 @@ export async function transaction<T>(
   let broken = false;
   try {
     gatherWrites(client);
-    const [, result] = await Promise.all([client.query("begin"), work(queriesOn(client), commit)]);
+    const [, result] = await Promise.all([
+      client.query("begin"),
+      work(queriesOn(client, patienceMs), commit),
+    ]);
     await commit();
     return result;
   } catch (error) {

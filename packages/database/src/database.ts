@@ -1,14 +1,21 @@
 import type pg from "pg";
 import sql from "sql-template-tag";
 
-import { openPool, type Queries, queriesOn, transaction } from "./connection";
+import { openPool, PATIENCE_MS, type Queries, queriesOn, transaction } from "./connection";
 import { prepareDatabase } from "./prepare";
 import { type UserDatabase, userDatabase } from "./user-database";
 
 export type Database = {
   forSession(sessionId: string): UserDatabase;
-  /** A transaction that sees one organization, for work that no session stands behind. */
-  inOrganization<T>(orgId: string, work: (queries: Queries) => Promise<T>): Promise<T>;
+  /**
+   * A transaction that sees one organization, for work that no session stands behind. `patienceMs`
+   * is the time that each of its statements may take.
+   */
+  inOrganization<T>(
+    orgId: string,
+    work: (queries: Queries) => Promise<T>,
+    patienceMs?: number,
+  ): Promise<T>;
   /** Sees every organization: for sign-in and scheduled work alone. */
   system: Queries & {
     pool: pg.Pool;
@@ -41,11 +48,16 @@ export async function openDatabase({
 
   return {
     forSession: (sessionId) => userDatabase(tenants, sessionId),
-    inOrganization: (orgId, work) =>
-      transaction(tenants, async (queries) => {
-        await queries.rows(sql`select set_config('placecard.org_id', ${orgId}, true)`);
-        return work(queries);
-      }),
+    inOrganization: (orgId, work, patienceMs = PATIENCE_MS) =>
+      transaction(
+        tenants,
+        async (queries) => {
+          await queries.rows(sql`
+          select set_config('placecard.org_id', ${orgId}, true), set_config('statement_timeout', ${patienceMs}, true)`);
+          return work(queries);
+        },
+        patienceMs,
+      ),
     system: {
       ...queriesOn(system),
       pool: system,

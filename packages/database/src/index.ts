@@ -1,4 +1,4 @@
-export type { Queries } from "./connection";
+export { expectManyInserts, type Queries } from "./connection";
 export { type Database, LEAST_CONNECTIONS, openDatabase } from "./database";
 export { isUnavailable, SetupError, sqlStateOf, sqlStates } from "./errors";
 export { connect, migrationsFolder } from "./prepare";

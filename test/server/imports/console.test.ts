@@ -76,6 +76,16 @@ test("a file's encoding is asked for, and another server finishes the import", a
   expect(await nadia.list("/accounts")).toMatchObject([{ name: "Café Müller" }]);
 });
 
+test("a column chosen after the preview is read as the whole file writes it", async () => {
+  const { path } = await upload(
+    "Name,Phone,Misc\nAnn,8123456781,03/04/2031\nBo,8123456782,03/25/2031",
+  );
+  const columns = { "column-0": "full_name", "column-1": "phone", "column-2": "event_date" };
+  await browser.post(path, { ...columns, start: "on" });
+  await comesToSay(path, "Imported 2 leads.");
+  expect(await nadia.list("/leads", { q: "ann" })).toMatchObject([{ event_date: "2031-03-04" }]);
+});
+
 test("an undo archives only what nobody has touched, and the file can then come in again", async () => {
   const { id, created } = await hotel.importFile("leads", manyLeads(3));
   const [edited, followed, untouched] = created;

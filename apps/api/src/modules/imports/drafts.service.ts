@@ -19,12 +19,14 @@ import {
   markFailed,
   markRunning,
   saveProgress,
+  saveSurvey,
 } from "./imports.queries";
 import { type Run, runAndLog } from "./imports.service";
 import { type Layout, readLayout } from "./layout";
 import { importKindNames, importOptions } from "./options";
-import { planImport } from "./plan";
+import { type Plan, planImport } from "./plan";
 import { importLimits, tooLarge } from "./sheets/sheet";
+import { surveyFile } from "./survey";
 
 /** Each holds one of the server's few connections for as long as it runs. */
 const MOST_AT_ONCE = 2;
@@ -76,6 +78,20 @@ export function draftLayout({ files }: Services, draft: Import): Promise<Layout>
   return readLayout(importKinds[draft.kind], files.pathOf(storedName(draft.id)), draft.options);
 }
 
+/** The file never changes, so it is read through again only for other choices. */
+export function planDraft({ database }: Services, draft: Import, layout: Layout): Promise<Plan> {
+  return planImport(importKinds[draft.kind], layout, draft.options, async (_, mapping, options) => {
+    const { encoding, dateOrder, decimalMark } = options;
+    const choices = JSON.stringify([layout.sheet.name, mapping, encoding, dateOrder, decimalMark]);
+    if (draft.surveyed?.choices === choices) return draft.surveyed.survey;
+    const survey = await surveyFile(layout, mapping, options);
+    await database.inOrganization(draft.org_id, (queries) =>
+      saveSurvey(queries, draft.id, { choices, survey }),
+    );
+    return survey;
+  });
+}
+
 async function runDraft({ database, files, logger }: Services, run: Run): Promise<void> {
   const [{ orgId }, { id }] = [run.actor, run.added];
   let reporting: Promise<unknown> | undefined;
@@ -112,11 +128,7 @@ export async function startDraft(services: Services, actor: Actor, draft: Import
   let finished: Promise<unknown> = Promise.resolve();
   count(1);
   try {
-    const plan = await planImport(
-      importKinds[draft.kind],
-      await draftLayout(services, draft),
-      draft.options,
-    );
+    const plan = await planDraft(services, draft, await draftLayout(services, draft));
     const isOurs = await services.database.inOrganization(actor.orgId, (queries) =>
       markRunning(queries, draft.id, plan.survey.rows),
     );

@@ -6,6 +6,7 @@ import { type RecordKind, recordKinds } from "@placecard/domain";
 import { plainTable } from "../exports/exports.queries";
 import { updateStatement } from "../records/history.queries";
 import type { ImportKindName, ImportOptions } from "./options";
+import type { Survey } from "./survey";
 
 export type Counts = { created: number; duplicate: number; refused: number };
 
@@ -16,6 +17,8 @@ export type Import = Counts & {
   file_name: string;
   status: "draft" | "running" | "done" | "undone";
   options: ImportOptions;
+  /** What a draft's file showed when it was last read through, and with which choices. */
+  surveyed: { choices: string; survey: Survey } | null;
   failure: string | null;
   headers: string[];
   total: number;
@@ -50,11 +53,22 @@ export async function saveOptions(
     where id = ${id} and status = 'draft'`);
 }
 
+export async function saveSurvey(
+  queries: Queries,
+  id: string,
+  surveyed: Import["surveyed"],
+): Promise<void> {
+  await queries.rows(
+    sql`update imports set surveyed = ${JSON.stringify(surveyed)} where id = ${id} and status = 'draft'`,
+  );
+}
+
 /** False when it is no draft, as after a second click. */
 export async function markRunning(queries: Queries, id: string, total: number): Promise<boolean> {
   const marked = await queries.first(sql`
     update imports
-    set status = 'running', started_at = now(), total = ${total}, created = 0, duplicate = 0, refused = 0
+    set status = 'running', started_at = now(), surveyed = null,
+      total = ${total}, created = 0, duplicate = 0, refused = 0
     where id = ${id} and status = 'draft' returning id`);
   return marked !== undefined;
 }

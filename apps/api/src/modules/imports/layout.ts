@@ -46,9 +46,9 @@ function clean(cell: string): string {
 }
 
 /** The rows that hold anything. */
-export async function* filledRows(sheet: Sheet): AsyncGenerator<SheetRow> {
+export async function* filledRows(sheet: Sheet): AsyncGenerator<SheetRow[]> {
   let [lines, characters] = [0, 0];
-  for await (const row of sheet.rows()) {
+  function tidy(row: SheetRow): SheetRow {
     if ((lines += 1) > importLimits.lines) throw tooLarge("The file has over a million lines");
     const cells = row.cells.map(clean);
     while (cells.at(-1) === "") cells.pop();
@@ -57,8 +57,10 @@ export async function* filledRows(sheet: Sheet): AsyncGenerator<SheetRow> {
     for (const cell of cells) characters += cell.length;
     if (characters > importLimits.unpackedTextBytes)
       throw tooLarge("The workbook is too large once unpacked");
-    if (cells.length > 0) yield { line: row.line, cells };
+    return { line: row.line, cells };
   }
+  for await (const rows of sheet.rows())
+    yield rows.map(tidy).filter(({ cells }) => cells.length > 0);
 }
 
 const widthOf = ({ cells }: SheetRow): number => cells.filter(Boolean).length;
@@ -89,7 +91,8 @@ async function layoutOf(
   sheetNames: string[],
 ): Promise<Layout | undefined> {
   const rows: SheetRow[] = [];
-  for await (const row of filledRows(sheet)) if (rows.push(row) === SAMPLE_ROWS) break;
+  for await (const more of filledRows(sheet))
+    if (rows.push(...more.slice(0, SAMPLE_ROWS - rows.length)) === SAMPLE_ROWS) break;
   if (rows.length === 0) return undefined;
 
   const header = findHeader(kind, rows);

@@ -55,10 +55,11 @@ export async function planImport(
   kind: ImportKind,
   layout: Layout,
   options: ImportOptions,
+  survey: typeof surveyFile = surveyFile,
 ): Promise<Plan> {
   const mapping = mappingOf(kind, layout, options);
   requireColumns(kind, layout, mapping);
   if (kind.records.entity === "deal" && !options.owner)
     throw new ChoiceNeeded("owner", "Deals need an owner. Choose one.");
-  return { kind, layout, mapping, options, survey: await surveyFile(layout, mapping, options) };
+  return { kind, layout, mapping, options, survey: await survey(layout, mapping, options) };
 }

@@ -1,11 +1,9 @@
 import { Refusal } from "@placecard/domain";
 
 import type { Services } from "../../lib/services";
-import { draftLayout } from "./drafts.service";
-import { importKinds } from "./import-kinds";
+import { draftLayout, planDraft } from "./drafts.service";
 import type { Counts, Import } from "./imports.queries";
 import type { Layout } from "./layout";
-import { planImport } from "./plan";
 import { type JudgedRow, tryImport } from "./run-import";
 import type { Survey } from "./survey";
 
@@ -20,7 +18,7 @@ export async function previewDraft(services: Services, draft: Import): Promise<P
   let layout: Layout | undefined;
   try {
     layout = await draftLayout(services, draft);
-    const plan = await planImport(importKinds[draft.kind], layout, draft.options);
+    const plan = await planDraft(services, draft, layout);
     const rows: JudgedRow[] = [];
     const counts = await tryImport(
       services.database,

@@ -1,6 +1,6 @@
 import { setImmediate as breathe } from "node:timers/promises";
 
-import type { Database, Queries } from "@placecard/database";
+import { type Database, expectManyInserts, type Queries } from "@placecard/database";
 import { notFound } from "@placecard/domain";
 
 import { accountTable } from "../accounts/accounts.queries";
@@ -22,6 +22,8 @@ export type Listener = (rows: JudgedRow[], counts: Counts) => void | Promise<voi
 
 /** Few enough to be collected as young garbage. Larger batches swell the heap, and are no faster. */
 const BATCH_ROWS = 100;
+/** Sent and not yet stored, so that neither side waits for the other. */
+const BATCHES_AHEAD = 16;
 /** A few milliseconds of work, after which requests that are waiting get their turn. */
 const ROWS_PER_TURN = 50;
 
@@ -37,14 +39,18 @@ async function judgeRows(
   const counts: Counts = { created: 0, duplicate: 0, refused: 0 };
   const batch: JudgedRow[] = [];
   let row = 0;
-  for await (const { line, cells } of filledRows(plan.layout.sheet)) {
-    if (line <= plan.layout.headerLine || plan.survey.leftOut.has(line)) continue;
-    if ((row += 1) > most) break;
-    const verdict = judge(cells);
-    counts[verdict.outcome] += 1;
-    if (batch.push({ row, line, cells, ...verdict }) === BATCH_ROWS)
-      await listener(batch.splice(0), { ...counts });
-    if (row % ROWS_PER_TURN === 0) await breathe();
+  const leftOut = new Set(plan.survey.leftOut);
+  for await (const rows of filledRows(plan.layout.sheet)) {
+    for (const { line, cells } of rows) {
+      if (line <= plan.layout.headerLine || leftOut.has(line)) continue;
+      if ((row += 1) > most) break;
+      const verdict = judge(cells);
+      counts[verdict.outcome] += 1;
+      if (batch.push({ row, line, cells, ...verdict }) === BATCH_ROWS)
+        await listener(batch.splice(0), { ...counts });
+      if (row % ROWS_PER_TURN === 0) await breathe();
+    }
+    if (row > most) break;
   }
   await listener(batch, counts);
   return counts;
@@ -59,18 +65,14 @@ export function tryImport(
   return database.inOrganization(trial.orgId, (queries) => judgeRows(queries, trial, listener));
 }
 
-async function storeBatch(
-  queries: Queries,
-  id: string,
-  plan: Plan,
-  rows: JudgedRow[],
-): Promise<void> {
+/** Not `async`, which would keep the rows in memory for as long as they wait. */
+function storeBatch(queries: Queries, id: string, plan: Plan, rows: JudgedRow[]): Promise<unknown> {
   const [first] = rows;
-  if (!first) return;
+  if (!first) return Promise.resolve();
   const created = rows.filter((row) => row.outcome === "created");
   const records = created.map(({ record }) => record);
   const accounts = created.flatMap(({ account }) => account ?? []);
-  await Promise.all([
+  return Promise.all([
     insertRecords(queries, accountTable, accounts),
     insertRecords(queries, plainTable(plan.kind.records), records),
     insertBatch(queries, id, {
@@ -91,21 +93,21 @@ export async function runImport(
   run: { id: string; orgId: string; plan: Plan; now: string },
   listener: Listener,
 ): Promise<Counts> {
-  await waitForOtherImports(queries);
-  // PostgreSQL stores one batch while the next is judged.
-  let storing = Promise.resolve();
+  await Promise.all([waitForOtherImports(queries), expectManyInserts(queries)]);
+  const storing: Promise<unknown>[] = [];
   let counts: Counts;
   try {
     counts = await judgeRows(queries, run, async (rows, soFar) => {
-      await storing;
-      storing = storeBatch(queries, run.id, run.plan, rows);
-      // Its failure is met at the next wait.
-      storing.catch(() => undefined);
+      const stored = storeBatch(queries, run.id, run.plan, rows);
+      // Its failure is met when its turn comes.
+      stored.catch(() => undefined);
+      storing.push(stored);
+      await storing.at(-BATCHES_AHEAD);
       await listener(rows, soFar);
     });
   } finally {
     // Also after a failure, or a late statement would run once the transaction has ended.
-    await storing;
+    await Promise.all(storing);
   }
   await finishImport(queries, run.id, { counts, headers: run.plan.layout.headers, now: run.now });
   return counts;

@@ -16,7 +16,7 @@ import { ChoiceNeeded, importLimits, type SheetRow, tooLarge } from "./sheets/sh
 export type Survey = {
   rows: number;
   /** Lines below the header that are no records: the header again, a total, a report's footer. */
-  leftOut: Set<number>;
+  leftOut: number[];
   dateOrder: DateOrder;
   decimalMark: DecimalMark;
   /** Probabilities run from 0 to 1. */
@@ -95,23 +95,23 @@ export async function surveyFile(
   const dates = new Convention(dateOrders, dayAs);
   const amounts = new Convention(decimalMarks, amountAs);
   const percents = { fraction: false, whole: false };
-  const leftOut = new Set<number>();
+  const leftOut: number[] = [];
   let [rows, lastLine, loneCells] = [0, headerLine, 0];
   let tail: { gap: number; rows: SheetRow[] } | undefined;
 
-  for await (const row of filledRows(sheet)) {
+  function see(row: SheetRow): void {
     const { line, cells } = row;
-    if (line <= headerLine) continue;
+    if (line <= headerLine) return;
     const gap = line - lastLine - 1;
     lastLine = line;
     const isHeader = headers.every((header, index) => header === (cells[index] ?? ""));
     const isFence = cells.length === 1 && cells[0] === "```";
     const isUnits = line === headerLine + 1 && !isExport && cells.every((cell) => UNIT.test(cell));
     if (isHeader || isFence || isUnits || (!isExport && isTotal(row, mapping))) {
-      leftOut.add(line);
-      continue;
+      leftOut.push(line);
+      return;
     }
-    if ((rows += 1) > importLimits.rows + LONGEST_FOOTER) break;
+    requireWithinLimit((rows += 1) - LONGEST_FOOTER);
 
     if (cells.length > 1) tail = undefined;
     else {
@@ -130,11 +130,13 @@ export async function surveyFile(
     }
   }
 
+  for await (const some of filledRows(sheet)) some.forEach(see);
+
   // A footer is a few lone cells after a gap. They could be names, unless the gap is wide and no
   // record looks like them, or they speak as footers do.
   const standsApart = tail && tail.gap > 1 && tail.rows.length === loneCells && loneCells < rows;
   if (tail && (standsApart || tail.rows.some(({ cells }) => FOOTER_WORDS.test(cells.join())))) {
-    for (const { line } of tail.rows) leftOut.add(line);
+    for (const { line } of tail.rows) leftOut.push(line);
     rows -= tail.rows.length;
   }
   requireWithinLimit(rows);
@@ -154,7 +156,7 @@ export async function surveyFile(
 
 /** So that no row goes missing unseen. */
 export function leftOutNote({ leftOut }: Survey): string | undefined {
-  if (leftOut.size === 0) return undefined;
+  if (leftOut.length === 0) return undefined;
   const lines = [...leftOut].sort((a, b) => a - b);
   const more = lines.length > 20 ? ` and ${lines.length - 20} more` : "";
   return `Left out as a second header, a total or a footer: row ${lines.slice(0, 20).join(", ")}${more}.`;

@@ -1,22 +1,23 @@
 import { join, type Queries, raw, type Sql, sql } from "@placecard/database";
-import type { BaseRecord } from "@placecard/domain";
+import type { BaseRecord, Values } from "@placecard/domain";
 
 import { updateStatement } from "./history.queries";
 import { recordJson, type Table } from "./table";
 
 /** Folding can turn one letter into 18, and a sort key must fit an index row and, as a cursor, a URL. */
-const SORT_KEY_CHARACTERS = 500;
+const SORT_KEY_START = /^.{0,500}/su;
 
-/** The record's columns, with the two that the domain works out for lists. */
-function storedValues<R extends BaseRecord>(
-  { kind }: Table<R>,
-  record: R,
-): Record<string, unknown> {
-  const values: Record<string, unknown> = {
+/** The two columns that the domain works out for lists. */
+function listKeys<R extends BaseRecord>({ kind }: Table<R>, record: R): Values {
+  return {
     search: kind.searchText(record),
-    sort_key: [...kind.sortKey(record)].slice(0, SORT_KEY_CHARACTERS).join(""),
+    sort_key: SORT_KEY_START.exec(kind.sortKey(record))?.[0],
   };
-  for (const name in kind.columns) values[name] = record[name as keyof R];
+}
+
+function storedValues<R extends BaseRecord>(table: Table<R>, record: R): Values {
+  const values = listKeys(table, record);
+  for (const name in table.kind.columns) values[name] = record[name as keyof R];
   return values;
 }
 
@@ -91,13 +92,15 @@ export async function insertRecords<R extends BaseRecord>(
   table: Table<R>,
   records: R[],
 ): Promise<void> {
+  const [name, columns] = [raw(table.name), raw(Object.keys(table.kind.columns).join(", "))];
   for (let start = 0; start < records.length; start += BATCH_SIZE) {
-    const rows = records
-      .slice(start, start + BATCH_SIZE)
-      .map((record) => storedValues(table, record));
-    const columns = raw(Object.keys(rows[0] ?? {}).join(", "));
+    const batch = records.slice(start, start + BATCH_SIZE);
+    const keys = batch.map((record) => listKeys(table, record));
     await queries.rows(sql`
-      insert into ${raw(table.name)} (${columns})
-      select ${columns} from json_populate_recordset(null::${raw(table.name)}, ${JSON.stringify(rows)})`);
+      insert into ${name} (${columns}, search, sort_key)
+      select ${columns}, value ->> 'search', value ->> 'sort_key' from rows from (
+        json_populate_recordset(null::${name}, ${JSON.stringify(batch)}),
+        jsonb_array_elements(${JSON.stringify(keys)})
+      )`);
   }
 }

@@ -74,7 +74,7 @@ export const TrialView: FC<{ kind: ImportKindName; trial: Trial }> = ({
           Refused: counts.refused,
         }}
       />
-      {survey.leftOut.size > 0 && <Notice>{leftOutNote(survey)}</Notice>}
+      {survey.leftOut.length > 0 && <Notice>{leftOutNote(survey)}</Notice>}
       {records.length > 0 && (
         <Group title="Preview" note={`${firstOf(records)}Nothing is stored yet.`}>
           <Table

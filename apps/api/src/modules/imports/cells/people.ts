@@ -25,6 +25,7 @@ export function splitName(fullName: string): { first: string; last: string } {
 
 /** The first address in the cells. Failing that, what stands there, for the rules to refuse. */
 export function firstEmail(cells: string[]): string | null {
+  if (cells[0] && /^[\w.+-]+@[\w.-]+$/.test(cells[0])) return cells[0];
   const parts = cells
     .flatMap((cell) => cell.split(/:::|[;|\n]| \/ |(?<=@[^\s,@]{1,200}\.[a-z]{2,20}>?)[, ]/i))
     .map((part) => (/<([^<>]+)>/.exec(part)?.[1] ?? part).trim().replace(/^mailto:/i, ""))

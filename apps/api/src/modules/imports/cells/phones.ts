@@ -66,10 +66,10 @@ export function bestPhone(cells: PhoneCell[], region: Region, label = "Phone"): 
   const filled = cells.filter(
     ({ text, use }) => use !== "fax" && !isBlank(text) && !/^0+$/.test(text),
   );
-  // With nothing to choose or mend, the number is read once, by the rules.
   const [only, another] = filled;
-  if (only && !another && !only.dialCode && /^[+0(][\d ()-]{1,30}$/.test(only.text))
-    return only.text;
+  if (!only) return null;
+  // With nothing to choose or mend, the number is read once, by the rules.
+  if (!another && !only.dialCode && /^[+0(][\d ()-]{1,30}$/.test(only.text)) return only.text;
 
   for (const use of phoneUses) {
     const numbers = filled
@@ -80,9 +80,8 @@ export function bestPhone(cells: PhoneCell[], region: Region, label = "Phone"): 
     const isLandline = second && typeOf(first) === "FIXED_LINE";
     return (isLandline && numbers.find((number) => typeOf(number)?.endsWith("MOBILE"))) || first;
   }
-  if (!filled[0]) return null;
-  const cause = /\d\W*(x|ext)\W*\d+$/i.test(filled[0].text.slice(0, 200))
+  const cause = /\d\W*(x|ext)\W*\d+$/i.test(only.text.slice(0, 200))
     ? "has an extension, which a phone number cannot hold"
     : "is not a possible phone number";
-  throw new RowProblem(`${label} ${quoted(filled[0].text)} ${cause}`);
+  throw new RowProblem(`${label} ${quoted(only.text)} ${cause}`);
 }

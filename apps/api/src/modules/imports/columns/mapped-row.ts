@@ -1,4 +1,4 @@
-import { digitsOf } from "@placecard/domain";
+import { digitsOf, isAscii } from "@placecard/domain";
 
 import type { PhoneCell, PhoneUse } from "../cells/phones";
 import { isBlank } from "../cells/row-problem";
@@ -43,7 +43,7 @@ export class MappedRow {
   }
 
   private tidy(text: string, lineEnd: string): string {
-    if (this.verbatim) return text;
+    if (this.verbatim || (isAscii(text) && !text.includes("  "))) return text;
     return text
       .replace(/\s{2,}|[^\S ]/g, (gap) => (/[\r\n]/.test(gap) ? lineEnd : " "))
       .normalize();
@@ -51,12 +51,9 @@ export class MappedRow {
 
   /** The filled cells, as they stand. */
   all(target: Target): string[] {
-    return (
-      this.places
-        .get(target)
-        ?.map((at) => this.cells[at] ?? "")
-        .filter(Boolean) ?? []
-    );
+    const filled: string[] = [];
+    for (const at of this.places.get(target) ?? []) if (this.cells[at]) filled.push(this.cells[at]);
+    return filled;
   }
 
   /** The filled cells as one line of text. */

@@ -66,7 +66,7 @@ async function shapeOf(path: string, encoding: string): Promise<Shape> {
   return trials[0] as Shape;
 }
 
-async function* csvRows(path: string, encoding: string): AsyncGenerator<SheetRow> {
+async function* csvRows(path: string, encoding: string): AsyncGenerator<SheetRow[]> {
   const { delimiter, width } = await shapeOf(path, encoding);
   // The parser builds an Error, slowly, for every row that is not as wide as its first, which may
   // be a title. So it is given an empty row of the usual width first.
@@ -88,8 +88,12 @@ async function* csvRows(path: string, encoding: string): AsyncGenerator<SheetRow
   let line = 0;
   try {
     // A failure reaches this loop through the parser.
-    for await (const cells of pipeline(bounded, parser, () => undefined))
-      yield { line: (line += 1), cells };
+    for await (const first of pipeline(bounded, parser, () => undefined)) {
+      const ready: SheetRow[] = [];
+      for (let cells = first; cells; cells = parser.read())
+        ready.push({ line: (line += 1), cells });
+      yield ready;
+    }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw unreadable(

@@ -6,7 +6,8 @@ export type SheetRow = { line: number; cells: string[] };
 /** Rows are read from the disk anew each time, so a file is never in memory whole. */
 export type Sheet = {
   name: string;
-  rows(): AsyncIterable<SheetRow>;
+  /** A few hundred at a time, since waiting for each row would cost more than reading it. */
+  rows(): AsyncIterable<SheetRow[]>;
   /** How many rows have two filled cells or more, where that is far quicker to tell than reading them. */
   countFullRows?(): Promise<number>;
 };

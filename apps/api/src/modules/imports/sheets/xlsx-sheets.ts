@@ -36,6 +36,13 @@ async function readFormats(path: string): Promise<Format[]> {
   return formats;
 }
 
+function unescaped(text: string): string {
+  if (!text.includes("_x")) return text;
+  return text.replace(/_x([\dA-F]{4})_/g, (_, code: string) =>
+    String.fromCharCode(parseInt(code, 16)),
+  );
+}
+
 /** Gathers the content of each `holder` tag, without the reading aids of Japanese text. */
 function contentOf(holder: string, take: (content: string) => void): Required<Visitor>["close"] {
   let [content, last] = ["", ""];
@@ -43,11 +50,7 @@ function contentOf(holder: string, take: (content: string) => void): Required<Vi
     if (tag === "t" || tag === "v") [content, last] = [content + last, text];
     else if (tag === "rPh") last = "";
     else if (tag === holder) {
-      take(
-        (content + last).replace(/_x([\dA-F]{4})_/g, (_, code: string) =>
-          String.fromCharCode(parseInt(code, 16)),
-        ),
-      );
+      take(unescaped(content + last));
       content = last = "";
     }
   };
@@ -69,13 +72,15 @@ function cellText(content: string, { t, s }: Record<string, string>, book: Workb
   return day || String(number).replace(/\.\d{3}$/, "$&0");
 }
 
+/** "A1" is in column 0, and "AA1" in column 26. */
 function columnOf(address: string): number {
   let column = 0;
-  for (const letter of address.replace(/\d+$/, "")) column = column * 26 + parseInt(letter, 36) - 9;
+  for (let at = 0; address.charAt(at) > "9"; at += 1)
+    column = column * 26 + (address.charCodeAt(at) % 32);
   return column - 1;
 }
 
-async function* sheetRows(path: string, part: string, book: Workbook): AsyncGenerator<SheetRow> {
+async function* sheetRows(path: string, part: string, book: Workbook): AsyncGenerator<SheetRow[]> {
   const finished: SheetRow[] = [];
   let row: SheetRow = { line: 0, cells: [] };
   let cell: Record<string, string> = {};
@@ -101,7 +106,7 @@ async function* sheetRows(path: string, part: string, book: Workbook): AsyncGene
     close: (tag, text) => (tag === "row" ? finished.push(row) : closeCell(tag, text)),
   });
   try {
-    while (!(await walk.next()).done) yield* finished.splice(0);
+    while (!(await walk.next()).done) yield finished.splice(0);
   } finally {
     await walk.return(undefined);
   }
