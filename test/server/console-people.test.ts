@@ -3,6 +3,7 @@ import { readdir } from "node:fs/promises";
 import { sql } from "@placecard/database";
 import { expect, test } from "vitest";
 
+import { lockDiary } from "../../apps/api/src/modules/spaces/spaces.queries";
 import { realServerForSuite } from "../support/backends";
 import { openConsole, signInToConsole, waitersOn } from "../support/console";
 import { picture, upload } from "../support/files";
@@ -197,4 +198,22 @@ test("a hand-over moves all open work and nothing else, and tells of one record 
     expect(await olga.read(`${path}/${record.id}`)).toEqual(record);
   const told = await olga.list("/notifications", { read: "false" });
   expect(told.map(({ entity }) => entity).sort()).toEqual(["deal", "follow_up", "lead", "task"]);
+});
+
+test("a hand-over waits its turn behind a write to the diary that needs the same records", async () => {
+  const { hotel, admin } = await openConsole(server);
+  const [mei, olga] = [await hotel.hire("Mei Chow"), await hotel.hire("Olga Petrenko")];
+  await mei.create("/leads", aLead());
+  await mei.create("/deals", { name: "Summit", amount: 100 });
+
+  let handingOver;
+  await server.services.database.inOrganization(hotel.id, async (queries) => {
+    await lockDiary(queries);
+    await queries.rows(sql`select from deals for update`);
+    handingOver = admin.post(`/people/${mei.id}/hand-over`, { colleague: olga.id });
+    const waiter = sql`select from pg_locks where pg_backend_pid() = any (pg_blocking_pids(pid))`;
+    await expect.poll(() => queries.first(waiter), { timeout: 9000 }).toBeDefined();
+    await queries.rows(sql`select from leads for update nowait`);
+  });
+  expect((await handingOver).html).toContain("Handed 1 lead and 1 deal");
 });

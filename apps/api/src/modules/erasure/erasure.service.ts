@@ -106,11 +106,19 @@ function attachedFiles({ records }: Traces): string[] {
     .flatMap(({ record }) => [String(record.file_path), thumbnailName(String(record.file_path))]);
 }
 
+/** A statement reads a whole table, which takes some seconds for each 100,000 rows. */
+const PATIENCE_MS = 5 * 60_000;
+
+/** What erasing the person would change. */
+export function reviewErasure({ database }: Services, orgId: string, id: string): Promise<Traces> {
+  return database.inOrganization(orgId, (queries) => findTraces(queries, id), PATIENCE_MS);
+}
+
 /** Erases the person behind a lead or a contact, for good. */
 export async function erasePerson(services: Services, actor: Actor, id: string): Promise<void> {
   const { database, files, clock } = services;
   await recoverCutShort(services, actor.orgId);
-  await database.inOrganization(actor.orgId, async (queries) => {
+  async function erase(queries: Queries): Promise<void> {
     await waitForOtherImports(queries);
     const traces = await findTraces(queries, id);
     const now = clock().toISOString();
@@ -128,5 +136,6 @@ export async function erasePerson(services: Services, actor: Actor, id: string):
     // Before the commit: should these fail, the person can still be found and erased again.
     await eraseFromMail(services, traces);
     await files.remove(...drafts, ...attachedFiles(traces));
-  });
+  }
+  await database.inOrganization(actor.orgId, erase, PATIENCE_MS);
 }

@@ -18,6 +18,7 @@ import { followUpRows } from "../follow-ups/follow-ups.queries";
 import type { Import } from "../imports/imports.queries";
 import { leadRows } from "../leads/leads.queries";
 import type { Table } from "../records/table";
+import { lockDiary } from "../spaces/spaces.queries";
 import { taskTable } from "../tasks/tasks.queries";
 import { commentTable } from "../timeline/comments.queries";
 import { type Bond, cleaned, textColumns } from "./cleaning";
@@ -158,6 +159,7 @@ export function concerns(
 
 /** Changes nothing, so it also serves to show what would go. */
 export async function findTraces(queries: Queries, id: string): Promise<Traces> {
+  await lockDiary(queries);
   const person = await holdPerson(queries, id);
   const { mentions } = person;
   const records = await traceRecords(queries, person);

@@ -8,6 +8,7 @@ import { lockOrganization } from "../organization/organization.queries";
 import { findColleagues } from "../people/people.queries";
 import { recordQuery } from "../records/records.queries";
 import { readJson } from "../records/records.service";
+import { lockDiary } from "../spaces/spaces.queries";
 import { kindsOfWork, reassign, type Tally } from "./handover.queries";
 
 /** Such as "3 leads and 1 follow-up". Empty when there is none. */
@@ -40,6 +41,7 @@ export function handOver(
 
   return database.inOrganization(actor.orgId, async (queries) => {
     await lockOrganization(queries);
+    await lockDiary(queries);
     const leaver = await requireMember(queries, from);
     const colleague = await requireMember(queries, parseOrRefuse(id, colleagueId, "colleague"));
     if (!canTakeOver(colleague, leaver)) throw invalid({ colleague: "invalid" });

@@ -15,7 +15,7 @@ export async function findSpaces(queries: Queries): Promise<Space[]> {
 
 /**
  * One hotel's diary changes one transaction at a time, so that each sees the queue as it is and racing
- * confirmations cannot deadlock in the constraint. Take it before locking any booking.
+ * confirmations cannot deadlock in the constraint. Take it before locking any booking or deal.
  */
 export async function lockDiary(queries: Queries): Promise<void> {
   await queries.rows(

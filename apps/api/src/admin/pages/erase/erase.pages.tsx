@@ -2,23 +2,22 @@ import { invalid, limits, parseOrRefuse, requiredText } from "@placecard/domain"
 import { Hono } from "hono";
 
 import type { Services } from "../../../lib/services";
-import { erasePerson } from "../../../modules/erasure/erasure.service";
+import { erasePerson, reviewErasure } from "../../../modules/erasure/erasure.service";
 import { findPeople } from "../../../modules/erasure/person";
-import { findTraces } from "../../../modules/erasure/traces";
 import { done } from "../../frame/confirmation";
 import type { ConsoleContext, ConsoleEnv } from "../../frame/context";
 import { type FormState, pathId, submit } from "../../frame/forms";
 import { ERASE, FindPage } from "./find.page";
 import { ReviewPage } from "./review.page";
 
-async function review(c: ConsoleContext, form?: FormState): Promise<Response> {
-  const id = pathId(c);
-  const traces = await c.var.inOrganization((queries) => findTraces(queries, id));
-  return c.render(<ReviewPage id={id} traces={traces} form={form} />);
-}
-
 /** The search is posted, which keeps the name out of browsers' histories and proxies' logs. */
 export function erasePages(services: Services): Hono<ConsoleEnv> {
+  async function review(c: ConsoleContext, form?: FormState): Promise<Response> {
+    const id = pathId(c);
+    const traces = await reviewErasure(services, c.var.organization.id, id);
+    return c.render(<ReviewPage id={id} traces={traces} form={form} />);
+  }
+
   return new Hono<ConsoleEnv>()
     .get("/", (c) => c.render(<FindPage />))
     .post("/", (c) =>
