@@ -39,6 +39,9 @@ export type PoolOptions = {
 /** A database that is silent for this long counts as away. The app waits twice as long for us. */
 export const PATIENCE_MS = 10_000;
 
+/** For an administrator's work whose statements read whole tables, or queue behind one another. */
+export const LONG_PATIENCE_MS = 5 * 60_000;
+
 const SESSION_SETTINGS = [
   // Compiling a statement costs more than any of ours takes to run.
   "set jit = off",

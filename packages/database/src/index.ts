@@ -1,4 +1,4 @@
-export { expectManyInserts, type Queries } from "./connection";
+export { expectManyInserts, LONG_PATIENCE_MS, type Queries } from "./connection";
 export { type Database, LEAST_CONNECTIONS, openDatabase } from "./database";
 export { isUnavailable, SetupError, sqlStateOf, sqlStates } from "./errors";
 export { connect, migrationsFolder } from "./prepare";

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { normalizePhone, whatsAppLink } from "./phone";
+import { normalizePhone, phoneSpellings, whatsAppLink } from "./phone";
 
 // The numbers are libphonenumber's examples.
 test.each([
@@ -73,6 +73,11 @@ test.each([
   "07400 123456 / 07400 123457",
 ])("%j is no phone number", (typed) => {
   expect(normalizePhone(typed, "GB")).toBeNull();
+});
+
+test("a number is spelt as dialled abroad and, where its country is known, at home", () => {
+  expect(phoneSpellings("+447400123456")).toEqual(["447400123456", "07400123456"]);
+  expect(phoneSpellings("+999123456")).toEqual(["999123456"]);
 });
 
 test("WhatsApp takes the digits of the international form", () => {

@@ -44,8 +44,13 @@ export function digitsOf(text: string): string {
 /** A stored number's digits as dialled from abroad and at home. */
 export function phoneSpellings(stored: string): string[] {
   const abroad = digitsOf(stored);
-  const home = digitsOf(new PhoneNumber(`+${abroad}`).formatNational());
-  return abroad.includes(home) ? [abroad] : [abroad, home];
+  try {
+    const home = digitsOf(new PhoneNumber(`+${abroad}`).formatNational());
+    return abroad.includes(home) ? [abroad] : [abroad, home];
+  } catch {
+    // An app may be older than a country's calling code.
+    return [abroad];
+  }
 }
 
 export function whatsAppLink(stored: string): string {

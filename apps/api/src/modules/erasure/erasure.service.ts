@@ -1,4 +1,4 @@
-import type { Queries } from "@placecard/database";
+import { LONG_PATIENCE_MS, type Queries, sql } from "@placecard/database";
 import { differences, Refusal } from "@placecard/domain";
 
 import type { Services } from "../../lib/services";
@@ -10,6 +10,7 @@ import { rewordQueuedMail } from "../mail/mail.service";
 import { findColleagues } from "../people/people.queries";
 import { lockRecord, recordQuery, updateRecord } from "../records/records.queries";
 import { readJson } from "../records/records.service";
+import { lockDiary } from "../spaces/spaces.queries";
 import { withoutMentions } from "./cleaning";
 import {
   findAnswers,
@@ -106,12 +107,9 @@ function attachedFiles({ records }: Traces): string[] {
     .flatMap(({ record }) => [String(record.file_path), thumbnailName(String(record.file_path))]);
 }
 
-/** A statement reads a whole table, which takes some seconds for each 100,000 rows. */
-const PATIENCE_MS = 5 * 60_000;
-
 /** What erasing the person would change. */
 export function reviewErasure({ database }: Services, orgId: string, id: string): Promise<Traces> {
-  return database.inOrganization(orgId, (queries) => findTraces(queries, id), PATIENCE_MS);
+  return database.inOrganization(orgId, (queries) => findTraces(queries, id), LONG_PATIENCE_MS);
 }
 
 /** Erases the person behind a lead or a contact, for good. */
@@ -120,7 +118,9 @@ export async function erasePerson(services: Services, actor: Actor, id: string):
   await recoverCutShort(services, actor.orgId);
   async function erase(queries: Queries): Promise<void> {
     await waitForOtherImports(queries);
-    const traces = await findTraces(queries, id);
+    await lockDiary(queries);
+    // This lock also keeps out new rows that would link to theirs.
+    const traces = await findTraces(queries, id, sql`for update of r`);
     const now = clock().toISOString();
     // Records can name only an administrator who has a profile.
     const [author] = await findColleagues(queries, actor.userId ? [actor.userId] : []);
@@ -137,5 +137,5 @@ export async function erasePerson(services: Services, actor: Actor, id: string):
     await eraseFromMail(services, traces);
     await files.remove(...drafts, ...attachedFiles(traces));
   }
-  await database.inOrganization(actor.orgId, erase, PATIENCE_MS);
+  await database.inOrganization(actor.orgId, erase, LONG_PATIENCE_MS);
 }

@@ -123,14 +123,14 @@ async function isShared(queries: Queries, name: string, ownIds: string[]): Promi
 
 /**
  * The person behind a lead or a contact: that record, its twin by Convert, and every other of the
- * same name with the same number or address. They are locked, also against new rows that link to them.
+ * same name with the same number or address.
  */
-export async function holdPerson(queries: Queries, id: string): Promise<Person> {
+export async function findPerson(queries: Queries, id: string, lock: Sql): Promise<Person> {
   const entries: Entry[] = [];
   const isNew = (other: string): boolean => entries.every(({ record }) => record.id !== other);
   for (let wanted = [id]; wanted.length > 0;) {
     const ids = wanted;
-    entries.push(...(await findEntries(queries, () => sql`r.id = any (${ids}) for update of r`)));
+    entries.push(...(await findEntries(queries, () => sql`r.id = any (${ids}) ${lock}`)));
     const known = detailsOf(entries);
     const reached = await findReachedAs(queries, known);
     const namesakes = reached.filter(({ name }) => known.names.map(fold).includes(fold(name)));

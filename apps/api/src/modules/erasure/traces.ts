@@ -1,4 +1,4 @@
-import { join, type Queries, raw, sql } from "@placecard/database";
+import { empty, join, type Queries, raw, type Sql, sql } from "@placecard/database";
 import {
   type BaseRecord,
   differences,
@@ -18,7 +18,6 @@ import { followUpRows } from "../follow-ups/follow-ups.queries";
 import type { Import } from "../imports/imports.queries";
 import { leadRows } from "../leads/leads.queries";
 import type { Table } from "../records/table";
-import { lockDiary } from "../spaces/spaces.queries";
 import { taskTable } from "../tasks/tasks.queries";
 import { commentTable } from "../timeline/comments.queries";
 import { type Bond, cleaned, textColumns } from "./cleaning";
@@ -33,7 +32,7 @@ import {
   type Titled,
 } from "./erasure.queries";
 import type { Mentions } from "./mentions";
-import { holdPerson, type Person } from "./person";
+import { findPerson, type Person } from "./person";
 
 /** Each comes after those that it links to. */
 const tables: Table[] = [
@@ -99,10 +98,11 @@ function cleanedHistory(row: HistoryRow, clean: (values: Values) => Values): His
   return [{ ...row, changes: changes.filter(({ field }) => field in stillDiffering) }];
 }
 
-/** Locks the records that are the person's, mention them or once did, or show the name of one that does. */
+/** The records that are the person's, mention them or once did, or show the name of one that does. */
 async function traceRecords(
   queries: Queries,
   { entries, mentions }: Person,
+  lock: Sql,
 ): Promise<Traces["records"]> {
   const ownIds = entries.map(({ record }) => record.id);
   // Unescaped, since in JSON a line break reads as a letter.
@@ -124,7 +124,7 @@ async function traceRecords(
     for (const record of (await findWhere(
       queries,
       table,
-      sql`${join(ways, " or ")} for update of r`,
+      sql`${join(ways, " or ")} ${lock}`,
     )) as RecordTrace["record"][]) {
       const parents = links.flatMap((link) => traced.get(String(record[link])) ?? []);
       const bond = ownIds.includes(record.id) ? "own" : bondOf(table, parents);
@@ -157,12 +157,11 @@ export function concerns(
   return Boolean(records.get(recordId ?? "")?.bond);
 }
 
-/** Changes nothing, so it also serves to show what would go. */
-export async function findTraces(queries: Queries, id: string): Promise<Traces> {
-  await lockDiary(queries);
-  const person = await holdPerson(queries, id);
+/** Changes nothing, so without a `lock` it also serves to show what would go. */
+export async function findTraces(queries: Queries, id: string, lock: Sql = empty): Promise<Traces> {
+  const person = await findPerson(queries, id, lock);
   const { mentions } = person;
-  const records = await traceRecords(queries, person);
+  const records = await traceRecords(queries, person, lock);
   const titled = await findNotificationTitles(queries, mentions.nearby);
   const batches = await findRefusedBatches(queries, mentions.anywhere);
   return {

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { LONG_PATIENCE_MS } from "@placecard/database";
 import { invalid, limits, parseOrRefuse, Refusal } from "@placecard/domain";
 import * as z from "zod";
 
@@ -25,6 +26,7 @@ import { type Run, runAndLog } from "./imports.service";
 import { type Layout, readLayout } from "./layout";
 import { importKindNames, importOptions } from "./options";
 import { type Plan, planImport } from "./plan";
+import type { Listener } from "./run-import";
 import { importLimits, tooLarge } from "./sheets/sheet";
 import { surveyFile } from "./survey";
 
@@ -95,18 +97,20 @@ export function planDraft({ database }: Services, draft: Import, layout: Layout)
 async function runDraft({ database, files, logger }: Services, run: Run): Promise<void> {
   const [{ orgId }, { id }] = [run.actor, run.added];
   let reporting: Promise<unknown> | undefined;
+  const report: Listener = (_, soFar) => {
+    // From another connection, to be seen before the end. The import never waits for it.
+    reporting ??= database
+      .inOrganization(orgId, (other) => saveProgress(other, id, soFar))
+      .catch(() => undefined)
+      .then(() => sleep(PROGRESS_EVERY_MS))
+      .finally(() => (reporting = undefined));
+  };
   try {
-    const counts = await database.inOrganization(orgId, async (queries) => {
-      if (!(await holdRunning(queries, id))) return undefined;
-      return runAndLog(queries, run, (_, soFar) => {
-        // From another connection, to be seen before the end. The import never waits for it.
-        reporting ??= database
-          .inOrganization(orgId, (other) => saveProgress(other, id, soFar))
-          .catch(() => undefined)
-          .then(() => sleep(PROGRESS_EVERY_MS))
-          .finally(() => (reporting = undefined));
-      });
-    });
+    const counts = await database.inOrganization(
+      orgId,
+      async (queries) => (await holdRunning(queries, id)) && runAndLog(queries, run, report),
+      LONG_PATIENCE_MS,
+    );
     if (counts) await files.remove(storedName(id));
   } catch (error) {
     const { message } = refusalFor(error, logger);

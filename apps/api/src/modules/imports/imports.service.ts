@@ -1,4 +1,4 @@
-import type { Database, Queries } from "@placecard/database";
+import { type Database, LONG_PATIENCE_MS, type Queries } from "@placecard/database";
 import { accounts, notFound, Refusal } from "@placecard/domain";
 
 import { type Actor, writeLog } from "../log/log.queries";
@@ -48,10 +48,14 @@ export async function runAndLog(
 
 /** An import with no draft before it, as the command line makes. */
 export function importAtOnce(database: Database, run: Run, listener: Listener): Promise<Counts> {
-  return database.inOrganization(run.actor.orgId, async (queries) => {
-    await insertImport(queries, run.added);
-    return runAndLog(queries, run, listener);
-  });
+  return database.inOrganization(
+    run.actor.orgId,
+    async (queries) => {
+      await insertImport(queries, run.added);
+      return runAndLog(queries, run, listener);
+    },
+    LONG_PATIENCE_MS,
+  );
 }
 
 /** Archives the import's records that nobody has touched since, and says what it did. */
