@@ -33,14 +33,26 @@ export const bookingRows: RecordTable<Booking, BookingFilters> = {
   ],
 };
 
-function everyMatch(filters: BookingFilters): Sql {
+/** For the bookings of each space that has a hall in common with one of these. */
+export function sharingAHall(spaceIds: string[]): Sql {
+  return sql`r.space_id = any (array(
+    select s.id from spaces s, spaces wanted
+    where wanted.id = any (${spaceIds}) and (s.part_ids || s.id) && (wanted.part_ids || wanted.id)
+  ))`;
+}
+
+function everyMatch(filters: BookingFilters, also: Sql = sql`true`): Sql {
   return sql`
-    select ${recordJson(bookingRows)} as booking from ${matchingRows(bookingRows, filters)}
+    select ${recordJson(bookingRows)} as booking from ${matchingRows(bookingRows, filters)} and ${also}
     order by r.sort_key, r.id`;
 }
 
-export async function findBookings(queries: Queries, filters: BookingFilters): Promise<Booking[]> {
-  const rows = await queries.rows<{ booking: Booking }>(everyMatch(filters));
+export async function findBookings(
+  queries: Queries,
+  filters: BookingFilters,
+  also?: Sql,
+): Promise<Booking[]> {
+  const rows = await queries.rows<{ booking: Booking }>(everyMatch(filters, also));
   return rows.map(({ booking }) => booking);
 }
 

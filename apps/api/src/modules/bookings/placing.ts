@@ -1,4 +1,4 @@
-import type { Queries } from "@placecard/database";
+import { type Queries, type Sql, sql } from "@placecard/database";
 import {
   type Booking,
   decisionDue,
@@ -17,17 +17,27 @@ import {
 import { insertNotifications, withdrawReminders } from "../notifications/notifications.queries";
 import type { Write } from "../records/write";
 import { findSpaces, lockDiary } from "../spaces/spaces.queries";
-import { findBookings, findDealState, findTurnedAway, withdrawOutdated } from "./bookings.queries";
+import {
+  findBookings,
+  findDealState,
+  findTurnedAway,
+  sharingAHall,
+  withdrawOutdated,
+} from "./bookings.queries";
 
 /** Every booking that can be in the way of any of these. */
-async function diaryAround(queries: Queries, places: Place[]): Promise<Diary> {
+async function diaryAround(
+  queries: Queries,
+  places: Place[],
+  where: Sql = sharingAHall(places.map(({ space_id }) => space_id)),
+): Promise<Diary> {
   const between = places.map(reachOf).reduce((a, b) => ({
     from: a.from < b.from ? a.from : b.from,
     before: a.before > b.before ? a.before : b.before,
   }));
   const [spaces, bookings] = await Promise.all([
     findSpaces(queries),
-    findBookings(queries, { ...between, live: true }),
+    findBookings(queries, { ...between, live: true }, where),
   ]);
   return { spaces, bookings };
 }
@@ -55,7 +65,13 @@ async function whoWasWaiting(write: Write, left: Booking): Promise<NotificationF
   ]);
   // What they wait for may be longer than what was given up, and be taken elsewhere.
   const wanted = [left, ...rivalsOf(left, near), ...turnedAway.flatMap(({ places }) => places)];
-  return noticesOfFreeing(left, await diaryAround(queries, wanted), turnedAway, write);
+  const inEverySpace = turnedAway.length > 0 ? sql`true` : undefined;
+  return noticesOfFreeing(
+    left,
+    await diaryAround(queries, wanted, inEverySpace),
+    turnedAway,
+    write,
+  );
 }
 
 /** Brings the feeds of those in the queue up to date with a booking that was just stored. */
