@@ -1,5 +1,7 @@
 import { fileURLToPath } from "node:url";
 
+import { destination } from "pino";
+
 import { createApp } from "./app";
 import { createLogger } from "./lib/logger";
 import { openServices } from "./lib/services";
@@ -12,6 +14,8 @@ const webRoot = fileURLToPath(new URL("../web", import.meta.url));
 
 /** The production server, in this process. */
 export async function serve(settings: Settings): Promise<RunningServer> {
-  const services = await openServices(settings, createLogger("info"));
+  // Writing each request's line by itself would cost a tenth of the request.
+  const log = destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+  const services = await openServices(settings, createLogger("info", log));
   return startServer(createApp(services).route("/", webAppRoutes(webRoot)), services);
 }

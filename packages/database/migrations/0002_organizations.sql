@@ -13,7 +13,7 @@ return nullif(current_setting('placecard.user_id', true), '')::uuid;
 -- An instant as the API writes it.
 create function iso(instant timestamptz) returns text
 language sql stable parallel safe
-return to_char(instant at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+return to_char(instant at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
 -- Every table of an organization's data goes through this. The tenant role is granted only those.
 create procedure isolate_by_organization(tenant_table regclass)
@@ -54,7 +54,7 @@ call isolate_by_organization('members');
 -- that the server and an offline phone find the same records in the same order.
 create table profiles (
   org_id uuid not null,
-  id uuid not null,
+  id uuid not null unique,
   full_name text not null,
   email text not null,
   role text not null check (role in ('staff', 'manager')),
@@ -69,28 +69,18 @@ create table profiles (
 );
 call isolate_by_organization('profiles');
 
--- Puts the transaction in the session's organization and gives the caller, or null when the
--- session has ended or the profile is inactive.
-create function enter_session(session_id uuid) returns json
+-- Puts the transaction in the session's organization. False when the session has ended or the
+-- profile is inactive.
+create function enter_session(session_id uuid) returns boolean
 language plpgsql security definer set search_path = public, pg_temp as $$
-declare
-  caller record;
 begin
-  select
+  perform
     set_config('placecard.org_id', p.org_id::text, true),
     set_config('placecard.user_id', p.id::text, true),
-    set_config('placecard.session_id', s.id::text, true),
-    json_build_object(
-      'profile', json_build_object('id', p.id, 'role', p.role),
-      'organization', o
-    ) as described
-  into caller
-  from auth_sessions s
-  join members m on m.id = s."userId"
-  join profiles p on (p.org_id, p.id) = (m.org_id, m.id)
-  join organizations o on o.id = m.org_id
+    set_config('placecard.session_id', s.id::text, true)
+  from auth_sessions s join profiles p on p.id = s."userId"
   where s.id = session_id and s."expiresAt" > now() and p.active;
-  return caller.described;
+  return found;
 end $$;
 
 -- LIKE is not leakproof, so under row-level security the planner will not use a trigram index.

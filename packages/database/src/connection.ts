@@ -45,6 +45,9 @@ export const LONG_PATIENCE_MS = 5 * 60_000;
 const SESSION_SETTINGS = [
   // Compiling a statement costs more than any of ours takes to run.
   "set jit = off",
+  // A hotel's rows are in memory. By the default costs, each row's labels would scan a small table.
+  "set random_page_cost = 1.1",
+  "set cpu_tuple_cost = 0.03",
   // PostgreSQL may never hear that we gave up on a transaction, whose locks would block the retry.
   `set statement_timeout = ${PATIENCE_MS}`,
   `set idle_in_transaction_session_timeout = ${3 * PATIENCE_MS}`,

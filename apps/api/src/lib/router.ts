@@ -69,7 +69,7 @@ export function createRouter(
   const perform: Router["perform"] = async (c, route, change, savedAt) => {
     const key = parseOrRefuse(idempotencyKey, c.req.header(IDEMPOTENCY_HEADER), IDEMPOTENCY_HEADER);
     const request = { key, now: clock().toISOString(), savedAt, status: route.status ?? 200 };
-    const outcome = await performWrite(c.var.database, request, change);
+    const outcome = await performWrite(c.get("database"), request, change);
     c.header(TOUCHED_HEADER, outcome.touched);
     return jsonAnswer(c, outcome.answer, outcome.status);
   };
@@ -78,7 +78,7 @@ export function createRouter(
     handle,
     perform,
     read: (route, answer) =>
-      handle(route, async (c, input) => jsonAnswer(c, await answer(c.var.database, input), 200)),
+      handle(route, async (c, input) => jsonAnswer(c, await answer(c.get("database"), input), 200)),
     write: (route, change) =>
       handle(route, (c, input) => {
         const savedAt = (input.body as { saved_at?: string } | undefined)?.saved_at;

@@ -17,7 +17,13 @@ export function createAccessTokens({ settings, clock }: Services): AccessTokens 
   // Its own key, so that nothing else signed with the secret can pass for a token.
   const key = `access-token:${settings.authSecret}`;
   const sign = createSigner({ key, algorithm: "HS256" });
-  const verify = createVerifier({ key, algorithms: ["HS256"], ignoreExpiration: true });
+  const verify = createVerifier({
+    key,
+    algorithms: ["HS256"],
+    // Only a signature's verdict is remembered. Expiry and the session are checked at every request.
+    ignoreExpiration: true,
+    cache: 5000,
+  });
   const seconds = (): number => Math.floor(clock().getTime() / 1000);
 
   return {

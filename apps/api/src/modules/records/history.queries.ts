@@ -1,5 +1,5 @@
 import { type Queries, raw, type Sql, sql } from "@placecard/database";
-import { invalid, type RecordKind, timelines, type Values } from "@placecard/domain";
+import { invalid, onceEach, type RecordKind, timelines, type Values } from "@placecard/domain";
 
 import { type Table, valueAsShown } from "./table";
 
@@ -15,7 +15,7 @@ type Update = {
 };
 
 /** The fields in which the rows `was` and `r` differ, as a JSON list, or null when none does. */
-function changedFields({ fields }: RecordKind): Sql {
+const changedFields = onceEach(({ fields }: RecordKind): Sql => {
   const pairs = Object.entries(fields).map(([name, schema], place) => {
     const [before, after] = ["was", "r"].map((row) => valueAsShown(`${row}.${name}`, schema));
     return `(${place}, '${name}', to_jsonb(${before}), to_jsonb(${after}))`;
@@ -24,7 +24,7 @@ function changedFields({ fields }: RecordKind): Sql {
     select jsonb_agg(jsonb_build_object('field', field, 'before', before, 'after', after) order by place) as changes
     from (values ${raw(pairs.join(", "))}) pairs (place, field, before, after)
     where before is distinct from after`;
-}
+});
 
 /** The one statement by which records change. It moves their versions on and writes their history. */
 export function updateStatement(table: Table, { set, where, now, giving, forget }: Update): Sql {

@@ -108,14 +108,14 @@ export function pageQuery(table: Table, query: BaseFilters & Paging, words: stri
   return sql`
     select format(
       '{"items":[%s],"next_cursor":%s}',
-      string_agg(${recordJson(table)}::text, ',') filter (where place <= ${size}),
-      case when count(*) > ${size}
-        then '"' || encode(convert_to(min(id || sort_key) filter (where place = ${size}), 'UTF8'), 'hex') || '"'
+      array_to_string(items[:${size}], ','),
+      case when cardinality(ids) > ${size}
+        then '"' || encode(convert_to(ids[${size}] || keys[${size}], 'UTF8'), 'hex') || '"'
         else 'null'
       end
     ) as json
     from (
-      select page.*, row_number() over () as place
-      from (${rows} limit ${size} + 1 offset ${skipped}) page
-    ) r`;
+      select array_agg(${recordJson(table)}) as items, array_agg(r.id) as ids, array_agg(r.sort_key) as keys
+      from (${rows} limit ${size} + 1 offset ${skipped}) r
+    ) page`;
 }

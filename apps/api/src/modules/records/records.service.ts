@@ -1,4 +1,4 @@
-import { type Queries, type Sql, sql, type UserDatabase } from "@placecard/database";
+import type { Queries, Sql, UserDatabase } from "@placecard/database";
 import {
   alreadyExists,
   type BaseFilters,
@@ -40,14 +40,11 @@ export async function readJson(
 }
 
 /** Like `readJson`, for a statement that depends on who asks. That takes a second round trip. */
-export function readForCaller(
+export async function readForCaller(
   database: UserDatabase,
   statement: (caller: Caller) => Sql,
 ): Promise<string> {
-  return database.openedWith(sql`select`, async (queries, { caller, commit }) => {
-    const [json] = await Promise.all([readJson(queries, statement(caller)), commit()]);
-    return json;
-  });
+  return readJson(database, statement(await database.caller()));
 }
 
 /** Like `readJson`, for a statement that searches. Only a number waits to learn the phone region. */

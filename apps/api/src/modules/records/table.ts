@@ -4,6 +4,7 @@ import {
   type BaseFilters,
   type BaseRecord,
   type ListedKind,
+  onceEach,
   type RecordKind,
   type TrackedRecord,
   valueTypeOf,
@@ -63,27 +64,20 @@ export function valueAsShown(column: string, schema: z.ZodType): string {
   return type === "money" ? `${column}::text` : column;
 }
 
-const projections = new WeakMap<Table, Sql>();
-
-function shown(table: Table): Sql {
-  let projection = projections.get(table);
-  if (!projection) {
-    const columns = Object.entries(table.kind.columns).map(
-      ([name, schema]) => `${valueAsShown(`r.${name}`, schema)} as ${name}`,
-    );
-    projection = sql`(
-      select ${raw(columns.join(", "))} ${table.labels ? sql`, ${table.labels}` : empty}
-      from (select) one ${table.joins ?? empty}
-    ) shown`;
-    projections.set(table, projection);
-  }
-  return projection;
-}
+const shown = onceEach((table: Table): Sql => {
+  const columns = Object.entries(table.kind.columns).map(
+    ([name, schema]) => `${valueAsShown(`r.${name}`, schema)} as ${name}`,
+  );
+  return sql`(
+    select ${raw(columns.join(", "))} ${table.labels ? sql`, ${table.labels}` : empty}
+    from (select) one ${table.joins ?? empty}
+  ) shown`;
+});
 
 /** The row `r` as the API's JSON. */
-export function recordJson(table: Table): Sql {
-  return sql`(select row_to_json(shown) from ${shown(table)})`;
-}
+export const recordJson = onceEach(
+  (table: Table): Sql => sql`(select row_to_json(shown) from ${shown(table)})`,
+);
 
 /** One label of the row `r`. */
 export function labelOf(table: Table, name: string): Sql {
