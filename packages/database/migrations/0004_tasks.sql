@@ -20,6 +20,7 @@ call complete_record_table('tasks');
 create index on tasks (org_id, type) include (status, assignee_ids) where not archived;
 create index on tasks (org_id, due_date);
 create index on tasks (org_id, due_date) where status <> 'closed';
+create index on tasks (org_id, sort_key, id) where not archived and status <> 'closed';
 
 create table attachments (
   like record_template including all,

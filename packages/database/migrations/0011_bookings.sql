@@ -40,6 +40,7 @@ create table bookings (
 call complete_record_table('bookings');
 create index on bookings (org_id, deal_id);
 create index on bookings (org_id, ends_at, starts_at);
+create index on bookings (org_id, space_id, ends_at, starts_at);
 create index on deals (org_id, event_date) where lost_reason = 'date_not_free';
 
 -- Each hall that a confirmed booking takes, from its set-up to its clear-down. Triggers keep it, so
