@@ -1,3 +1,5 @@
+import { Readable } from "node:stream";
+
 import type { Database, Queries } from "@placecard/database";
 import {
   type BaseRecord,
@@ -9,7 +11,6 @@ import {
   recordKinds,
   type TrackedRecord,
   type Values,
-  withLabels,
 } from "@placecard/domain";
 
 import { type Actor, writeLog } from "../log/log.queries";
@@ -30,15 +31,14 @@ async function readLabelled(queries: Queries, kind: ListedKind, ids: string[]): 
     if (id) wanted.set(entity, (wanted.get(entity) ?? new Set<string>()).add(id));
     return found.get(`${entity} ${id}`);
   }) as Lookup;
-  const label = (record: BaseRecord): Values =>
-    withLabels(labelled, record as TrackedRecord, lookup);
+  const labelsOf = (record: BaseRecord): Values => labelled.labels(record as TrackedRecord, lookup);
 
-  records.forEach(label);
+  records.forEach(labelsOf);
   for (const [entity, linkedIds] of wanted) {
     for (const linked of await findRecords(queries, kinds[entity], [...linkedIds]))
       found.set(`${entity} ${linked.id}`, linked);
   }
-  return records.map(label);
+  return records.map((record) => Object.assign(record, labelsOf(record)));
 }
 
 /** Each page has a transaction of its own, so a slow download holds no connection. */
@@ -50,10 +50,11 @@ async function* csvOf(
 ): AsyncGenerator<string> {
   const columns = exportColumns(kind);
   yield csvHeader(columns);
-  for (const page of pages) {
-    const records = await database.inOrganization(orgId, (queries) =>
-      readLabelled(queries, kind, page.split(",")),
-    );
+  const read = (page: string): Promise<Values[]> =>
+    database.inOrganization(orgId, (queries) => readLabelled(queries, kind, page.split(",")));
+  // PostgreSQL reads one page while the last is written out.
+  const readPages: AsyncIterable<Values[]> = Readable.from(pages).map(read, { concurrency: 2 });
+  for await (const records of readPages) {
     yield csvLines(
       records.map((record) => columns.map((name) => exportCell(kind, name, record[name]))),
     );

@@ -92,7 +92,8 @@ export async function openJudge(
   const identityOf = (record: Values): string =>
     `${record.archived ? "-" : ""}${kind.identity(record)}`;
   const known = new Set<string>();
-  for await (const record of findStored(queries, kind)) known.add(identityOf(record));
+  for await (const records of findStored(queries, kind))
+    for (const record of records) known.add(identityOf(record));
 
   const author = options.owner ?? null;
   const profile = { id: author ?? NOBODY, role: "manager" } as const;

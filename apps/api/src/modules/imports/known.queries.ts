@@ -40,7 +40,7 @@ export async function findAccountIds(queries: Queries): Promise<Map<string, stri
 }
 
 /** What identifies each stored record of a kind. */
-export async function* findStored(queries: Queries, kind: ImportKind): AsyncGenerator<Values> {
+export async function* findStored(queries: Queries, kind: ImportKind): AsyncGenerator<Values[]> {
   // Statements are prepared by their text, so cursors with different columns need different names.
   const { name } = plainTable(kind.records);
   const cursor = raw(`stored_${name}`);
@@ -49,7 +49,7 @@ export async function* findStored(queries: Queries, kind: ImportKind): AsyncGene
   for (;;) {
     const rows = await queries.rows<Values>(sql`fetch 5000 from ${cursor}`);
     if (rows.length === 0) return;
-    yield* rows;
+    yield rows;
   }
 }
 
