@@ -12,11 +12,11 @@ import type { Context } from "hono";
 import { deleteCookie, getCookie, setCookie } from "hono/cookie";
 
 import { clientAddress } from "../lib/client-address";
+import { DAY_SECONDS } from "../lib/durations";
 import type { Router } from "../lib/router";
 import type { Settings } from "../lib/settings";
 import { bearerToken } from "../middleware/signed-in";
 import type { AuthService, OpenSession } from "../modules/auth/auth.service";
-import { DAY_SECONDS } from "../modules/auth/better-auth";
 
 /** A browser has no secure store, so there the refresh token is remembered in this cookie. */
 const COOKIE = "placecard_session";

@@ -10,12 +10,13 @@ import {
   unauthenticated,
 } from "@placecard/domain";
 
+import { DAY_SECONDS } from "../../lib/durations";
 import type { Services } from "../../lib/services";
 import { writeLog } from "../log/log.queries";
 import { findActiveIdentity } from "../people/people.queries";
 import type { AccessTokens } from "./access-tokens";
 import { deleteSession, shortenSession } from "./auth.queries";
-import { createBetterAuth, DAY_SECONDS, nullIfRefused } from "./better-auth";
+import { createBetterAuth, nullIfRefused } from "./better-auth";
 import { changeOwnPassword } from "./change-password.service";
 import { type CodeSender, createCodeSender } from "./codes.service";
 import { createGuessLimiter, type Guesser } from "./guess-limiter";

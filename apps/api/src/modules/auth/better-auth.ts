@@ -6,10 +6,9 @@ import { isAPIError } from "better-auth/api";
 import { bearer } from "better-auth/plugins/bearer";
 import { emailOTP } from "better-auth/plugins/email-otp";
 
+import { DAY_SECONDS } from "../../lib/durations";
 import type { Services } from "../../lib/services";
 import { clearPushToken, deleteSecretsOf } from "./auth.queries";
-
-export const DAY_SECONDS = 24 * 60 * 60;
 
 /** A remembered session ends after this long unused. Better Auth ends any other after a day. */
 const REMEMBERED_SECONDS = 90 * DAY_SECONDS;

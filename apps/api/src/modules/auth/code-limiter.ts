@@ -1,6 +1,6 @@
 import type { Database } from "@placecard/database";
 
-import { DAY_SECONDS } from "./better-auth";
+import { DAY_SECONDS } from "../../lib/durations";
 import { createCounter, digest, refuseIfOver } from "./counters";
 import type { Guesser } from "./guess-limiter";
 

@@ -1,6 +1,6 @@
 import type { Database } from "@placecard/database";
 
-import { DAY_SECONDS } from "./better-auth";
+import { DAY_SECONDS } from "../../lib/durations";
 import { type Counter, createCounter, digest, refuseIfOver } from "./counters";
 
 const WINDOW_SECONDS = 15 * 60;

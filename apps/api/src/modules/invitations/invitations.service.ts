@@ -1,8 +1,8 @@
 import { id, notFound, parseOrRefuse, Refusal } from "@placecard/domain";
 import type * as z from "zod";
 
+import { DAY_SECONDS } from "../../lib/durations";
 import { findAccount, findAccountById } from "../auth/auth.queries";
-import { DAY_SECONDS } from "../auth/better-auth";
 import { withdrawMail } from "../mail/mail.queries";
 import { type MailServices, queueMail, secondsFromNow } from "../mail/mail.service";
 import { newcomer } from "../people/people.service";

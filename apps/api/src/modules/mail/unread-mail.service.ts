@@ -1,8 +1,8 @@
 import type { Queries } from "@placecard/database";
 import { kinds, preferences, wantsAlert } from "@placecard/domain";
 
+import { DAY_SECONDS } from "../../lib/durations";
 import type { Services } from "../../lib/services";
-import { DAY_SECONDS } from "../auth/better-auth";
 import type { Letter } from "./letter";
 import { queueMail, secondsFromNow } from "./mail.service";
 import { type Batch, type MailedEntry, takeBatches } from "./unread-mail.queries";
