@@ -6,7 +6,7 @@ import { brotliCompress, gzip } from "node:zlib";
 import { generateSW } from "workbox-build";
 
 import { buildServer } from "./build-server";
-import { expo } from "./expo";
+import { exportApp } from "./expo";
 
 /** Compressed once here, at the best level, so that the server only has to pick a file. */
 async function compress(path: string): Promise<void> {
@@ -17,7 +17,7 @@ async function compress(path: string): Promise<void> {
 
 async function buildWebApp(): Promise<void> {
   const folder = resolve("dist/web");
-  await expo("apps/mobile", ["export", "--platform", "web", "--output-dir", folder]);
+  await exportApp(folder, ["--platform", "web"]);
   await generateSW({
     globDirectory: folder,
     globPatterns: ["**/*.{html,js,css,ttf,png,ico}"],

@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { execa, type Options, type ResultPromise } from "execa";
 
 /** Keeps Expo's command line off the internet, and from opening windows. */
@@ -7,6 +9,9 @@ const LOCAL_ONLY = {
   EXPO_UNSTABLE_HEADLESS: "1",
   BROWSER: "none",
 };
+
+/** Each holds a Babel of its own, of some hundreds of megabytes. */
+const MOST_WORKERS = 8;
 
 /** Runs Expo's command line in a project's folder. */
 export function expo(
@@ -20,4 +25,10 @@ export function expo(
     preferLocal: true,
     env: { ...LOCAL_ONLY, ...options.env },
   });
+}
+
+/** Bundles the app for release. Left alone, Metro would keep cores free for a dev server. */
+export function exportApp(folder: string, args: string[]): ResultPromise {
+  const workers = String(Math.min(availableParallelism(), MOST_WORKERS));
+  return expo("apps/mobile", ["export", "--output-dir", folder, "--max-workers", workers, ...args]);
 }
