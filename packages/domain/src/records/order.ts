@@ -1,3 +1,4 @@
+import { onceEach } from "../values/once-each";
 import type { BaseRecord, ListedKind } from "./kind";
 
 /** A part of a sort key that puts later instants or dates first. */
@@ -7,12 +8,17 @@ export function latestFirst(instant: string): string {
   return key;
 }
 
+// The app sorts the same records again at each change and each page, and records are never mutated.
+const placesIn = onceEach((kind: Pick<ListedKind, "sortKey">) =>
+  onceEach((record: BaseRecord) => `${kind.sortKey(record)}\0${record.id}`),
+);
+
 /** A string whose plain order is the record's place in its list. */
 export function placeOf<R extends BaseRecord>(
   kind: Pick<ListedKind<R>, "sortKey">,
   record: R,
 ): string {
-  return `${kind.sortKey(record)}\0${record.id}`;
+  return placesIn(kind)(record);
 }
 
 export function inOrder<R extends BaseRecord>(

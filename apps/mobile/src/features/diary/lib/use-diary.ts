@@ -1,7 +1,6 @@
 import {
   type Booking,
   bookings,
-  changesTo,
   dayIn,
   type Diary,
   diaryMonth,
@@ -16,7 +15,6 @@ import {
 import { useQueries, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import { useShallow } from "zustand/react/shallow";
 
 import { viewQuery } from "@/shared/lib/data/queries";
 import { type ReadState, useReadState } from "@/shared/lib/data/read-state";
@@ -69,10 +67,7 @@ export function useDiary(days: string[]): DiaryRead {
     queries: months.map((month) => viewQuery(client, diaryPage, month)),
     combine: together,
   });
-  const pending = useStore(
-    records.store,
-    useShallow((state) => changesTo(bookings, state.pending)),
-  );
+  const pending = useStore(records.store, () => records.unsent(bookings));
 
   const hasAllSpaces = allSpaces.fetched && !allSpaces.hasMore;
   const diary = useMemo(() => {

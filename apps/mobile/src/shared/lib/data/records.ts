@@ -1,8 +1,16 @@
-import type { BaseRecord, Change, Entity, ListedKind, Lookup } from "@placecard/domain";
+import {
+  type BaseRecord,
+  type Change,
+  changesTo,
+  type Entity,
+  type ListedKind,
+  type Lookup,
+  onceEach,
+} from "@placecard/domain";
 import { type QueryClient, replaceEqualDeep } from "@tanstack/react-query";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { OutboxEntry } from "../sync/entry";
+import type { Effect, OutboxEntry } from "../sync/entry";
 import type { Outbox } from "../sync/outbox";
 import { coverageOf, entitiesOf, recordsIn } from "./cached";
 import type { DataKey } from "./queries";
@@ -18,16 +26,30 @@ export type Records = {
   saved<R extends BaseRecord>(kind: Kind<R>): ReadonlyMap<string, R>;
   /** Those of `saved` that may stand in a list: a later list that lacks a record shows that its copy is out of date. */
   listable<R extends BaseRecord>(kind: Kind<R>): ReadonlyMap<string, R>;
+  /** What the outbox does to records of one kind. The same list until that changes. */
+  unsent<R extends BaseRecord>(kind: Kind<R>): Change<R>[];
   /** These two give records as screens show them, with unsent changes laid over. */
   lookup: Lookup;
   all<R extends BaseRecord>(kind: Kind<R>): R[];
   stop(): void;
 };
 
+// The outbox is laid over again at each answer and each write, and most of it has not changed.
+const patched = onceEach(({ patch }: Effect) =>
+  onceEach((record: BaseRecord): BaseRecord => ({ ...record, ...patch })),
+);
+const NO_RECORD = {} as BaseRecord;
+
+function keptIfSame<T>(previous: T[], next: T[]): T[] {
+  const same = previous.length === next.length && next.every((each, at) => each === previous[at]);
+  return same ? previous : next;
+}
+
 export function trackRecords(queryClient: QueryClient, outbox: Outbox): Records {
   const cache = queryClient.getQueryCache();
   const indexes = { saved: new Map<Entity, Index>(), listable: new Map<Entity, Index>() };
   let pendingById = new Map<string, Change>();
+  const byKind = new Map<Entity, { among: Change[]; own: Change[] }>();
   const store = createStore(() => ({ pending: [] as Change[] }));
 
   function indexOf(entity: Entity, which: keyof typeof indexes = "saved"): Index {
@@ -52,15 +74,13 @@ export function trackRecords(queryClient: QueryClient, outbox: Outbox): Records 
   function overlay(entries: OutboxEntry[]): Map<string, Change> {
     const changes = new Map<string, Change>();
     for (const { effects, subject, refusal } of entries) {
-      for (const { entity, id, before: seen, patch } of effects) {
+      for (const effect of effects) {
+        const { entity, id, before: seen } = effect;
         const earlier = changes.get(id);
         const theirs = id === subject.id ? (refusal?.current as BaseRecord | undefined) : undefined;
         const before = earlier ? earlier.before : (indexOf(entity).get(id) ?? theirs ?? seen);
-        changes.set(id, {
-          entity,
-          before,
-          after: { ...(earlier?.after ?? before), ...patch } as BaseRecord,
-        });
+        const after = patched(effect)(earlier?.after ?? before ?? NO_RECORD);
+        changes.set(id, { entity, before, after });
       }
     }
     // Unchanged records keep their identity, so that their rows are not drawn again.
@@ -71,11 +91,7 @@ export function trackRecords(queryClient: QueryClient, outbox: Outbox): Records 
 
   function publish(): void {
     pendingById = overlay(outbox.entries());
-    const [previous, pending] = [store.getState().pending, [...pendingById.values()]];
-    const same =
-      previous.length === pending.length &&
-      pending.every((change, index) => change === previous[index]);
-    store.setState({ pending: same ? previous : pending });
+    store.setState(({ pending }) => ({ pending: keptIfSame(pending, [...pendingById.values()]) }));
   }
 
   const stops = [
@@ -97,6 +113,15 @@ export function trackRecords(queryClient: QueryClient, outbox: Outbox): Records 
     saved,
     listable: <R extends BaseRecord>(kind: Kind<R>) =>
       indexOf(kind.entity, "listable") as Map<string, R>,
+    unsent<R extends BaseRecord>(kind: Kind<R>) {
+      const { pending } = store.getState();
+      let known = byKind.get(kind.entity);
+      if (known?.among !== pending) {
+        known = { among: pending, own: keptIfSame(known?.own ?? [], changesTo(kind, pending)) };
+        byKind.set(kind.entity, known);
+      }
+      return known.own as Change<R>[];
+    },
     lookup<R extends BaseRecord>(kind: Kind<R>, id: string | null) {
       const change = pendingById.get(id ?? "");
       return change?.entity === kind.entity ? (change.after as R) : saved(kind).get(id ?? "");

@@ -34,6 +34,11 @@ function pageOf({ queryKey, state }: Query): SavedPage {
   };
 }
 
+/** Scrolling far down a list would otherwise write its same first pages again at each further one. */
+function grewPastWhatIsKept({ state }: Query): boolean {
+  return Boolean(state.fetchMeta?.fetchMore) && (state.data as Pages).pages.length > MOST_PAGES;
+}
+
 /** Loads the saved queries into the cache, and from then on saves each under its own key. */
 export async function keepPages(
   queryClient: QueryClient,
@@ -51,8 +56,8 @@ export async function keepPages(
   const outdatedBefore = (stored.at(-1)?.value.fetchedAt ?? 0) - OUTDATED_AFTER_MS;
   const outdated = stored.filter(({ value }) => value.fetchedAt < outdatedBefore);
   await shelf.remove(outdated.map(({ name }) => name));
-  for (const { name, value, length } of stored.slice(outdated.length)) {
-    lengths.set(name, length);
+  for (const { name, value, text } of stored.slice(outdated.length)) {
+    lengths.set(name, text.length);
     queryClient.setQueryData(value.key, value.data, { updatedAt: value.fetchedAt });
   }
   await queryClient.invalidateQueries();
@@ -92,6 +97,7 @@ export async function keepPages(
       isSearch(query.queryKey as DataKey)
     )
       return;
+    if (!event.action.manual && grewPastWhatIsKept(query)) return;
     changed.add(query);
     timer ??= setTimeout(() => void flush(), WRITE_AFTER_MS);
   });

@@ -2,7 +2,6 @@ import {
   applyToList,
   type BaseFilters,
   type BaseRecord,
-  changesTo,
   inOrder,
   type ListedKind,
   listFilter,
@@ -10,7 +9,6 @@ import {
 } from "@placecard/domain";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
-import { useShallow } from "zustand/react/shallow";
 
 import { useScreenStore } from "../navigation/use-screen-store";
 import { useIdentity, useOffline, useWorkspace } from "../session/use-session";
@@ -55,10 +53,7 @@ export function useList<R extends BaseRecord, Filters extends BaseFilters>(
   const pages = query.data?.pages;
   const needsSaved = !pages || (offline && query.hasNextPage);
   const saved = useScreenStore(records.store, () => (needsSaved ? records.listable(kind) : null));
-  const pending = useScreenStore(
-    records.store,
-    useShallow((state) => changesTo(kind, state.pending)),
-  );
+  const pending = useScreenStore(records.store, () => records.unsent(kind));
 
   const items = useMemo(() => {
     const belongs = listFilter(kind, filters, region);

@@ -45,19 +45,20 @@ export function useView<Answer, Query>(
       needsSaved ? view.reads.map((entity) => records.listable(kinds[entity])) : null,
     ),
   );
-  const pending = useScreenStore(
+  const unsent = useScreenStore(
     records.store,
-    useShallow((state) => state.pending.filter(({ entity }) => view.reads.includes(entity))),
+    useShallow(() => view.reads.map((entity) => records.unsent(kinds[entity]))),
   );
 
   const answer = useMemo(() => {
+    const pending = unsent.flat();
     const everything =
       saved && view.reads.flatMap((entity, index) => asNew(entity, saved[index]?.values() ?? []));
     const base = everything ? view.apply(view.empty, everything, query, identity) : fetched;
     return base === undefined || pending.length === 0
       ? base
       : view.apply(base, pending, query, identity);
-  }, [view, query, identity, fetched, saved, pending]);
+  }, [view, query, identity, fetched, saved, unsent]);
 
   return { ...useReadState(options.queryKey, result), answer, fetched: fetched !== undefined };
 }

@@ -7,6 +7,8 @@ export type KeyValueStorage = {
   multiRemove(keys: string[]): Promise<void>;
 };
 
+export type Stored<T> = { name: string; value: T; text: string };
+
 /** Values of one sort, each under a storage key of its own. */
 export type Shelf<T> = {
   prefix: string;
@@ -16,7 +18,9 @@ export type Shelf<T> = {
   remove(names: string[]): Promise<void>;
   names(): Promise<string[]>;
   /** Every value, or the named ones. */
-  read(names?: string[]): Promise<{ name: string; value: T; length: number }[]>;
+  read(names?: string[]): Promise<Stored<T>[]>;
+  /** Every value. One that is still as `earlier` has it is not parsed again, and stays the same object. */
+  readAgain(earlier: Stored<T>[]): Promise<Stored<T>[]>;
   clear(): Promise<void>;
 };
 
@@ -30,6 +34,17 @@ export function openShelf<T>(storage: KeyValueStorage, ...path: string[]): Shelf
   }
   async function remove(unwanted: string[]): Promise<void> {
     if (unwanted.length > 0) await storage.multiRemove(keysOf(unwanted));
+  }
+  async function read(wanted?: string[], earlier: Stored<T>[] = []): Promise<Stored<T>[]> {
+    const known = new Map(earlier.map((each) => [each.name, each]));
+    const keys = keysOf(wanted ?? (await names()));
+    const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
+    return pairs.flatMap(([key, text]) => {
+      if (!text) return [];
+      const name = key.slice(prefix.length);
+      const held = known.get(name);
+      return held?.text === text ? held : { name, value: JSON.parse(text) as T, text };
+    });
   }
 
   return {
@@ -45,15 +60,8 @@ export function openShelf<T>(storage: KeyValueStorage, ...path: string[]): Shelf
       await storage.setItem(prefix + name, text);
       return text.length;
     },
-    async read(wanted) {
-      const keys = keysOf(wanted ?? (await names()));
-      const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
-      return pairs.flatMap(([key, text]) =>
-        text
-          ? [{ name: key.slice(prefix.length), value: JSON.parse(text) as T, length: text.length }]
-          : [],
-      );
-    },
+    read,
+    readAgain: (earlier) => read(undefined, earlier),
     clear: async () => remove(await names()),
   };
 }

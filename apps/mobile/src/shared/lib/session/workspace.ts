@@ -110,7 +110,8 @@ export async function openWorkspace({
       stopped,
       takes: ({ fileType }) => (fileType ? "files" : "records") === lane,
       exclusively: (work) => siblings.exclusively(outboxShelf.prefix + lane, work),
-      onPause: landing.settle,
+      // Without signal each fetch would only fail, and `catchUp` makes them all when it returns.
+      onPause: () => connection.store.getState().offline || landing.settle(),
     }),
   );
 

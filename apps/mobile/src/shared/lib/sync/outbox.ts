@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { Shelf } from "../device/shelf";
+import type { Shelf, Stored } from "../device/shelf";
 import { inSendingOrder, type NewEntry, type OutboxEntry } from "./entry";
 
 /** One user's unsent writes. Storage is the truth: `store` shows an entry only once it is there. */
@@ -50,6 +50,7 @@ export async function openOutbox({ shelf, newId, makeRoom, dropFile }: Options):
     store.setState({ entries: inSendingOrder([...without([entry.key, ...replaced]), entry]) });
   }
 
+  let lastRead: Stored<OutboxEntry>[] = [];
   const outbox: Outbox = {
     store,
     entries,
@@ -81,7 +82,8 @@ export async function openOutbox({ shelf, newId, makeRoom, dropFile }: Options):
       }),
     reload: () =>
       inTurn(async () => {
-        const stored = (await shelf.read()).map(({ value }) => value);
+        lastRead = await shelf.readAgain(lastRead);
+        const stored = lastRead.map(({ value }) => value);
         // A kill can fall between storing an entry and removing those that it replaces.
         const replaced = stored.flatMap(({ replaces = [] }) => replaces);
         await shelf.remove(replaced);

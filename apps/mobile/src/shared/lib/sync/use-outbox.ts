@@ -1,3 +1,4 @@
+import { onceEach } from "@placecard/domain";
 import { useStore } from "zustand";
 
 import { useScreenStore } from "../navigation/use-screen-store";
@@ -9,11 +10,15 @@ export function useOutboxEntries(): OutboxEntry[] {
   return useScreenStore(useWorkspace().outbox.store, ({ entries }) => entries);
 }
 
+// Every row asks, at each change to the outbox.
+const firstByRecord = onceEach(
+  (entries: OutboxEntry[]) =>
+    new Map(entries.map((entry) => [entry.subject.id, entry] as const).reverse()),
+);
+
 /** The first unsent write about a record. If any was refused, it is this one. */
 export function useUnsentWrite(id: string): OutboxEntry | undefined {
-  return useStore(useWorkspace().outbox.store, ({ entries }) =>
-    entries.find(({ subject }) => subject.id === id),
-  );
+  return useStore(useWorkspace().outbox.store, ({ entries }) => firstByRecord(entries).get(id));
 }
 
 /** How much of an entry's file has gone, from 0 to 1, or null when it is not on its way. */
