@@ -27,6 +27,7 @@ import { SectionTitle } from "../ui/section-title";
 import type { SkeletonShape } from "../ui/skeleton";
 import { Spinner } from "../ui/spinner";
 import { Text } from "../ui/text";
+import { LiftCovers } from "./lift-covers";
 import { ReadFallback } from "./read-fallback";
 import { useCommitted } from "./use-committed";
 
@@ -161,6 +162,7 @@ export function ListScreen<R extends BaseRecord>({
           )}
         </View>
       )}
+      <LiftCovers />
       <FlashList
         ref={scroller}
         data={lines}
