@@ -66,6 +66,8 @@ test.describe("with the app's files kept by the browser", () => {
     await page.evaluate(() => navigator.serviceWorker.ready);
     await context.setOffline(true);
 
+    await page.getByRole("checkbox").first().hover();
+    await page.mouse.wheel(0, 100);
     for (let left = 44; left > 0; left--) {
       await expect(page.getByRole("checkbox")).toHaveCount(left);
       await page.getByRole("checkbox").first().click();

@@ -128,3 +128,18 @@ test("a new organization shows zeros, and an invitation on every list", async ({
     .toMatchObject({ notify_updates: false, remember_me: true });
   await expect(app.toggle("Updates to my work")).not.toBeChecked();
 });
+
+test("a long agenda is drawn to its end once the dashboard is scrolled", async ({
+  app,
+  mei,
+  page,
+}) => {
+  await Promise.all(
+    Array.from({ length: 20 }, (_, n) => mei.create("/tasks", { title: `Room ${n}` })),
+  );
+  await app.signIn(mei, { tab: "Dashboard" });
+  await expect(app.row("Room")).toHaveCount(13);
+  await app.row("Room").first().hover();
+  await page.mouse.wheel(0, 100);
+  await expect(app.row("Room")).toHaveCount(20);
+});

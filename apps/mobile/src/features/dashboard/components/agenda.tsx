@@ -1,5 +1,6 @@
 import type { FollowUp } from "@placecard/domain";
 import { memo, type ReactNode, useDeferredValue } from "react";
+import { useWindowDimensions, View } from "react-native";
 
 import { FollowUpControl } from "@/features/follow-ups/components/follow-up-control";
 import { timingOf } from "@/features/follow-ups/lib/follow-up-looks";
@@ -7,7 +8,7 @@ import { TaskRow } from "@/features/tasks/components/task-row";
 import type { RowProps } from "@/shared/components/records/list-screen";
 import { SyncBadge } from "@/shared/components/records/sync-badge";
 import { Avatar } from "@/shared/components/ui/avatar";
-import { Row } from "@/shared/components/ui/row";
+import { Row, ROW_HEIGHT } from "@/shared/components/ui/row";
 import { Stress, Text } from "@/shared/components/ui/text";
 import { dotted } from "@/shared/lib/format/text";
 import { useToday } from "@/shared/lib/format/use-today";
@@ -42,20 +43,32 @@ const DueFollowUp = memo(function DueFollowUp({
   );
 });
 
-export function Agenda({ items, empty }: { items: AgendaItem[]; empty: string }): ReactNode {
-  const drawn = useDeferredValue(Infinity, ABOVE_THE_FOLD);
+type AgendaProps = {
+  items: AgendaItem[];
+  empty: string;
+  /** Until the page has moved, rows past a screenful cannot be seen and only have their room kept. */
+  scrolled: boolean;
+};
+
+export function Agenda({ items, empty, scrolled }: AgendaProps): ReactNode {
+  const screenful = Math.ceil(useWindowDimensions().height / ROW_HEIGHT);
+  const drawn = useDeferredValue(scrolled ? Infinity : screenful, ABOVE_THE_FOLD);
   if (items.length === 0)
     return (
       <Text tone="quiet" className="py-2">
         {empty}
       </Text>
     );
-  return items.slice(0, drawn).map((item, index) => {
-    const last = index === items.length - 1;
-    return "task" in item ? (
-      <TaskRow key={item.id} record={item.task} last={last} />
-    ) : (
-      <DueFollowUp key={item.id} record={item.followUp} last={last} />
-    );
-  });
+  return (
+    <View style={{ paddingBottom: Math.max(0, items.length - drawn) * ROW_HEIGHT }}>
+      {items.slice(0, drawn).map((item, index) => {
+        const last = index === items.length - 1;
+        return "task" in item ? (
+          <TaskRow key={item.id} record={item.task} last={last} />
+        ) : (
+          <DueFollowUp key={item.id} record={item.followUp} last={last} />
+        );
+      })}
+    </View>
+  );
 }

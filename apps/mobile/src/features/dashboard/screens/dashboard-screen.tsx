@@ -2,7 +2,7 @@ import { type Dashboard, plusDays, UPCOMING_DAYS } from "@placecard/domain";
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { OptionsToDecide } from "@/features/diary/components/options-to-decide";
@@ -59,7 +59,9 @@ function TaskCounts({ answer }: { answer: Dashboard }): ReactNode {
   );
 }
 
-function OwnWork({ answer, agenda }: { answer: Dashboard; agenda: AgendaItem[] }): ReactNode {
+type OwnWorkProps = { answer: Dashboard; agenda: AgendaItem[]; scrolled: boolean };
+
+function OwnWork({ answer, agenda, scrolled }: OwnWorkProps): ReactNode {
   const { overdue, date } = answer;
   const due = agenda.filter(({ daysAhead }) => daysAhead <= 0);
   const today = due.filter(({ daysAhead }) => daysAhead === 0).length;
@@ -78,7 +80,7 @@ function OwnWork({ answer, agenda }: { answer: Dashboard; agenda: AgendaItem[] }
           {t("dashboard.olderOverdue", { count: unlisted })}
         </Text>
       )}
-      <Agenda items={due} empty={t("dashboard.nothingDue")} />
+      <Agenda items={due} empty={t("dashboard.nothingDue")} scrolled={scrolled} />
       <BelowTheFold>
         <WithSpaces>
           <OptionsToDecide />
@@ -87,7 +89,11 @@ function OwnWork({ answer, agenda }: { answer: Dashboard; agenda: AgendaItem[] }
           title={t("dashboard.upcoming")}
           note={t("dashboard.until", { day: calendarDayText(plusDays(date, UPCOMING_DAYS), date) })}
         />
-        <Agenda items={agenda.slice(due.length)} empty={t("dashboard.nothingUpcoming")} />
+        <Agenda
+          items={agenda.slice(due.length)}
+          empty={t("dashboard.nothingUpcoming")}
+          scrolled={scrolled}
+        />
         <NoNextStep fetched={answer.unplanned} />
         <View className="flex-row flex-wrap gap-2 pt-4">
           <Button
@@ -112,6 +118,7 @@ export function DashboardScreen(): ReactNode {
   const { profile } = useIdentity();
   const { answer, agenda, ...state } = useDashboard();
   const refresher = useRefresher();
+  const [scrolled, setScrolled] = useState(false);
   return (
     <Screen
       title={t("dashboard.title")}
@@ -136,7 +143,11 @@ export function DashboardScreen(): ReactNode {
       }
     >
       <UnfinishedWork />
-      <Page refreshControl={refresher.control}>
+      <Page
+        refreshControl={refresher.control}
+        onScroll={() => setScrolled(true)}
+        scrollEventThrottle={100}
+      >
         {(!answer || state.error) && (
           <View className="pt-4">
             <ReadFallback state={state} shape="card" count={3} />
@@ -144,7 +155,7 @@ export function DashboardScreen(): ReactNode {
         )}
         {answer && <ChangesToSee changes={answer.event_changes} />}
         {answer && <TaskCounts answer={answer} />}
-        {answer && <OwnWork answer={answer} agenda={agenda} />}
+        {answer && <OwnWork answer={answer} agenda={agenda} scrolled={scrolled} />}
       </Page>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { type Booking, decisionDue, type Diary, spanOf } from "@placecard/domain";
 import Clock from "lucide-react-native/icons/clock";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { SyncBadge } from "@/shared/components/records/sync-badge";
@@ -26,7 +26,12 @@ type BookingRowProps = {
   last: boolean;
 };
 
-export function BookingRow({ booking, diary, onDeal, last }: BookingRowProps): ReactNode {
+export const BookingRow = memo(function BookingRow({
+  booking,
+  diary,
+  onDeal,
+  last,
+}: BookingRowProps): ReactNode {
   const { spanText, today } = useHotelClock();
   const unsent = useUnsentWrite(booking.id);
   const due = decisionDue(booking);
@@ -62,4 +67,4 @@ export function BookingRow({ booking, diary, onDeal, last }: BookingRowProps): R
       )}
     </Touchable>
   );
-}
+});

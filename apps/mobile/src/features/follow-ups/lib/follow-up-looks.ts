@@ -39,26 +39,33 @@ type Timing = {
   tone: StatusTone;
 };
 
+type Timed = Pick<FollowUp, "status" | "next_at">;
+
+const daysLate = ({ next_at }: Timed, today: Date): number =>
+  differenceInCalendarDays(today, new Date(next_at));
+
+export function timingGroup(followUp: Timed, today: Date): Timing["group"] {
+  if (!isToDo(followUp)) return "finished";
+  const late = daysLate(followUp, today);
+  if (late > 0) return "overdue";
+  return late === 0 ? "today" : "upcoming";
+}
+
 /** When a follow-up is, as people say it, and how pressing that is. */
-export function timingOf(followUp: Pick<FollowUp, "status" | "next_at">, today: Date): Timing {
-  const moment = new Date(followUp.next_at);
-  const label = momentText(moment, today);
-  if (!isToDo(followUp)) return { group: "finished", label, tone: "quiet" };
-  const daysLate = differenceInCalendarDays(today, moment);
-  if (daysLate > 0)
-    return { group: "overdue", label: t("dates.overdue", { count: daysLate }), tone: "bad" };
-  return daysLate === 0
-    ? { group: "today", label, tone: "caution" }
-    : { group: "upcoming", label, tone: "quiet" };
+export function timingOf(followUp: Timed, today: Date): Timing {
+  const group = timingGroup(followUp, today);
+  if (group === "overdue")
+    return { group, label: t("dates.overdue", { count: daysLate(followUp, today) }), tone: "bad" };
+  const label = momentText(new Date(followUp.next_at), today);
+  return { group, label, tone: group === "today" ? "caution" : "quiet" };
 }
 
 export function isDueVisit(followUp: FollowUp, today: Date): boolean {
-  const { group } = timingOf(followUp, today);
   return (
     followUp.is_visit &&
     !followUp.checkin_at &&
     !followUp.archived &&
-    (group === "today" || group === "overdue")
+    ["today", "overdue"].includes(timingGroup(followUp, today))
   );
 }
 

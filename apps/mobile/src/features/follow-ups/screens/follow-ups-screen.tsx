@@ -19,7 +19,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { useIdentity } from "@/shared/lib/session/use-session";
 
 import { FollowUpRow } from "../components/follow-up-row";
-import { timingOf } from "../lib/follow-up-looks";
+import { timingGroup } from "../lib/follow-up-looks";
 import { planFollowUp } from "../lib/plan-follow-up";
 
 const segmentNames: FollowUpSegment[] = ["fresh", "repeat", "today"];
@@ -37,7 +37,7 @@ export function FollowUpsScreen(): ReactNode {
   const hasArchive =
     useList(followUps, filters.archived).items.length > 0 || segment === "archived";
   const groupOf = useCallback(
-    (followUp: FollowUp) => ({ title: t(`follow_up.groups.${timingOf(followUp, today).group}`) }),
+    (followUp: FollowUp) => ({ title: t(`follow_up.groups.${timingGroup(followUp, today)}`) }),
     [today],
   );
 

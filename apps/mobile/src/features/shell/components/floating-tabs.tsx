@@ -1,15 +1,17 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { View } from "react-native";
 
 import { t } from "@/shared/lib/i18n/i18n";
 import { tabBar } from "@/shared/lib/theme/layout";
 
-import { mainTabs } from "../lib/tabs";
+import { mainTabs, type Tab } from "../lib/tabs";
 import { TabButton } from "./tab-button";
 
 export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { height, margin } = tabBar;
+  const [tabs] = useState(mainTabs);
+  const open = useCallback(({ name }: Tab) => navigation.navigate(name), [navigation]);
   return (
     <>
       {/* Rows slide under the pill, but do not come out again below it. */}
@@ -23,13 +25,13 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
         className="absolute flex-row items-center rounded-full border border-rule bg-card px-2"
         style={{ height, left: margin, right: margin, bottom: insets.bottom + margin }}
       >
-        {mainTabs().map((tab) => (
+        {tabs.map((tab) => (
           <TabButton
             key={tab.name}
             tab={tab}
             className="grow"
             current={state.routes[state.index]?.name === tab.name}
-            onPress={() => navigation.navigate(tab.name)}
+            onPress={open}
           />
         ))}
       </View>

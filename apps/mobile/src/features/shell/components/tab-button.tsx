@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Icon } from "@/shared/components/ui/icon";
@@ -9,9 +9,14 @@ import { haptics } from "@/shared/lib/device/haptics";
 
 import type { Tab } from "../lib/tabs";
 
-type TabButtonProps = { tab: Tab; current: boolean; className?: string; onPress(): void };
+type TabButtonProps = { tab: Tab; current: boolean; className?: string; onPress(tab: Tab): void };
 
-export function TabButton({ tab, current, className, onPress }: TabButtonProps): ReactNode {
+export const TabButton = memo(function TabButton({
+  tab,
+  current,
+  className,
+  onPress,
+}: TabButtonProps): ReactNode {
   const tone = current ? "accent" : "quiet";
   return (
     <Touchable
@@ -20,7 +25,7 @@ export function TabButton({ tab, current, className, onPress }: TabButtonProps):
       className={clsx("min-h-14 items-center justify-center gap-0.5 rounded-field", className)}
       onPress={() => {
         haptics.selection();
-        onPress();
+        onPress(tab);
       }}
     >
       <View
@@ -36,4 +41,4 @@ export function TabButton({ tab, current, className, onPress }: TabButtonProps):
       </Text>
     </Touchable>
   );
-}
+});

@@ -9,6 +9,7 @@ import { useStore } from "zustand";
 import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { WonPrompt } from "@/features/diary/components/won-prompt";
 import { DebriefPrompt } from "@/features/follow-ups/components/debrief-prompt";
+import { BelowTheFold } from "@/shared/components/ui/below-the-fold";
 import { useSessionControl, WorkspaceContext } from "@/shared/lib/session/use-session";
 import { useIsWide } from "@/shared/lib/theme/layout";
 
@@ -39,12 +40,14 @@ export function SignedInLayout(): ReactNode {
             />
           </View>
         </View>
-        <RefusalPrompt />
-        <DebriefPrompt />
-        <WithSpaces>
-          <WonPrompt />
-        </WithSpaces>
-        <BackgroundWork />
+        <BelowTheFold>
+          <RefusalPrompt />
+          <DebriefPrompt />
+          <WithSpaces>
+            <WonPrompt />
+          </WithSpaces>
+          <BackgroundWork />
+        </BelowTheFold>
       </QueryClientProvider>
     </WorkspaceContext>
   );

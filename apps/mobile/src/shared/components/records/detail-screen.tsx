@@ -12,6 +12,7 @@ import { useRefresher } from "../shell/refresh";
 import { Page, Screen } from "../shell/screen";
 import { Timeline } from "../timeline/timeline";
 import { Badge } from "../ui/badge";
+import { BelowTheFold } from "../ui/below-the-fold";
 import { TextButton } from "../ui/button";
 import { Heading } from "../ui/section-title";
 import { ArchiveButton } from "./archive-button";
@@ -55,7 +56,9 @@ export function DetailScreen<R extends TrackedRecord>({
         {children(record)}
         {!placesTimeline && <Timeline kind={kind} id={id} />}
         <View className="items-center pt-8">
-          <ArchiveButton kind={kind} record={record} />
+          <BelowTheFold>
+            <ArchiveButton kind={kind} record={record} />
+          </BelowTheFold>
         </View>
       </Page>
       {footer && <Footer>{footer(record)}</Footer>}

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import BellIcon from "lucide-react-native/icons/bell";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useUnread } from "@/shared/lib/data/use-unread";
@@ -9,7 +9,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { IconButton } from "../ui/button";
 import { Text } from "../ui/text";
 
-export function Bell(): ReactNode {
+export const Bell = memo(function Bell(): ReactNode {
   const count = useUnread();
   return (
     <IconButton
@@ -26,4 +26,4 @@ export function Bell(): ReactNode {
       )}
     </IconButton>
   );
-}
+});

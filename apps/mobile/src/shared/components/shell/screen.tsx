@@ -69,7 +69,12 @@ export function Screen({
 
 type PageProps = Pick<
   ScrollViewProps,
-  "refreshControl" | "keyboardShouldPersistTaps" | "automaticallyAdjustKeyboardInsets" | "children"
+  | "refreshControl"
+  | "onScroll"
+  | "scrollEventThrottle"
+  | "keyboardShouldPersistTaps"
+  | "automaticallyAdjustKeyboardInsets"
+  | "children"
 >;
 
 /** A screen's scrolling content, within the gutters and clear of the foot. */

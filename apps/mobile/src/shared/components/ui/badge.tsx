@@ -1,5 +1,5 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { type Glyph, Icon } from "./icon";
@@ -17,7 +17,7 @@ export type StatusTone = keyof typeof statusFills;
 
 type BadgeProps = { label: string; icon?: Glyph; tone?: StatusTone };
 
-export function Badge({ label, icon, tone = "ink" }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({ label, icon, tone = "ink" }: BadgeProps): ReactNode {
   return (
     <View
       className={clsx(
@@ -31,12 +31,17 @@ export function Badge({ label, icon, tone = "ink" }: BadgeProps): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 type RemarkProps = { label: string; icon: Glyph; tone?: Tone; strong?: boolean };
 
 /** A few small words after an icon. */
-export function Remark({ label, icon, tone = "quiet", strong }: RemarkProps): ReactNode {
+export const Remark = memo(function Remark({
+  label,
+  icon,
+  tone = "quiet",
+  strong,
+}: RemarkProps): ReactNode {
   return (
     <View className="shrink flex-row items-center gap-1">
       <Icon glyph={icon} size={14} tone={tone} />
@@ -45,4 +50,4 @@ export function Remark({ label, icon, tone = "quiet", strong }: RemarkProps): Re
       </Text>
     </View>
   );
-}
+});

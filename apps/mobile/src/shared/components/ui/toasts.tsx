@@ -4,11 +4,12 @@ import { create } from "zustand";
 
 import { haptics } from "@/shared/lib/device/haptics";
 import { failureText } from "@/shared/lib/i18n/failure-text";
+import { afterPaint } from "@/shared/lib/navigation/after-paint";
 
 import type { Action } from "./button";
 import { useLateParts } from "./late/use-late-parts";
 
-/** A toast waits here until the part that draws it has loaded. */
+/** A toast waits here until the part that draws it has loaded, and the change that it tells of is on screen. */
 const useNextToast = create<{ next?: { message: string; action?: Action } }>(() => ({}));
 
 export function showToast(message: string, action?: Action): void {
@@ -31,8 +32,10 @@ export function ToastHost(): ReactNode {
   const { next } = useNextToast();
   useEffect(() => {
     if (!parts || !next) return;
-    useNextToast.setState({ next: undefined });
-    parts.presentToast(next.message, next.action);
+    return afterPaint(() => {
+      useNextToast.setState((state) => (state.next === next ? { next: undefined } : state));
+      parts.presentToast(next.message, next.action);
+    });
   }, [parts, next]);
   useEffect(() => () => useNextToast.setState({ next: undefined }), []);
   return parts && <parts.Toaster />;

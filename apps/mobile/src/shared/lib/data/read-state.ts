@@ -3,7 +3,8 @@ import { useNavigation } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent } from "react";
 
 import { Unreachable } from "../api/api-client";
-import { useOffline, useWorkspace } from "../session/use-session";
+import { afterPaint } from "../navigation/after-paint";
+import { useOffline, useSessionControl, useWorkspace } from "../session/use-session";
 import { type DataKey, isSearch } from "./queries";
 
 /** How a read is going, for a screen that has nothing of it to show yet. */
@@ -27,16 +28,19 @@ type Result = Pick<UseQueryResult, "isPending" | "isFetching" | "error"> & {
 /** Also fetches a stale query again when its screen comes back into view, since tabs stay mounted. */
 export function useReadState(key: DataKey, result: Result): ReadState {
   const { queryClient } = useWorkspace();
+  const { connection } = useSessionControl();
   const offline = useOffline();
   const navigation = useNavigation();
-  const freshen = useEffectEvent(() =>
-    queryClient.refetchQueries(
+  const freshen = useEffectEvent(() => {
+    // It would only fail, and everything is fetched again when the signal returns.
+    if (connection.store.getState().offline) return;
+    void queryClient.refetchQueries(
       { queryKey: key, exact: true, stale: true },
       { cancelRefetch: false },
-    ),
-  );
+    );
+  });
   // Not `useFocusEffect`, which draws its component a second time as it mounts.
-  useEffect(() => navigation.addListener("focus", () => void freshen()), [navigation]);
+  useEffect(() => navigation.addListener("focus", () => afterPaint(() => freshen())), [navigation]);
 
   // A query draws its screen again for each field that was read, so `isFetching` is read last.
   const { isPending, error, refetch } = result;

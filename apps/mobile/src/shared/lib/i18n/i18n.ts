@@ -23,5 +23,20 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+const lookUp = i18n.t as typeof translate;
+
+/** Words that take no values. Every row asks for the same few, and i18next looks each up anew. */
+const plainWords = new Map<string, string>();
+i18n.on("languageChanged", () => plainWords.clear());
+
+function translate(key: string, values?: object): string {
+  if (values) return lookUp(key, values);
+  const words = plainWords.get(key) ?? lookUp(key);
+  plainWords.set(key, words);
+  return words;
+}
+
 /** Call `t` while drawing, never as a module loads: screens are drawn anew when the language changes. */
-export const { t, changeLanguage: speak } = i18n;
+export const t = translate as typeof i18n.t;
+
+export const { changeLanguage: speak } = i18n;

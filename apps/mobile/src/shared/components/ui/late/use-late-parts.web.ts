@@ -1,6 +1,8 @@
 import { useEffect } from "react";
 import { create } from "zustand";
 
+import { afterPaint } from "@/shared/lib/navigation/after-paint";
+
 import type { LateParts } from "./use-late-parts";
 
 const RETRY_MS = 2000;
@@ -17,6 +19,6 @@ function load(): Promise<void> {
 
 /** They are a script of their own, fetched as soon as the first screen is drawn. */
 export function useLateParts(): LateParts | null {
-  useEffect(() => void (loading ??= load()), []);
+  useEffect(() => afterPaint(() => void (loading ??= load())), []);
   return useLoaded(({ parts }) => parts);
 }
