@@ -9,7 +9,6 @@ import { useStore } from "zustand";
 import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { WonPrompt } from "@/features/diary/components/won-prompt";
 import { DebriefPrompt } from "@/features/follow-ups/components/debrief-prompt";
-import { BelowTheFold } from "@/shared/components/ui/below-the-fold";
 import { useSessionControl, WorkspaceContext } from "@/shared/lib/session/use-session";
 import { useIsWide } from "@/shared/lib/theme/layout";
 
@@ -40,14 +39,12 @@ export function SignedInLayout(): ReactNode {
             />
           </View>
         </View>
-        <BelowTheFold>
-          <RefusalPrompt />
-          <DebriefPrompt />
-          <WithSpaces>
-            <WonPrompt />
-          </WithSpaces>
-          <BackgroundWork />
-        </BelowTheFold>
+        <RefusalPrompt />
+        <DebriefPrompt />
+        <WithSpaces>
+          <WonPrompt />
+        </WithSpaces>
+        <BackgroundWork />
       </QueryClientProvider>
     </WorkspaceContext>
   );
