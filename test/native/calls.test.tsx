@@ -2,8 +2,10 @@ import { screen } from "@testing-library/react-native";
 import { requestForegroundPermissionsAsync } from "expo-location";
 import { Linking } from "react-native";
 
-import { aLead, inHours } from "../support/hotel";
+import { aLead } from "../support/hotel";
 import { find, installApp, signIn, tap, type, wait } from "./support/app";
+
+const todayAt = (hour: number) => new Date(new Date().setHours(hour, 0, 0, 0)).toISOString();
 
 async function openLead(...planned) {
   Linking.openURL.mockResolvedValue(true);
@@ -18,7 +20,7 @@ async function openLead(...planned) {
 }
 
 test("the question and its note outlive the app, and one Save without signal does it all", async () => {
-  const { mei, restart, setSignal } = await openLead({ next_at: inHours(1) });
+  const { mei, restart, setSignal } = await openLead({ next_at: todayAt(10) });
   await tap("Call");
   await setSignal(false);
   await restart();
@@ -41,7 +43,7 @@ test("the question and its note outlive the app, and one Save without signal doe
 });
 
 test("a message leaves today's visit planned, and its note is not dropped without a question", async () => {
-  const { mei } = await openLead({ next_at: inHours(3), is_visit: true });
+  const { mei } = await openLead({ next_at: todayAt(12), is_visit: true });
   await tap("WhatsApp");
   await tap("Spoke", "radio");
   await type("Note", "Running late");
@@ -60,7 +62,7 @@ test("a message leaves today's visit planned, and its note is not dropped withou
 
 test("a call closes the visit that was left open for it, and both count", async () => {
   const checkin_at = "2025-03-12T06:00:00.000Z";
-  const { mei } = await openLead({ next_at: inHours(1), is_visit: true, checkin_at });
+  const { mei } = await openLead({ next_at: todayAt(10), is_visit: true, checkin_at });
   await tap("Call");
   await tap("Spoke", "radio");
   await tap("Save");
@@ -75,7 +77,7 @@ test("a call closes the visit that was left open for it, and both count", async 
 
 test("a check-in is not dropped without a question", async () => {
   requestForegroundPermissionsAsync.mockResolvedValue({ status: "denied" });
-  await openLead({ next_at: inHours(1), is_visit: true });
+  await openLead({ next_at: todayAt(10), is_visit: true });
   await tap(/^Check in now/);
   await screen.findByText("No check-in location");
   await tap("Close");
