@@ -2,7 +2,6 @@ import { randomBytes } from "node:crypto";
 
 import {
   addOrganization,
-  addUser,
   commandLine,
   createApp,
   createLogger,
@@ -11,7 +10,9 @@ import {
   startServer,
 } from "@placecard/api";
 import { type Database, sql } from "@placecard/database";
+import { hashPassword } from "better-auth/crypto";
 
+import { createAccount, newcomer } from "../../apps/api/src/modules/people/people.service";
 import { dropDatabase, ensureDatabase, filesFolder } from "../../dev/local-postgres";
 import { sendTo } from "./exchange";
 
@@ -24,11 +25,20 @@ export async function scratchDatabase() {
   return { name, url: await ensureDatabase(name), drop: () => dropDatabase(name) };
 }
 
+const hashes: Record<string, Promise<string>> = {};
+
 /** What an administrator does, straight on the database. */
 export function administer(database: Database) {
   return {
     addOrganization: (input) => addOrganization(database, input),
-    addUser: (input) => addUser(database, input),
+    async addUser({ password, ...person }) {
+      // Hashing is slow on purpose, and nearly everyone in the tests has the same password.
+      const hash = await (hashes[password] ??= hashPassword(password));
+      const id = crypto.randomUUID();
+      const add = (system) => createAccount(system, id, newcomer.parse(person), hash);
+      if (!(await database.system.transaction(add))) throw new Error(`${person.email} is taken`);
+      return id;
+    },
     addSpace: async (id, input) => (await saveSpace(database, commandLine(id), input)).id,
     deactivate: (userId: string) =>
       database.system.rows(sql`update profiles set active = false where id = ${userId}`),
