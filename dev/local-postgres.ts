@@ -14,7 +14,7 @@ function configuredUrl(): string | undefined {
 }
 
 /** The PostgreSQL server that development, tests and benchmarks make their own databases on. */
-export function serverUrl(): string {
+function serverUrl(): string {
   const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.5432`));
   const local = `postgres://${encodeURIComponent(userInfo().username)}@localhost/postgres`;
   return configuredUrl() ?? (socket ? `${local}?host=${socket}` : local);

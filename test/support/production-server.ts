@@ -55,7 +55,7 @@ async function runServer(nodeArguments: string[], settings: Record<string, strin
 }
 
 /** Runs what `npm start` runs. It needs `npm run build` first. */
-export const runBuiltServer = (settings: Record<string, string>) =>
+const runBuiltServer = (settings: Record<string, string>) =>
   runServer(["dist/server/main.js"], settings);
 
 /** Runs the same entry point as its source now stands, without the web app. */

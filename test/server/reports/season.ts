@@ -94,5 +94,5 @@ export async function playSeason(server, team) {
   return { leads, calls, deals };
 }
 
-export const asMoney = (cents) => `${cents / 100n}.${String(cents % 100n).padStart(2, "0")}`;
+const asMoney = (cents) => `${cents / 100n}.${String(cents % 100n).padStart(2, "0")}`;
 export const sumOf = (amounts) => asMoney(amounts.reduce((sum, cents) => sum + cents, 0n));

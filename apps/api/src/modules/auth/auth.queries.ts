@@ -60,7 +60,7 @@ export function deleteSession(system: Queries, sessionId: string): Promise<void>
   return deleteSessions(system, sql`id = ${sessionId}`);
 }
 
-export function deleteSessionsOf(
+function deleteSessionsOf(
   system: Queries,
   userId: string,
   keptSessionId: string | null = null,

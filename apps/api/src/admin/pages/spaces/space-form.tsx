@@ -7,7 +7,7 @@ import { Button, CheckField, Form, Group, Page, TextField } from "../../ui";
 
 export const SPACES = "/admin/spaces";
 
-export const layoutLabels: Record<Layout, string> = {
+const layoutLabels: Record<Layout, string> = {
   banquet: "Banquet",
   theatre: "Theatre",
   classroom: "Classroom",

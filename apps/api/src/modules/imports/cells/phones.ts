@@ -4,7 +4,7 @@ import { parsePhoneNumberFromString } from "libphonenumber-js/max";
 import { isBlank, quoted, RowProblem } from "./row-problem";
 
 /** What a column's header, or the label beside it, says of its numbers. Best first. */
-export const phoneUses = ["mobile", "plain", "borrowed", "fax"] as const;
+const phoneUses = ["mobile", "plain", "borrowed", "fax"] as const;
 export type PhoneUse = (typeof phoneUses)[number];
 
 export type PhoneCell = { text: string; use: PhoneUse; dialCode?: string };
