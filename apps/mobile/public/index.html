@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <script src="/warm-up.js" async></script>
   </head>
   <body>
     <noscript>Placecard needs JavaScript.</noscript>
