@@ -38,7 +38,7 @@ export function useTargetsForm(targets: SalesTarget[], firstMonth: string): Targ
   useEffect(() => keep(), [typed]);
 
   function startAgain(): void {
-    draft.drop();
+    draft.renew();
     setTyped([]);
     setRefused([]);
   }

@@ -12,7 +12,10 @@ export type FormDraft = {
   id: string;
   /** Stores what differs from the form's start, or removes the draft when nothing does. */
   keep(form: Pick<Draft, "title" | "seen"> & { start: Values }, values: Values): void;
+  /** For a form that is leaving, and so need not be drawn again. */
   drop(): void;
+  /** For a form that stays, and starts again. */
+  renew(): void;
 };
 
 /** The draft of the form on this route. */
@@ -24,6 +27,7 @@ export function useDraft(): FormDraft {
   const [id, setId] = useState(() => restored?.id ?? device.newId());
   // With storage full the form is still on screen, and its Save says what is wrong.
   const quietly = (step: Promise<void>): void => void step.catch(() => undefined);
+  const drop = (): void => quietly(drafts.remove(route));
 
   return {
     restored,
@@ -41,11 +45,12 @@ export function useDraft(): FormDraft {
       };
       quietly(Object.keys(values).length > 0 ? drafts.put(draft) : drafts.remove(route));
     },
-    drop() {
+    drop,
+    renew() {
       setRestored(undefined);
       // Another tab may still be filling in the same draft.
       setId(device.newId());
-      quietly(drafts.remove(route));
+      drop();
     },
   };
 }

@@ -155,7 +155,7 @@ export function useRecordForm<R extends TrackedRecord, Fields extends BaseFields
   useEffect(() => void restore(), []);
 
   function startAgain(): void {
-    draft.drop();
+    draft.renew();
     form.reset(start as Fields, { keepDirtyValues: false });
   }
 

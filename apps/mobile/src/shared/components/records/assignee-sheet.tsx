@@ -23,39 +23,44 @@ type AssigneeSheetProps = SheetState & {
   onChoose(id: string): void;
 };
 
-/** Offers the colleagues whom the user may assign to. */
-export function AssigneeSheet({
+function Colleagues({
   entity,
   multiple,
   chosen,
   kept,
   onChoose,
-  ...sheet
+  onClose,
 }: AssigneeSheetProps): ReactNode {
   const identity = useIdentity();
   const offered = useTeam().filter(
     (colleague) => kept.includes(colleague.id) || mayAssign(identity, entity, colleague),
   );
+  return offered.map(({ id, full_name, role }, index) => (
+    <ChoiceRow
+      key={id}
+      start={<ColleagueAvatar id={id} name={full_name} />}
+      title={full_name}
+      note={id === identity.profile.id ? t("common.you") : t(`roles.${role}`)}
+      chosen={chosen.includes(id)}
+      multiple={multiple}
+      last={index === offered.length - 1}
+      onPress={() => {
+        onChoose(id);
+        if (!multiple) onClose();
+      }}
+    />
+  ));
+}
+
+/** Offers the colleagues whom the user may assign to. */
+export function AssigneeSheet(props: AssigneeSheetProps): ReactNode {
+  const { open, onClose, title, note, multiple } = props;
   return (
-    <Sheet {...sheet}>
-      <View role={multiple ? "group" : "radiogroup"} aria-label={sheet.title}>
-        {offered.map(({ id, full_name, role }, index) => (
-          <ChoiceRow
-            key={id}
-            start={<ColleagueAvatar id={id} name={full_name} />}
-            title={full_name}
-            note={id === identity.profile.id ? t("common.you") : t(`roles.${role}`)}
-            chosen={chosen.includes(id)}
-            multiple={multiple}
-            last={index === offered.length - 1}
-            onPress={() => {
-              onChoose(id);
-              if (!multiple) sheet.onClose();
-            }}
-          />
-        ))}
+    <Sheet open={open} onClose={onClose} title={title} note={note}>
+      <View role={multiple ? "group" : "radiogroup"} aria-label={title}>
+        <Colleagues {...props} />
       </View>
-      {multiple && <Button look="main" label={t("common.done")} onPress={sheet.onClose} />}
+      {multiple && <Button look="main" label={t("common.done")} onPress={onClose} />}
     </Sheet>
   );
 }

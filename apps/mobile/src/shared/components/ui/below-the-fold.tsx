@@ -1,6 +1,11 @@
-import { type ReactNode, useDeferredValue } from "react";
+import { type ReactNode, startTransition, useEffect, useState } from "react";
 
-/** Draws its content just after the rest of the screen, which therefore opens sooner. */
+import { afterPaint } from "@/shared/lib/navigation/after-paint";
+
+/** Draws its content once the rest of the screen is painted, which therefore opens sooner. */
 export function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children;
+  const [due, setDue] = useState(false);
+  // Not `useDeferredValue`, whose second render often starts before the paint.
+  useEffect(() => afterPaint(() => startTransition(() => setDue(true))), []);
+  return due && children;
 }

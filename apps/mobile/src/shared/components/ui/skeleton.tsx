@@ -1,17 +1,21 @@
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { type CSSAnimationProperties, useReducedMotion } from "react-native-reanimated";
 
 import { useElapsed } from "@/shared/lib/format/use-elapsed";
 
 import { Spinner } from "./spinner";
 
 const SLOW_AFTER_MS = 2000;
+
+// Keyframes, so that a browser runs no script for each frame.
+const pulse = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
+  animationDuration: 800,
+  animationDirection: "alternate",
+  animationIterationCount: "infinite",
+  animationTimingFunction: "ease-in-out",
+} satisfies CSSAnimationProperties;
 
 const shapes = {
   row: (
@@ -36,17 +40,12 @@ export function Skeleton({
   shape?: SkeletonShape;
   count?: number;
 }): ReactNode {
-  const opacity = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(
-    () => opacity.set(withRepeat(withTiming(0.45, { duration: 800 }), -1, true)),
-    [opacity],
-  );
+  const still = useReducedMotion();
   const slow = useElapsed(SLOW_AFTER_MS);
 
   return (
     <View>
-      <Animated.View aria-hidden style={pulse}>
+      <Animated.View aria-hidden style={still ? undefined : pulse}>
         {Array.from({ length: count }, (_, index) => (
           <View key={index}>{shapes[shape]}</View>
         ))}
