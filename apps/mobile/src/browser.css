@@ -16,6 +16,45 @@ body {
 * {
   scrollbar-width: thin;
 }
+/* A phone's defaults, for elements.web.tsx. Within `:where` they give way to any class. */
+:where(.box) {
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-content: flex-start;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+  text-align: start;
+}
+:where(.words) {
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+:where(.words > .words) {
+  white-space: inherit;
+}
+:where(.one-line),
+:where(.two-lines) {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+:where(.one-line) {
+  white-space: nowrap;
+}
+:where(.two-lines) {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+/* A row that cannot spill is skipped when it is out of sight. The margin is for the focus ring. */
+@supports (overflow-clip-margin: 4px) {
+  .line {
+    contain: content;
+    overflow-clip-margin: 4px;
+  }
+}
 .scene {
   contain: strict;
 }

@@ -1,6 +1,6 @@
 import type { FollowUp } from "@placecard/domain";
 import { memo, type ReactNode, useDeferredValue } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { FollowUpControl } from "@/features/follow-ups/components/follow-up-control";
 import { timingOf } from "@/features/follow-ups/lib/follow-up-looks";
@@ -8,6 +8,7 @@ import { TaskRow } from "@/features/tasks/components/task-row";
 import type { RowProps } from "@/shared/components/records/list-screen";
 import { SyncBadge } from "@/shared/components/records/sync-badge";
 import { Avatar } from "@/shared/components/ui/avatar";
+import { Box } from "@/shared/components/ui/elements";
 import { Row, ROW_HEIGHT } from "@/shared/components/ui/row";
 import { Stress, Text } from "@/shared/components/ui/text";
 import { dotted } from "@/shared/lib/format/text";
@@ -60,7 +61,7 @@ export function Agenda({ items, empty, scrolled }: AgendaProps): ReactNode {
       </Text>
     );
   return (
-    <View style={{ paddingBottom: Math.max(0, items.length - drawn) * ROW_HEIGHT }}>
+    <Box style={{ paddingBottom: Math.max(0, items.length - drawn) * ROW_HEIGHT }}>
       {items.slice(0, drawn).map((item, index) => {
         const last = index === items.length - 1;
         return "task" in item ? (
@@ -69,6 +70,6 @@ export function Agenda({ items, empty, scrolled }: AgendaProps): ReactNode {
           <DueFollowUp key={item.id} record={item.followUp} last={last} />
         );
       })}
-    </View>
+    </Box>
   );
 }

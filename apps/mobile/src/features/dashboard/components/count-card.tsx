@@ -1,9 +1,9 @@
 import type { Period, TaskCounts } from "@placecard/domain";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { Bar } from "@/shared/components/ui/bar";
 import { Card } from "@/shared/components/ui/card";
+import { Box } from "@/shared/components/ui/elements";
 import { Stress, Text } from "@/shared/components/ui/text";
 import { t } from "@/shared/lib/i18n/i18n";
 
@@ -19,21 +19,21 @@ export function CountCard({ period, counts, onPress }: CountCardProps): ReactNod
       className="flex-1 p-4"
     >
       <Text variant="label">{title}</Text>
-      <View className="flex-row flex-wrap items-baseline gap-x-1.5 pb-2">
+      <Box className="flex-row flex-wrap items-baseline gap-x-1.5 pb-2">
         <Text variant="figure">{open}</Text>
         <Text variant="note" tone="quiet">
           {t("dashboard.open")}
         </Text>
-      </View>
+      </Box>
       <Bar share={total && closed / total} fill="bg-good" />
-      <View className="flex-row flex-wrap justify-between gap-x-2 pt-2">
+      <Box className="flex-row flex-wrap justify-between gap-x-2 pt-2">
         <Text variant="note" tone="quiet">
           <Stress label={String(closed)} tone="good" /> {t("dashboard.closed")}
         </Text>
         <Text variant="note" tone="quiet">
           <Stress label={String(total)} tone="ink" /> {t("dashboard.total")}
         </Text>
-      </View>
+      </Box>
     </Card>
   );
 }

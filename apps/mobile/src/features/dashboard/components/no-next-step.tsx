@@ -8,7 +8,6 @@ import {
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Handshake from "lucide-react-native/icons/handshake";
 import { type ReactNode, useMemo, useState } from "react";
-import { View } from "react-native";
 
 import { stageOf } from "@/features/deals/lib/deal-looks";
 import { planFollowUp } from "@/features/follow-ups/lib/plan-follow-up";
@@ -16,6 +15,7 @@ import { leadNote, statusOf } from "@/features/leads/lib/lead-looks";
 import { SyncBadge } from "@/shared/components/records/sync-badge";
 import { Avatar, IconWell } from "@/shared/components/ui/avatar";
 import { IconButton, TextButton } from "@/shared/components/ui/button";
+import { Box } from "@/shared/components/ui/elements";
 import { Row } from "@/shared/components/ui/row";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { dotted } from "@/shared/lib/format/text";
@@ -37,13 +37,13 @@ function UnplannedRow({ name, note, last, ...parent }: Line & { last: boolean })
       flag={<SyncBadge id={parent.id} />}
       note={note}
       control={
-        <View className="rounded-full bg-well">
+        <Box className="rounded-full bg-well">
           <IconButton
             icon={CalendarPlus}
             label={t("unplanned.plan", { name })}
             onPress={() => planFollowUp(parent)}
           />
-        </View>
+        </Box>
       }
       last={last}
       onPress={() => openRecord(parent.entity, parent.id)}

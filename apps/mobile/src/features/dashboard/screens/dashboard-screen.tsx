@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import Search from "lucide-react-native/icons/search";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 
 import { OptionsToDecide } from "@/features/diary/components/options-to-decide";
 import { WithSpaces } from "@/features/diary/components/with-spaces";
@@ -15,6 +14,7 @@ import { useRefresher } from "@/shared/components/shell/refresh";
 import { Page, Screen } from "@/shared/components/shell/screen";
 import { BelowTheFold } from "@/shared/components/ui/below-the-fold";
 import { Button, IconButton } from "@/shared/components/ui/button";
+import { Box } from "@/shared/components/ui/elements";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Segments } from "@/shared/components/ui/segments";
 import { Text } from "@/shared/components/ui/text";
@@ -45,7 +45,7 @@ function TaskCounts({ answer }: { answer: Dashboard }): ReactNode {
           onChange={setWhose}
         />
       </SectionTitle>
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         {(["today", "month"] as const).map((due) => (
           <CountCard
             key={due}
@@ -54,7 +54,7 @@ function TaskCounts({ answer }: { answer: Dashboard }): ReactNode {
             onPress={() => router.navigate({ pathname: "/tasks", params: { due, whose } })}
           />
         ))}
-      </View>
+      </Box>
     </>
   );
 }
@@ -95,7 +95,7 @@ function OwnWork({ answer, agenda, scrolled }: OwnWorkProps): ReactNode {
           scrolled={scrolled}
         />
         <NoNextStep fetched={answer.unplanned} />
-        <View className="flex-row flex-wrap gap-2 pt-4">
+        <Box className="flex-row flex-wrap gap-2 pt-4">
           <Button
             icon={Plus}
             label={t("lead.new")}
@@ -108,7 +108,7 @@ function OwnWork({ answer, agenda, scrolled }: OwnWorkProps): ReactNode {
             onPress={() => router.navigate("/tasks/new")}
             className="grow"
           />
-        </View>
+        </Box>
       </BelowTheFold>
     </>
   );
@@ -149,9 +149,9 @@ export function DashboardScreen(): ReactNode {
         scrollEventThrottle={100}
       >
         {(!answer || state.error) && (
-          <View className="pt-4">
+          <Box className="pt-4">
             <ReadFallback state={state} shape="card" count={3} />
-          </View>
+          </Box>
         )}
         {answer && <ChangesToSee changes={answer.event_changes} />}
         {answer && <TaskCounts answer={answer} />}

@@ -2,7 +2,6 @@ import { deals, type Lead, leads } from "@placecard/domain";
 import { router } from "expo-router";
 import Handshake from "lucide-react-native/icons/handshake";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { DealRow } from "@/features/deals/components/deal-row";
 import { NextFollowUp } from "@/features/follow-ups/components/next-follow-up";
@@ -12,6 +11,7 @@ import { QuickActions, reachActions } from "@/shared/components/records/quick-ac
 import { Timeline } from "@/shared/components/timeline/timeline";
 import { Avatar } from "@/shared/components/ui/avatar";
 import { Badge } from "@/shared/components/ui/badge";
+import { Box } from "@/shared/components/ui/elements";
 import { useList } from "@/shared/lib/data/use-list";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useIsRoomy } from "@/shared/lib/theme/layout";
@@ -21,9 +21,9 @@ import { LeadFacts } from "./lead-facts";
 
 function DealsOfLead({ leadId }: { leadId: string }): ReactNode {
   return useList(deals, { lead_id: leadId }).items.map((deal) => (
-    <View key={deal.id} className="border-b border-rule">
+    <Box key={deal.id} className="border-b border-rule">
       <DealRow record={deal} last />
-    </View>
+    </Box>
   ));
 }
 
@@ -62,14 +62,14 @@ function LeadBody({ lead }: { lead: Lead }): ReactNode {
       />
       {lead.status === "converted" && <DealsOfLead leadId={lead.id} />}
       <NextFollowUp parent={parent} />
-      <View className={roomy ? "flex-row gap-8" : undefined}>
-        <View className={column}>
+      <Box className={roomy ? "flex-row gap-8" : undefined}>
+        <Box className={column}>
           <LeadFacts lead={lead} />
-        </View>
-        <View className={column}>
+        </Box>
+        <Box className={column}>
           <Timeline kind={leads} id={lead.id} />
-        </View>
-      </View>
+        </Box>
+      </Box>
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { type Lead, leads } from "@placecard/domain";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { AssigneeSheet } from "@/shared/components/records/assignee-sheet";
 import { ColleagueName } from "@/shared/components/records/colleague";
 import { FieldFacts } from "@/shared/components/records/field-facts";
 import { useQuickEdit } from "@/shared/components/records/use-quick-edit";
+import { Box } from "@/shared/components/ui/elements";
 import { Fact } from "@/shared/components/ui/fact";
 import { useSheet } from "@/shared/components/ui/sheet";
 import { Text } from "@/shared/components/ui/text";
@@ -21,7 +21,7 @@ export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
   const assignees = leads.assignees(lead);
 
   return (
-    <View>
+    <Box>
       <FieldFacts kind={leads} record={lead} fields={enquiryNames} />
       {leadSections.map(({ name, fields }) => {
         const [first, ...rest] = fields
@@ -60,6 +60,6 @@ export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
           void quickEdit(lead, { assigned_to: id }, t("record.assignedToast"))
         }
       />
-    </View>
+    </Box>
   );
 }

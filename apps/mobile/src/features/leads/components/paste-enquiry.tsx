@@ -9,11 +9,11 @@ import { getStringAsync } from "expo-clipboard";
 import Check from "lucide-react-native/icons/check";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 
 import type { RecordForm } from "@/shared/components/form/use-record-form";
 import { Remark } from "@/shared/components/ui/badge";
 import { Button } from "@/shared/components/ui/button";
+import { Box } from "@/shared/components/ui/elements";
 import { Sheet, useSheet } from "@/shared/components/ui/sheet";
 import { Text } from "@/shared/components/ui/text";
 import { TextField } from "@/shared/components/ui/text-field";
@@ -32,7 +32,7 @@ function Outcome({ filled }: { filled: Partial<EnquiryReading> }): ReactNode {
   const valueText = useValueText(leads);
   const label = t(Object.keys(filled).length > 0 ? "paste.filled" : "paste.nothingFound");
   return (
-    <View role="status" aria-live="polite" className="gap-1 rounded-field bg-well px-4 py-3">
+    <Box role="status" aria-live="polite" className="gap-1 rounded-field bg-well px-4 py-3">
       <Remark strong icon={Check} tone="ink" label={label} />
       {OUT_OF_SIGHT.filter((name) => name in filled).map((name) => (
         <Text key={name} variant="note">
@@ -42,7 +42,7 @@ function Outcome({ filled }: { filled: Partial<EnquiryReading> }): ReactNode {
       <Text variant="note" tone="quiet">
         {t("paste.inNotes")}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import { clsx } from "clsx";
 import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
+import { Box } from "@/shared/components/ui/elements";
 import { Icon } from "@/shared/components/ui/icon";
 import { Text } from "@/shared/components/ui/text";
 import { Touchable } from "@/shared/components/ui/touchable";
@@ -24,7 +24,7 @@ export function StepBar({
   onChoose(step: number): void;
 }): ReactNode {
   return (
-    <View role="tablist" aria-label={t("form.steps")} className="-my-2 flex-row gap-1">
+    <Box role="tablist" aria-label={t("form.steps")} className="-my-2 flex-row gap-1">
       {leadSteps.map(({ name }, index) => {
         const { bar, tone } = looks[index < step ? "behind" : index === step ? "current" : "ahead"];
         return (
@@ -35,16 +35,16 @@ export function StepBar({
             onPress={() => onChoose(index)}
             className="min-h-11 grow justify-center gap-2 rounded-small"
           >
-            <View className={clsx("h-1 rounded-full", bar)} />
-            <View className="flex-row items-center justify-center gap-0.5">
+            <Box className={clsx("h-1 rounded-full", bar)} />
+            <Box className="flex-row items-center justify-center gap-0.5">
               {index < step && <Icon glyph={Check} size={12} tone={tone} />}
               <Text variant="tag" tone={tone} maxFontSizeMultiplier={1.1}>
                 {t(`lead.sections.${name}`)}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }

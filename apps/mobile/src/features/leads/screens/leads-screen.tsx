@@ -1,4 +1,4 @@
-import { type LeadFilters, leads } from "@placecard/domain";
+import { type Lead, type LeadFilters, leads } from "@placecard/domain";
 import { router } from "expo-router";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
@@ -15,6 +15,8 @@ import { LeadRow } from "../components/lead-row";
 import { leadHandover } from "../lib/lead-handover";
 import { useLeadFilterGroups } from "../lib/use-lead-filter-groups";
 
+const shapeOf = ({ rating }: Lead): string => rating;
+
 function LeadList(): ReactNode {
   const filtering = useFiltering<LeadFilters>();
   return (
@@ -23,6 +25,7 @@ function LeadList(): ReactNode {
       title={t("lead.many")}
       list={useList(leads, filtering.filters)}
       row={LeadRow}
+      shapeOf={shapeOf}
       empty={{ icon: Users, message: t("lead.empty") }}
       onShowAll={filtering.showAll}
       create={{ label: t("lead.new"), onPress: () => router.navigate("/leads/new") }}

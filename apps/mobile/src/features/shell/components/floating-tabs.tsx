@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { type ReactNode, useCallback, useState } from "react";
-import { View } from "react-native";
 
+import { Box } from "@/shared/components/ui/elements";
 import { t } from "@/shared/lib/i18n/i18n";
 import { tabBar } from "@/shared/lib/theme/layout";
 
@@ -15,11 +15,11 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
   return (
     <>
       {/* Rows slide under the pill, but do not come out again below it. */}
-      <View
+      <Box
         className="absolute inset-x-0 bottom-0 bg-page"
         style={{ height: insets.bottom + margin + height / 2 }}
       />
-      <View
+      <Box
         role="tablist"
         aria-label={t("shell.tabs")}
         className="absolute flex-row items-center rounded-full border border-rule bg-card px-2"
@@ -34,7 +34,7 @@ export function FloatingTabs({ state, navigation, insets }: BottomTabBarProps): 
             onPress={open}
           />
         ))}
-      </View>
+      </Box>
     </>
   );
 }

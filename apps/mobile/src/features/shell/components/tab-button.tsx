@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
 
+import { Box } from "@/shared/components/ui/elements";
 import { Icon } from "@/shared/components/ui/icon";
 import { Text } from "@/shared/components/ui/text";
 import { Touchable } from "@/shared/components/ui/touchable";
@@ -28,14 +28,14 @@ export const TabButton = memo(function TabButton({
         onPress(tab);
       }}
     >
-      <View
+      <Box
         className={clsx(
           "h-8 w-12 items-center justify-center rounded-full",
           current ? "bg-tint" : "bg-card",
         )}
       >
         <Icon glyph={tab.icon} size={22} tone={tone} />
-      </View>
+      </Box>
       <Text variant="tag" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {tab.label}
       </Text>

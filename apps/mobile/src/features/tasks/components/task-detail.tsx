@@ -4,7 +4,6 @@ import ChevronsUp from "lucide-react-native/icons/chevrons-up";
 import Clock from "lucide-react-native/icons/clock";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { TaskAttachments } from "@/features/attachments/components/task-attachments";
 import { EventOfTask } from "@/features/events/components/event-sheet-link";
@@ -13,6 +12,7 @@ import { DetailHeading, DetailScreen } from "@/shared/components/records/detail-
 import { FieldFacts } from "@/shared/components/records/field-facts";
 import { Badge } from "@/shared/components/ui/badge";
 import { Button } from "@/shared/components/ui/button";
+import { Box } from "@/shared/components/ui/elements";
 import { PickerBox } from "@/shared/components/ui/picker-box";
 import { Row } from "@/shared/components/ui/row";
 import { SectionTitle } from "@/shared/components/ui/section-title";
@@ -67,19 +67,19 @@ function TaskBody({ task }: { task: Task }): ReactNode {
           {task.description}
         </Text>
       )}
-      <View className="flex-row items-center gap-3 border-y border-rule py-2">
+      <Box className="flex-row items-center gap-3 border-y border-rule py-2">
         <Text variant="note" tone="quiet" className="w-24">
           {t("task.fields.status")}
         </Text>
-        <View className="flex-1">
+        <Box className="flex-1">
           <PickerBox
             label={t("task.fields.status")}
             choices={choicesOf("task", "status", taskStatuses)}
             value={task.status}
             onChange={status.set}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <FieldFacts kind={tasks} record={task} fields={["start_date", "due_date", "closed_at"]} />
       <EventOfTask task={task} />
       <SectionTitle title={t("task.fields.assignee_ids")} />

@@ -2,12 +2,12 @@ import type { Task } from "@placecard/domain";
 import { clsx } from "clsx";
 import Check from "lucide-react-native/icons/check";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
 
 import type { RowProps } from "@/shared/components/records/list-screen";
 import { SyncBadge } from "@/shared/components/records/sync-badge";
 import { useOpening } from "@/shared/components/shell/list-detail";
 import { IconWell } from "@/shared/components/ui/avatar";
+import { Box } from "@/shared/components/ui/elements";
 import { Icon } from "@/shared/components/ui/icon";
 import { Row } from "@/shared/components/ui/row";
 import { Stress } from "@/shared/components/ui/text";
@@ -28,14 +28,14 @@ export function Tick({ task }: { task: Task }): ReactNode {
       onPress={toggle}
       className="h-11 w-11 items-center justify-center rounded-full"
     >
-      <View
+      <Box
         className={clsx(
           "h-7 w-7 items-center justify-center rounded-full border",
           closed ? "border-good bg-good" : "border-field-edge bg-page",
         )}
       >
         {closed && <Icon glyph={Check} size={16} tone="page" />}
-      </View>
+      </Box>
     </Touchable>
   );
 }

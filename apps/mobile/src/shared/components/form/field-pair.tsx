@@ -1,5 +1,7 @@
 import { Children, type ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
+
+import { Box } from "../ui/elements";
 
 const NARROWEST = 150;
 
@@ -7,12 +9,12 @@ const NARROWEST = 150;
 export function FieldPair({ children }: { children: ReactNode }): ReactNode {
   const minWidth = Math.min(280, NARROWEST * useWindowDimensions().fontScale);
   return (
-    <View className="flex-row flex-wrap gap-x-2 gap-y-4">
+    <Box className="flex-row flex-wrap gap-x-2 gap-y-4">
       {Children.map(children, (field) => (
-        <View className="flex-1" style={{ minWidth }}>
+        <Box className="flex-1" style={{ minWidth }}>
           {field}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

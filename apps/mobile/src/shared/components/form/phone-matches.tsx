@@ -10,7 +10,6 @@ import {
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { type Path, useWatch } from "react-hook-form";
-import { View } from "react-native";
 
 import { useView } from "@/shared/lib/data/use-view";
 import { dotted } from "@/shared/lib/format/text";
@@ -19,6 +18,7 @@ import { openRecord } from "@/shared/lib/navigation/record-routes";
 import { useIdentity } from "@/shared/lib/session/use-session";
 
 import { Remark } from "../ui/badge";
+import { Box } from "../ui/elements";
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
 import type { RecordForm } from "./use-record-form";
@@ -37,7 +37,7 @@ function Holders({ phone, ownId }: { phone: string; ownId: string }): ReactNode 
   const holders = useView(phoneMatches, { phone }).answer?.items.filter(({ id }) => id !== ownId);
   if (!holders?.length) return null;
   return (
-    <View
+    <Box
       role="status"
       aria-live="polite"
       className="-mt-2 rounded-field bg-caution-fill px-4 pb-2 pt-3"
@@ -51,17 +51,17 @@ function Holders({ phone, ownId }: { phone: string; ownId: string }): ReactNode 
             onPress={() => openRecord(found.entity, found.id)}
             className="min-h-11 flex-row items-center gap-3 rounded-small py-1"
           >
-            <View className="flex-1">
+            <Box className="flex-1">
               <Text variant="strong" numberOfLines={1}>
                 {name}
               </Text>
               <Text variant="note">{noteOn(found)}</Text>
-            </View>
+            </Box>
             <Text variant="strong">{t("common.open")}</Text>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import { profiles } from "@placecard/domain";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { useFile } from "@/shared/lib/data/use-file";
 import { useSavedRecord } from "@/shared/lib/data/use-record";
 
 import { Avatar, type AvatarSize } from "../ui/avatar";
+import { Box } from "../ui/elements";
 import { Photo } from "../ui/photo";
 import { Text } from "../ui/text";
 
@@ -31,9 +31,9 @@ export function ColleagueAvatar({
 /** A colleague's picture and name, on one line of text. */
 export function ColleagueName({ id, name }: ColleagueProps): ReactNode {
   return (
-    <View className="-my-[3px] flex-row items-center gap-2">
+    <Box className="-my-[3px] flex-row items-center gap-2">
       <ColleagueAvatar id={id} name={name} size="small" />
       <Text className="shrink">{name}</Text>
-    </View>
+    </Box>
   );
 }

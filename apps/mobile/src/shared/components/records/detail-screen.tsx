@@ -1,7 +1,6 @@
 import type { RecordKind, TrackedRecord } from "@placecard/domain";
 import Archive from "lucide-react-native/icons/archive";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { useRecord } from "@/shared/lib/data/use-record";
 import { t } from "@/shared/lib/i18n/i18n";
@@ -14,6 +13,7 @@ import { Timeline } from "../timeline/timeline";
 import { Badge } from "../ui/badge";
 import { BelowTheFold } from "../ui/below-the-fold";
 import { TextButton } from "../ui/button";
+import { Box } from "../ui/elements";
 import { Heading } from "../ui/section-title";
 import { ArchiveButton } from "./archive-button";
 import { FallbackScreen } from "./read-fallback";
@@ -55,11 +55,11 @@ export function DetailScreen<R extends TrackedRecord>({
       <Page refreshControl={refresher.control}>
         {children(record)}
         {!placesTimeline && <Timeline kind={kind} id={id} />}
-        <View className="items-center pt-8">
+        <Box className="items-center pt-8">
           <BelowTheFold>
             <ArchiveButton kind={kind} record={record} />
           </BelowTheFold>
-        </View>
+        </Box>
       </Page>
       {footer && <Footer>{footer(record)}</Footer>}
     </Screen>
@@ -83,18 +83,18 @@ export function DetailHeading({
   children,
 }: DetailHeadingProps): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 py-4">
-      <View className="max-w-full flex-row items-center gap-3">
+    <Box className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2 py-4">
+      <Box className="max-w-full flex-row items-center gap-3">
         {start}
-        <View className="shrink">
+        <Box className="shrink">
           <Heading large title={name} note={note} />
-        </View>
-      </View>
-      <View className="max-w-full flex-row flex-wrap gap-1">
+        </Box>
+      </Box>
+      <Box className="max-w-full flex-row flex-wrap gap-1">
         {children}
         {record.archived && <Badge icon={Archive} label={t("record.archived")} />}
         <SyncBadge id={record.id} />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -11,7 +11,6 @@ import {
   useMemo,
   useRef,
 } from "react";
-import { View } from "react-native";
 
 import type { List } from "@/shared/lib/data/use-list";
 import { t } from "@/shared/lib/i18n/i18n";
@@ -21,15 +20,17 @@ import { useBottomClearance } from "@/shared/lib/theme/layout";
 import { useRefresher } from "../shell/refresh";
 import { Screen } from "../shell/screen";
 import type { Action } from "../ui/button";
+import { Box } from "../ui/elements";
 import { FLOATING_BUTTON_ROOM, FloatingButton } from "../ui/floating-button";
 import { Notice, type NoticeProps } from "../ui/notice";
 import { SectionTitle } from "../ui/section-title";
 import type { SkeletonShape } from "../ui/skeleton";
 import { Spinner } from "../ui/spinner";
 import { Text } from "../ui/text";
+import { Committed } from "./committed";
 import { LiftCovers } from "./lift-covers";
 import { ReadFallback } from "./read-fallback";
-import { useCommitted } from "./use-committed";
+import { useDrawingPace } from "./use-drawing-pace";
 
 export type RowProps<R> = { record: R; last?: boolean };
 export type Group = { title: string; note?: string };
@@ -44,6 +45,8 @@ export type ListScreenProps<R> = {
   row: ComponentType<RowProps<R>>;
   /** Puts a title above each run of records with the same one. */
   groupOf?(record: R): Group;
+  /** A row is reused only for a record of the same shape, so that scrolling need not redraw its icons. */
+  shapeOf?(record: R): string;
   skeleton?: SkeletonShape;
   /** For a list with nothing in it. */
   empty: Pick<NoticeProps, "icon" | "message">;
@@ -73,11 +76,7 @@ function linesOf<R extends BaseRecord>(records: R[], groupOf?: (record: R) => Gr
   });
 }
 
-/** As on phones. In a browser FlashList would draw twice as far. */
-const DRAWN_AHEAD = 250;
-
 const keyOf = ({ key }: Line<unknown>): string => key;
-const typeOf = (line: Line<unknown>): string => ("group" in line ? "group" : "row");
 // Otherwise the list holds its old first row in place, and a new record lands out of sight above it.
 const followTheTop = { disabled: true };
 
@@ -89,6 +88,7 @@ export function ListScreen<R extends BaseRecord>({
   list,
   row: Row,
   groupOf,
+  shapeOf,
   skeleton,
   empty,
   onShowAll,
@@ -100,22 +100,28 @@ export function ListScreen<R extends BaseRecord>({
   const refresher = useRefresher();
   const offline = useOffline();
   const clearance = useBottomClearance() + FLOATING_BUTTON_ROOM;
-  const lines = useCommitted(useMemo(() => linesOf(list.items, groupOf), [list.items, groupOf]));
+  const lines = useMemo(() => linesOf(list.items, groupOf), [list.items, groupOf]);
+  const pace = useDrawingPace(list.filters);
 
   const scroller = useRef<FlashListRef<Line<R>>>(null);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [list.filters]);
 
   const renderLine = useCallback(
     ({ item }: ListRenderItemInfo<Line<R>>): ReactElement => (
-      <View className="w-full max-w-page self-center px-5">
+      <Box className="line w-full max-w-page self-center px-5">
         {"group" in item ? (
           <SectionTitle {...item.group} className="pb-1 pt-3" />
         ) : (
           <Row record={item.record} last={item.last} />
         )}
-      </View>
+      </Box>
     ),
     [Row],
+  );
+
+  const typeOf = useCallback(
+    (line: Line<R>): string => ("group" in line ? "group" : (shapeOf?.(line.record) ?? "row")),
+    [shapeOf],
   );
 
   const inviting = lines.length === 0 && list.fetched && !onShowAll;
@@ -125,9 +131,9 @@ export function ListScreen<R extends BaseRecord>({
     if (lines.length > 0)
       return (
         list.loadingMore && (
-          <View className="py-4">
+          <Box className="py-4">
             <Spinner />
-          </View>
+          </Box>
         )
       );
     if (inviting) return <Notice {...empty} main action={create && { icon: Plus, ...create }} />;
@@ -153,35 +159,40 @@ export function ListScreen<R extends BaseRecord>({
       }
     >
       {children && (
-        <View className="w-full max-w-page gap-2 self-center px-5 pb-2 pt-3">
+        <Box className="w-full max-w-page gap-2 self-center px-5 pb-2 pt-3">
           {children}
           {offline && onShowAll && (
             <Text variant="note" tone="quiet" className="text-center">
               {t("sync.searchingSaved")}
             </Text>
           )}
-        </View>
+        </Box>
       )}
-      <LiftCovers />
-      <FlashList
-        ref={scroller}
-        data={lines}
-        renderItem={renderLine}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        maintainVisibleContentPosition={followTheTop}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={1}
-        drawDistance={DRAWN_AHEAD}
-        refreshControl={refresher.control}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={<View className="w-full max-w-page self-center px-5">{header}</View>}
-        ListFooterComponent={
-          <View className="w-full max-w-page self-center px-5" style={{ paddingBottom: clearance }}>
-            {foot()}
-          </View>
-        }
-      />
+      <Committed>
+        <LiftCovers />
+        <FlashList
+          ref={scroller}
+          data={lines}
+          renderItem={renderLine}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          maintainVisibleContentPosition={followTheTop}
+          onEndReached={list.loadMore}
+          onEndReachedThreshold={1}
+          {...pace}
+          refreshControl={refresher.control}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={<Box className="w-full max-w-page self-center px-5">{header}</Box>}
+          ListFooterComponent={
+            <Box
+              className="w-full max-w-page self-center px-5"
+              style={{ paddingBottom: clearance }}
+            >
+              {foot()}
+            </Box>
+          }
+        />
+      </Committed>
       {floating && !inviting && <FloatingButton {...floating} />}
     </Screen>
   );

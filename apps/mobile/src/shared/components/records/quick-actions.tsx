@@ -4,7 +4,6 @@ import Mail from "lucide-react-native/icons/mail";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Phone from "lucide-react-native/icons/phone";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { openLink } from "@/shared/lib/device/open-link";
 import { type Party, type Reach, reachOut } from "@/shared/lib/device/reaching";
@@ -12,6 +11,7 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { useIsRoomy } from "@/shared/lib/theme/layout";
 
 import { type Action, Button, IconButton } from "../ui/button";
+import { Box } from "../ui/elements";
 import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
 import { showToast } from "../ui/toasts";
@@ -55,7 +55,7 @@ export function reachActions({ phone, email, whatsapp }: Reachable, party?: Part
 export function QuickActions({ actions }: { actions: QuickAction[] }): ReactNode {
   const roomy = useIsRoomy();
   return (
-    <View className="flex-row flex-wrap gap-2 border-b border-rule pb-4">
+    <Box className="flex-row flex-wrap gap-2 border-b border-rule pb-4">
       {actions.map(({ short, ...action }, index) =>
         roomy ? (
           <Button
@@ -72,21 +72,21 @@ export function QuickActions({ actions }: { actions: QuickAction[] }): ReactNode
             onPress={action.onPress}
             className="flex-1 gap-1 rounded-well"
           >
-            <View
+            <Box
               className={clsx(
                 "h-11 items-center justify-center rounded-full",
                 index === 0 ? "bg-accent" : "bg-well",
               )}
             >
               <Icon glyph={action.icon} tone={index === 0 ? "on-accent" : "ink"} />
-            </View>
+            </Box>
             <Text variant="tag" maxFontSizeMultiplier={1.3} className="text-center">
               {short ?? action.label}
             </Text>
           </Touchable>
         ),
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -97,9 +97,9 @@ export function CallButton({ name, phone, parent, followUpId }: CallButtonProps)
   const [call] = reachActions({ phone }, parent && { name, parent, followUpId });
   return (
     call && (
-      <View className="rounded-full bg-well">
+      <Box className="rounded-full bg-well">
         <IconButton {...call} label={t("reach.callName", { name })} />
-      </View>
+      </Box>
     )
   );
 }

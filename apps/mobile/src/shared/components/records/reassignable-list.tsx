@@ -1,7 +1,6 @@
 import { differences, type RecordKind, type TrackedRecord } from "@placecard/domain";
 import UserRoundPen from "lucide-react-native/icons/user-round-pen";
 import { createContext, type ReactNode, use, useState } from "react";
-import { View } from "react-native";
 
 import { haptics } from "@/shared/lib/device/haptics";
 import { t } from "@/shared/lib/i18n/i18n";
@@ -10,6 +9,7 @@ import type { Writes } from "@/shared/lib/sync/writes";
 
 import { TextButton } from "../ui/button";
 import { CheckBox } from "../ui/check-box";
+import { Box } from "../ui/elements";
 import { Row } from "../ui/row";
 import { useSheet } from "../ui/sheet";
 import { Text } from "../ui/text";
@@ -116,7 +116,7 @@ export function ReassignableList<R extends TrackedRecord>({
       >
         {children}
         {ids && (
-          <View className="-mb-2 -mr-3 flex-row flex-wrap items-center justify-between">
+          <Box className="-mb-2 -mr-3 flex-row flex-wrap items-center justify-between">
             <Text variant="label" tone="quiet" aria-live="polite">
               {t("reassign.selected", { count })}
             </Text>
@@ -132,7 +132,7 @@ export function ReassignableList<R extends TrackedRecord>({
             ) : (
               <TextButton label={t("reassign.selectNone")} onPress={() => setIds(new Set())} />
             )}
-          </View>
+          </Box>
         )}
       </ListScreen>
       {manages && (

@@ -1,13 +1,13 @@
 import type { BaseRecord, ListedKind } from "@placecard/domain";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 
 import { useList } from "@/shared/lib/data/use-list";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { Avatar } from "../ui/avatar";
 import { ChoiceRow } from "../ui/choice-row";
+import { Box } from "../ui/elements";
 import { Notice } from "../ui/notice";
 import { SearchBar } from "../ui/search-bar";
 import { Text } from "../ui/text";
@@ -48,7 +48,7 @@ export function RecordPicker<R extends BaseRecord>({
         onChange={setTyped}
       />
       {extra?.(q, found)}
-      <View role="radiogroup" aria-label={t("list.results")}>
+      <Box role="radiogroup" aria-label={t("list.results")}>
         {found.map((record, index) => (
           <ChoiceRow
             key={record.id}
@@ -60,7 +60,7 @@ export function RecordPicker<R extends BaseRecord>({
             onPress={() => onChoose(record)}
           />
         ))}
-      </View>
+      </Box>
       {found.length === 0 &&
         (list.loading || list.error ? (
           <ReadFallback state={list} />

@@ -1,12 +1,12 @@
 import type { BaseFilters } from "@placecard/domain";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import type { Filtering } from "@/shared/lib/data/use-filtering";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { Button } from "../ui/button";
 import { ChipsField, type Choice } from "../ui/chips";
+import { Box } from "../ui/elements";
 import { SearchBar } from "../ui/search-bar";
 import { Sheet, useSheet } from "../ui/sheet";
 import { Toggle } from "../ui/toggle";
@@ -53,10 +53,10 @@ export function SearchAndFilter<Filters extends BaseFilters>({
           value={filters.archived ?? false}
           onChange={(on) => choose("archived", on || undefined)}
         />
-        <View className="flex-row gap-2">
+        <Box className="flex-row gap-2">
           <Button tall label={t("list.reset")} onPress={reset} />
           <Button look="main" label={t("common.done")} onPress={sheet.onClose} className="flex-1" />
-        </View>
+        </Box>
       </Sheet>
     </>
   );

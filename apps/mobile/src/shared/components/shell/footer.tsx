@@ -1,19 +1,20 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { useBottomClearance } from "@/shared/lib/theme/layout";
+
+import { Box } from "../ui/elements";
 
 /** Pins a screen's main buttons at its foot, above the keyboard. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   const bottom = useBottomClearance();
   return (
     <KeyboardStickyView offset={{ opened: bottom }}>
-      <View className="bg-page" style={{ paddingBottom: bottom + 16 }}>
-        <View className="w-full max-w-form flex-row flex-wrap gap-2 self-center px-5 pt-2">
+      <Box className="bg-page" style={{ paddingBottom: bottom + 16 }}>
+        <Box className="w-full max-w-form flex-row flex-wrap gap-2 self-center px-5 pt-2">
           {children}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </KeyboardStickyView>
   );
 }

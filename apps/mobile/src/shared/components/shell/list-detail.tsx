@@ -1,10 +1,10 @@
 import type { Entity } from "@placecard/domain";
 import { type ComponentType, createContext, type ReactNode, use, useMemo, useState } from "react";
-import { View } from "react-native";
 
 import { openRecord } from "@/shared/lib/navigation/record-routes";
 import { useIsWide } from "@/shared/lib/theme/layout";
 
+import { Box } from "../ui/elements";
 import type { Glyph } from "../ui/icon";
 import { Notice } from "../ui/notice";
 import { BesideListContext } from "./screen";
@@ -41,8 +41,8 @@ export function ListDetail({
   const selection = useMemo(() => (wide ? { id, select } : null), [wide, id]);
 
   return (
-    <View className="flex-1 flex-row bg-page">
-      <View
+    <Box className="flex-1 flex-row bg-page">
+      <Box
         className={
           wide ? "w-[38%] min-w-[340px] max-w-[420px] border-r border-rule" : "flex-1 border-rule"
         }
@@ -50,14 +50,14 @@ export function ListDetail({
         <SelectionContext value={selection}>
           <List />
         </SelectionContext>
-      </View>
+      </Box>
       {wide && (
-        <View key={id} className="flex-1 justify-center">
+        <Box key={id} className="flex-1 justify-center">
           <BesideListContext value>
             {id ? <Detail id={id} /> : <Notice icon={icon} message={invitation} />}
           </BesideListContext>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { Platform, RefreshControl, type RefreshControlProps, View } from "react-native";
+import { Platform, RefreshControl, type RefreshControlProps } from "react-native";
 
 import { t } from "@/shared/lib/i18n/i18n";
 import { useWorkspace } from "@/shared/lib/session/use-session";
@@ -8,6 +8,7 @@ import { useIsWide } from "@/shared/lib/theme/layout";
 import { usePalette } from "@/shared/lib/theme/theme";
 
 import { IconButton } from "../ui/button";
+import { Box } from "../ui/elements";
 import { Spinner } from "../ui/spinner";
 
 export type Refresher = { control: ReactElement<RefreshControlProps>; button: ReactNode };
@@ -26,9 +27,9 @@ export function useRefresher(): Refresher {
   }
 
   const button = busy ? (
-    <View className="h-11 w-11 items-center justify-center">
+    <Box className="h-11 w-11 items-center justify-center">
       <Spinner />
-    </View>
+    </Box>
   ) : (
     <IconButton icon={RefreshCw} label={t("common.refresh")} onPress={run} />
   );

@@ -1,6 +1,6 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { createContext, type ReactNode, use } from "react";
-import { ScrollView, type ScrollViewProps, View } from "react-native";
+import { ScrollView, type ScrollViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "@/shared/lib/i18n/i18n";
@@ -8,6 +8,7 @@ import { goBack } from "@/shared/lib/navigation/go-back";
 import { InTabsContext, useBottomClearance } from "@/shared/lib/theme/layout";
 
 import { IconButton } from "../ui/button";
+import { Box } from "../ui/elements";
 import { Text } from "../ui/text";
 import { Bell } from "./bell";
 import { SyncBanner } from "./sync-banner";
@@ -37,15 +38,15 @@ export function Screen({
   const inTabs = use(InTabsContext);
   const canGoBack = !inTabs && !besideList;
   return (
-    <View className="flex-1 bg-page" style={{ paddingTop: Math.max(top, 8) }}>
-      <View className="min-h-11 flex-row items-center border-b border-rule px-2">
-        <View className="min-w-11 flex-1 flex-row">
+    <Box className="relative flex-1 bg-page" style={{ paddingTop: Math.max(top, 8) }}>
+      <Box className="min-h-11 flex-row items-center border-b border-rule px-2">
+        <Box className="min-w-11 flex-1 flex-row">
           {canGoBack ? (
             <IconButton icon={ChevronLeft} label={t("common.goBack")} onPress={onBack} />
           ) : (
             start
           )}
-        </View>
+        </Box>
         <Text
           role="heading"
           aria-level={1}
@@ -56,14 +57,14 @@ export function Screen({
         >
           {title}
         </Text>
-        <View className="min-w-[88px] flex-1 flex-row justify-end">
+        <Box className="min-w-[88px] flex-1 flex-row justify-end">
           {actions}
           {inTabs && !besideList && <Bell />}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {!besideList && <SyncBanner />}
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -81,12 +82,12 @@ type PageProps = Pick<
 export function Page({ children, ...scroll }: PageProps): ReactNode {
   return (
     <ScrollView {...scroll}>
-      <View
+      <Box
         className="w-full max-w-page self-center px-5"
         style={{ paddingBottom: useBottomClearance() + 24 }}
       >
         {children}
-      </View>
+      </Box>
     </ScrollView>
   );
 }

@@ -12,7 +12,7 @@ import MessageSquare from "lucide-react-native/icons/message-square";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import UserPlus from "lucide-react-native/icons/user-plus";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { dayText, momentText } from "@/shared/lib/format/dates";
 import { dotted } from "@/shared/lib/format/text";
@@ -72,7 +72,12 @@ const changeIcons = { changed: Pencil, archived: Archive, restored: ArchiveResto
 
 type TimelineEntryProps = { kind: RecordKind; item: Item; actorName?: string; last: boolean };
 
-export function TimelineEntry({ kind, item, actorName, last }: TimelineEntryProps): ReactNode {
+export const TimelineEntry = memo(function TimelineEntry({
+  kind,
+  item,
+  actorName,
+  last,
+}: TimelineEntryProps): ReactNode {
   const today = useToday();
   const place = { when: momentText(new Date(item.at), today), last };
   const by = actorName && t("timeline.by", { name: actorName });
@@ -113,4 +118,4 @@ export function TimelineEntry({ kind, item, actorName, last }: TimelineEntryProp
       );
     }
   }
-}
+});

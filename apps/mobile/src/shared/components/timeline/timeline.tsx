@@ -1,8 +1,7 @@
 import { hasFollowUps, type RecordKind, timelines, type TimelineView } from "@placecard/domain";
 import { router } from "expo-router";
 import MessageSquarePlus from "lucide-react-native/icons/message-square-plus";
-import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { memo, type ReactNode, useState } from "react";
 
 import { useTeam } from "@/shared/lib/data/use-team";
 import { useView } from "@/shared/lib/data/use-view";
@@ -12,6 +11,7 @@ import { useUnsentWrite } from "@/shared/lib/sync/use-outbox";
 import { ReadFallback } from "../records/read-fallback";
 import { BelowTheFold } from "../ui/below-the-fold";
 import { Button } from "../ui/button";
+import { Box } from "../ui/elements";
 import { SectionTitle } from "../ui/section-title";
 import { Text } from "../ui/text";
 import { TimelineEntry } from "./timeline-entry";
@@ -82,15 +82,15 @@ function Pages({
 }
 
 /** A record's follow-ups, comments and changes, latest first, with the unsent ones laid over. */
-export function Timeline({ kind, id }: TimelineProps): ReactNode {
+export const Timeline = memo(function Timeline({ kind, id }: TimelineProps): ReactNode {
   const view = timelines.get(kind.entity);
   return (
     view && (
-      <View>
+      <Box>
         <BelowTheFold>
           <Pages key={id} kind={kind} id={id} view={view} />
         </BelowTheFold>
-      </View>
+      </Box>
     )
   );
-}
+});

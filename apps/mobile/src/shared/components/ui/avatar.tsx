@@ -1,9 +1,9 @@
 import { initialsOf } from "@placecard/domain";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { statusFills, type StatusTone } from "./badge";
+import { Box } from "./elements";
 import { type Glyph, Icon } from "./icon";
 import { Text } from "./text";
 
@@ -27,10 +27,11 @@ type AvatarProps = {
 export function Avatar({ name, size = "row", solid, children }: AvatarProps): ReactNode {
   const { box, variant } = sizes[size];
   return (
-    <View
+    <Box
       aria-hidden
       className={clsx(
-        "items-center justify-center overflow-hidden rounded-full",
+        "items-center justify-center rounded-full",
+        Boolean(children) && "relative overflow-hidden",
         box,
         solid ? "bg-ink" : "bg-well",
       )}
@@ -39,14 +40,14 @@ export function Avatar({ name, size = "row", solid, children }: AvatarProps): Re
         {initialsOf(name)}
       </Text>
       {children}
-    </View>
+    </Box>
   );
 }
 
 export function IconWell({ icon, tone = "ink" }: { icon: Glyph; tone?: StatusTone }): ReactNode {
   return (
-    <View className={clsx("h-11 w-11 items-center justify-center rounded-well", statusFills[tone])}>
+    <Box className={clsx("h-11 w-11 items-center justify-center rounded-well", statusFills[tone])}>
       <Icon glyph={icon} tone={tone} />
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import { memo, type ReactNode } from "react";
-import { View } from "react-native";
 
+import { Box } from "./elements";
 import { type Glyph, Icon } from "./icon";
 import { Text, type Tone } from "./text";
 
@@ -19,7 +19,7 @@ type BadgeProps = { label: string; icon?: Glyph; tone?: StatusTone };
 
 export const Badge = memo(function Badge({ label, icon, tone = "ink" }: BadgeProps): ReactNode {
   return (
-    <View
+    <Box
       className={clsx(
         "max-w-full flex-row items-center gap-1 rounded-full px-2 py-1",
         statusFills[tone],
@@ -29,7 +29,7 @@ export const Badge = memo(function Badge({ label, icon, tone = "ink" }: BadgePro
       <Text variant="tag" tone={tone} numberOfLines={1} className="shrink">
         {label}
       </Text>
-    </View>
+    </Box>
   );
 });
 
@@ -43,11 +43,11 @@ export const Remark = memo(function Remark({
   strong,
 }: RemarkProps): ReactNode {
   return (
-    <View className="shrink flex-row items-center gap-1">
+    <Box className="shrink flex-row items-center gap-1">
       <Icon glyph={icon} size={14} tone={tone} />
       <Text variant={strong ? "label" : "note"} tone={tone} className="shrink">
         {label}
       </Text>
-    </View>
+    </Box>
   );
 });

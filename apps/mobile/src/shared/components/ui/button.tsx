@@ -66,7 +66,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       onPress={onPress}
-      className="h-11 w-11 items-center justify-center rounded-full"
+      className="relative h-11 w-11 items-center justify-center rounded-full"
     >
       <Icon glyph={icon} size={22} />
       {children}

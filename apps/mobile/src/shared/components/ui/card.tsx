@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
+import { Box } from "./elements";
 import { Touchable } from "./touchable";
 
 type CardProps = {
@@ -30,8 +30,8 @@ export function Card({
       {children}
     </Touchable>
   ) : (
-    <View role="group" aria-label={label} className={look}>
+    <Box role="group" aria-label={label} className={look}>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,10 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { useWindowDimensions } from "react-native";
 
 import { haptics } from "@/shared/lib/device/haptics";
 
+import { Box } from "./elements";
 import { Field, type FieldProps } from "./field";
 import { type Glyph, Icon } from "./icon";
 import { Text } from "./text";
@@ -34,7 +35,7 @@ export function Chips<T>({
   // With large text, a long label needs a row to itself.
   const halves = useWindowDimensions().fontScale <= 1.3 && columns === 2;
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {choices.map((choice) => {
         const chosen = choice.value === value;
         const tone = chosen ? "accent" : "ink";
@@ -62,7 +63,7 @@ export function Chips<T>({
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
+import { Box } from "./elements";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -16,9 +16,9 @@ export function Fact({ label, children, onPress }: FactProps): ReactNode {
       <Text variant="note" tone="quiet" className="w-24 pt-0.5">
         {label}
       </Text>
-      <View className="flex-1">
+      <Box className="flex-1">
         {typeof children === "string" ? <Text selectable={!onPress}>{children}</Text> : children}
-      </View>
+      </Box>
       {onPress && <Icon glyph={ChevronRight} tone="quiet" />}
     </>
   );
@@ -27,6 +27,6 @@ export function Fact({ label, children, onPress }: FactProps): ReactNode {
       {content}
     </Touchable>
   ) : (
-    <View className={layout}>{content}</View>
+    <Box className={layout}>{content}</Box>
   );
 }

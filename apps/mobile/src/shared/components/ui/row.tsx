@@ -1,8 +1,9 @@
 import { clsx } from "clsx";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
-import { type Role, View } from "react-native";
+import { type Role } from "react-native";
 
+import { Box } from "./elements";
 import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -49,36 +50,36 @@ export function Row({
   const content = (
     <>
       {start}
-      <View className="flex-1">
-        <View className="flex-row items-center gap-2">
+      <Box className="flex-1">
+        <Box className="flex-row items-center gap-2">
           <Text variant="strong" numberOfLines={1} className="shrink">
             {title}
           </Text>
           {flag}
-        </View>
+        </Box>
         {note ? (
           <Text variant="note" tone="quiet" numberOfLines={1}>
             {note}
           </Text>
         ) : null}
-      </View>
-      {end ? <View className="max-w-[45%] items-end gap-1">{end}</View> : null}
+      </Box>
+      {end ? <Box className="max-w-[45%] items-end gap-1">{end}</Box> : null}
       {chevron && <Icon glyph={ChevronRight} tone="quiet" />}
     </>
   );
   return (
-    <View className={clsx("-mx-3 flex-row items-center rounded-field", selected && "bg-tint")}>
+    <Box
+      className={clsx("relative -mx-3 flex-row items-center rounded-field", selected && "bg-tint")}
+    >
       {onPress ? (
         <Touchable role={role} aria-checked={checked} onPress={onPress} className={layout}>
           {content}
         </Touchable>
       ) : (
-        <View className={layout}>{content}</View>
+        <Box className={layout}>{content}</Box>
       )}
-      {control ? <View className="pr-3">{control}</View> : null}
-      {!last && !selected && (
-        <View className="absolute bottom-0 left-[68px] right-3 h-px bg-rule" />
-      )}
-    </View>
+      {control ? <Box className="pr-3">{control}</Box> : null}
+      {!last && !selected && <Box className="absolute bottom-0 left-[68px] right-3 h-px bg-rule" />}
+    </Box>
   );
 }

@@ -4,11 +4,12 @@ import Search from "lucide-react-native/icons/search";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, startTransition, useOptimistic, useState } from "react";
-import { View } from "react-native";
 
 import { t } from "@/shared/lib/i18n/i18n";
+import { afterPaint } from "@/shared/lib/navigation/after-paint";
 
 import { IconButton } from "./button";
+import { Box } from "./elements";
 import { Icon } from "./icon";
 import { Input } from "./input";
 import { Touchable } from "./touchable";
@@ -34,17 +35,18 @@ export function SearchBar({
   const [focused, setFocused] = useState(false);
   const [shown, show] = useOptimistic(value);
 
-  /** The key shows at once, and the screen around the bar follows when there is time. */
+  /** The key is painted first, and the screen around the bar follows when there is time. */
   function change(text: string): void {
-    startTransition(() => {
+    startTransition(async () => {
       show(text);
-      onChange(text);
+      await new Promise<void>(afterPaint);
+      startTransition(() => onChange(text));
     });
   }
 
   return (
-    <View className="flex-row gap-2">
-      <View
+    <Box className="flex-row gap-2">
+      <Box
         className={clsx(
           "flex-1 flex-row items-center gap-2 rounded-field border bg-card pl-4 pr-1",
           focused ? "border-accent" : "border-rule",
@@ -68,7 +70,7 @@ export function SearchBar({
         {shown !== "" && (
           <IconButton icon={X} label={t("list.clearSearch")} onPress={() => change("")} />
         )}
-      </View>
+      </Box>
       {filters && (
         <Touchable
           aria-label={t("list.filtersButton", { count: filters.count })}
@@ -81,6 +83,6 @@ export function SearchBar({
           <Icon glyph={SlidersHorizontal} tone={filters.count ? "on-accent" : "ink"} />
         </Touchable>
       )}
-    </View>
+    </Box>
   );
 }

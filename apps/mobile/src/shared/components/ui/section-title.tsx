@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
+import { Box } from "./elements";
 import { Text } from "./text";
 
 type HeadingProps = { title: string; note?: string | null; large?: boolean };
@@ -35,7 +35,7 @@ export function SectionTitle({
   ...heading
 }: HeadingProps & { className?: string; children?: ReactNode }): ReactNode {
   return (
-    <View
+    <Box
       className={clsx(
         "flex-row flex-wrap items-center gap-x-3",
         !children && "justify-between",
@@ -43,7 +43,7 @@ export function SectionTitle({
       )}
     >
       <Heading {...heading} />
-      {children && <View className="ml-auto">{children}</View>}
-    </View>
+      {children && <Box className="ml-auto">{children}</Box>}
+    </Box>
   );
 }

@@ -1,10 +1,11 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { haptics } from "@/shared/lib/device/haptics";
 
 import type { ChoiceProps } from "./chips";
+import { Box } from "./elements";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -16,13 +17,13 @@ export function Segments<T extends string>({
   onChange,
 }: ChoiceProps<T>): ReactNode {
   return (
-    <View className="overflow-hidden rounded-field bg-well">
+    <Box className="overflow-hidden rounded-field bg-well">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
       >
-        <View role="tablist" aria-label={label} className="grow flex-row">
+        <Box role="tablist" aria-label={label} className="grow flex-row">
           {choices.map((choice) => {
             const chosen = choice.value === value;
             return (
@@ -36,7 +37,7 @@ export function Segments<T extends string>({
                 }}
                 className="min-h-11 grow rounded-field p-[3px] web:!-outline-offset-2"
               >
-                <View
+                <Box
                   className={clsx(
                     "grow items-center justify-center rounded-field border px-3",
                     chosen ? "border-rule bg-card" : "border-well bg-well",
@@ -45,12 +46,12 @@ export function Segments<T extends string>({
                   <Text variant="label" tone={chosen ? "accent" : "quiet"}>
                     {choice.label}
                   </Text>
-                </View>
+                </Box>
               </Touchable>
             );
           })}
-        </View>
+        </Box>
       </ScrollView>
-    </View>
+    </Box>
   );
 }

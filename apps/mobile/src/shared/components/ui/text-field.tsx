@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
 
+import { Box } from "./elements";
 import { Field, type FieldProps } from "./field";
 import { Input, type InputProps } from "./input";
 
@@ -19,7 +19,7 @@ export function TextField({ label, error, end, onBlur, ...input }: TextFieldProp
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} error={error}>
-      <View className={fieldBox(error, focused)}>
+      <Box className={fieldBox(error, focused)}>
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -31,7 +31,7 @@ export function TextField({ label, error, end, onBlur, ...input }: TextFieldProp
           {...input}
         />
         {end}
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,7 +1,9 @@
 import type { typeScale } from "@placecard/brand";
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import type { WordsProps } from "./element-props";
+import { Words } from "./elements";
 
 const textVariants: Record<keyof typeof typeScale, string> = {
   figure: "text-figure font-800 tabular-nums",
@@ -27,11 +29,7 @@ const tones = {
 
 export type Tone = keyof typeof tones;
 
-type TextProps = NativeTextProps & {
-  variant?: keyof typeof textVariants;
-  tone?: Tone;
-  "aria-level"?: number;
-};
+type TextProps = WordsProps & { variant?: keyof typeof textVariants; tone?: Tone };
 
 export function Text({
   variant = "body",
@@ -39,7 +37,7 @@ export function Text({
   className,
   ...props
 }: TextProps): ReactNode {
-  return <NativeText className={clsx(textVariants[variant], tones[tone], className)} {...props} />;
+  return <Words className={clsx(textVariants[variant], tones[tone], className)} {...props} />;
 }
 
 /** Words within a note that stand out when their tone is not the note's own. */

@@ -1,9 +1,9 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { haptics } from "@/shared/lib/device/haptics";
 
+import { Box } from "./elements";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -29,18 +29,18 @@ export function Toggle({ label, value, disabled, onChange, children }: TogglePro
       }}
       className="min-h-12 flex-row items-center gap-3 rounded-small py-2"
     >
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="strong">{label}</Text>
         {children}
-      </View>
-      <View
+      </Box>
+      <Box
         className={clsx(
           "h-8 w-[52px] justify-center rounded-full border px-[3px]",
           value ? "items-end border-accent bg-accent" : "items-start border-field-edge bg-well",
         )}
       >
-        <View className={clsx("h-6 w-6 rounded-full", value ? "bg-on-accent" : "bg-field-edge")} />
-      </View>
+        <Box className={clsx("h-6 w-6 rounded-full", value ? "bg-on-accent" : "bg-field-edge")} />
+      </Box>
     </Touchable>
   );
 }

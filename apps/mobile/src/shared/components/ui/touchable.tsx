@@ -1,19 +1,8 @@
 import { clsx } from "clsx";
-import type { KeyboardEvent, ReactNode } from "react";
-import { Platform, Pressable, type PressableProps } from "react-native";
+import type { ReactNode } from "react";
 
-type TouchableProps = Omit<PressableProps, "onPress"> & { onPress(): void };
-
-/** In a browser only buttons answer the space bar by themselves. */
-function pressOnSpace(onPress: () => void): object {
-  return {
-    onKeyDown(event: KeyboardEvent) {
-      if (event.key !== " ") return;
-      event.preventDefault();
-      onPress();
-    },
-  };
-}
+import type { PressProps } from "./element-props";
+import { Press } from "./elements";
 
 /** Anything that can be tapped: a button by default, with pressed and disabled looks. */
 export function Touchable({
@@ -21,13 +10,12 @@ export function Touchable({
   className,
   onPress,
   ...props
-}: TouchableProps): ReactNode {
+}: PressProps): ReactNode {
   return (
-    <Pressable
+    <Press
       role={role}
       className={clsx("active:opacity-60", props.disabled && "opacity-50", className)}
       onPress={() => onPress()}
-      {...(Platform.OS === "web" && role !== "button" && !props.disabled && pressOnSpace(onPress))}
       {...props}
     />
   );
