@@ -14,8 +14,15 @@ const webRoot = fileURLToPath(new URL("../web", import.meta.url));
 
 /** The production server, in this process. */
 export async function serve(settings: Settings): Promise<RunningServer> {
-  // Writing each request's line by itself would cost a tenth of the request.
-  const log = destination({ sync: false, minLength: 4096, periodicFlush: 100 });
+  // Writing each request's line by itself would cost a tenth of the request. A pipe keeps a
+  // write of up to 4 KB whole among other workers', and a reader that stalls must not fill the memory.
+  const log = destination({
+    sync: false,
+    minLength: 2048,
+    maxWrite: 4096,
+    maxLength: 8 * 1024 * 1024,
+    periodicFlush: 100,
+  });
   const services = await openServices(settings, createLogger("info", log));
   return startServer(createApp(services).route("/", webAppRoutes(webRoot)), services);
 }
