@@ -1,4 +1,4 @@
-import { type Queries, type Sql, sql } from "@placecard/database";
+import type { Queries } from "@placecard/database";
 import {
   type Booking,
   decisionDue,
@@ -25,11 +25,11 @@ import {
   withdrawOutdated,
 } from "./bookings.queries";
 
-/** Every booking that can be in the way of any of these. */
+/** Every booking that can be in the way of any of these, or of the same times in any space. */
 async function diaryAround(
   queries: Queries,
   places: Place[],
-  where: Sql = sharingAHall(places.map(({ space_id }) => space_id)),
+  { anySpace = false } = {},
 ): Promise<Diary> {
   const between = places.map(reachOf).reduce((a, b) => ({
     from: a.from < b.from ? a.from : b.from,
@@ -37,7 +37,11 @@ async function diaryAround(
   }));
   const [spaces, bookings] = await Promise.all([
     findSpaces(queries),
-    findBookings(queries, { ...between, live: true }, where),
+    findBookings(
+      queries,
+      { ...between, live: true },
+      anySpace ? undefined : sharingAHall(places.map(({ space_id }) => space_id)),
+    ),
   ]);
   return { spaces, bookings };
 }
@@ -65,13 +69,9 @@ async function whoWasWaiting(write: Write, left: Booking): Promise<NotificationF
   ]);
   // What they wait for may be longer than what was given up, and be taken elsewhere.
   const wanted = [left, ...rivalsOf(left, near), ...turnedAway.flatMap(({ places }) => places)];
-  const inEverySpace = turnedAway.length > 0 ? sql`true` : undefined;
-  return noticesOfFreeing(
-    left,
-    await diaryAround(queries, wanted, inEverySpace),
-    turnedAway,
-    write,
-  );
+  // A deal that never had a booking could take any space.
+  const diary = await diaryAround(queries, wanted, { anySpace: turnedAway.length > 0 });
+  return noticesOfFreeing(left, diary, turnedAway, write);
 }
 
 /** Brings the feeds of those in the queue up to date with a booking that was just stored. */
