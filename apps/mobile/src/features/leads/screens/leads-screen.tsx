@@ -1,7 +1,7 @@
-import { formatPhone, type Lead, type LeadFilters, leads } from "@placecard/domain";
+import { type Lead, type LeadFilters, leads } from "@placecard/domain";
 import { router } from "expo-router";
 import Users from "lucide-react-native/icons/users";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 
 import { ReassignableList } from "@/shared/components/records/reassignable-list";
 import { SearchAndFilter } from "@/shared/components/records/search-and-filter";
@@ -9,7 +9,6 @@ import { ListDetail } from "@/shared/components/shell/list-detail";
 import { useFiltering } from "@/shared/lib/data/use-filtering";
 import { useList } from "@/shared/lib/data/use-list";
 import { t } from "@/shared/lib/i18n/i18n";
-import { afterPaint } from "@/shared/lib/navigation/after-paint";
 
 import { LeadDetail } from "../components/lead-detail";
 import { LeadRow } from "../components/lead-row";
@@ -21,9 +20,6 @@ const shapeOf = ({ rating }: Lead): string => rating;
 function LeadList(): ReactNode {
   const filtering = useFiltering<LeadFilters>();
   const list = useList(leads, filtering.filters);
-  // The first number to be formatted loads every country's rules, which a tap on a row would wait for.
-  const phone = list.items[0]?.phone;
-  useEffect(() => afterPaint(() => phone && formatPhone(phone)), [phone]);
   return (
     <ReassignableList
       handover={leadHandover}

@@ -1,3 +1,4 @@
+import { formatPhone } from "@placecard/domain";
 import { focusManager } from "@tanstack/react-query";
 import { type ReactNode, useEffect } from "react";
 
@@ -32,11 +33,20 @@ function useTheDayFetched(): void {
   }, [workspace, connection]);
 }
 
+/** The first number to be formatted loads every country's rules, which a tap on a row would wait for. */
+function usePhoneRulesLoaded(): void {
+  useEffect(() => {
+    const timer = setTimeout(() => formatPhone("+12015550123"), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, []);
+}
+
 /** What goes on while someone is signed in, whichever screen is open. */
 export function BackgroundWork(): ReactNode {
   // Names and photos everywhere come from the team.
   useTeam();
   useTheDayFetched();
+  usePhoneRulesLoaded();
   useAlerts();
   useReminders();
   useMirroredPreferences();

@@ -4,7 +4,8 @@ import { Platform } from "react-native";
 
 type Pace = Pick<FlashListProps<unknown>, "scrollEventThrottle" | "drawDistance" | "onScroll">;
 
-const BETWEEN_DRAWS_MS = 100;
+/** Under the 100 ms after which FlashList takes the scrolling to have ended, and forgets its direction. */
+const BETWEEN_DRAWS_MS = 64;
 const DRAWN_AHEAD = { atRest: 250, scrolling: 500 };
 
 /**

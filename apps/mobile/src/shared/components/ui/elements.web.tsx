@@ -43,6 +43,8 @@ export function Press({ className, onPress, ...props }: PressProps): ReactNode {
       // Without it Safari does not focus a button that is clicked, so a sheet could not give the focus back.
       tabIndex={0}
       className={clsx("box touch-manipulation", className)}
+      // A button clicks again for as long as Enter is held, which would tick a task on and off.
+      onKeyDown={(event) => event.repeat && event.key === "Enter" && event.preventDefault()}
       onClick={(event) => {
         event.stopPropagation();
         onPress();
