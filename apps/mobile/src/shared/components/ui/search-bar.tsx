@@ -3,7 +3,7 @@ import { clsx } from "clsx";
 import Search from "lucide-react-native/icons/search";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, startTransition, useOptimistic, useState } from "react";
+import { type ReactNode, startTransition, useEffect, useState } from "react";
 
 import { t } from "@/shared/lib/i18n/i18n";
 import { afterPaint } from "@/shared/lib/navigation/after-paint";
@@ -33,16 +33,20 @@ export function SearchBar({
   filters,
 }: SearchBarProps): ReactNode {
   const [focused, setFocused] = useState(false);
-  const [shown, show] = useOptimistic(value);
+  // What has been typed and `value` does not have yet.
+  const [ahead, setAhead] = useState<string>();
+  const shown = ahead ?? value;
 
-  /** The key is painted first, and the screen around the bar follows when there is time. */
-  function change(text: string): void {
-    startTransition(async () => {
-      show(text);
-      await new Promise<void>(afterPaint);
-      startTransition(() => onChange(text));
-    });
-  }
+  // The key is painted first, and the screen around the bar follows when there is time.
+  useEffect(() => {
+    if (ahead === undefined) return;
+    return afterPaint(() =>
+      startTransition(() => {
+        onChange(ahead);
+        setAhead((latest) => (latest === ahead ? undefined : latest));
+      }),
+    );
+  }, [ahead, onChange]);
 
   return (
     <Box className="flex-row gap-2">
@@ -59,7 +63,7 @@ export function SearchBar({
           placeholder={placeholder}
           value={shown}
           autoFocus={autoFocus}
-          onChangeText={change}
+          onChangeText={setAhead}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           maxLength={limits.shortText}
@@ -68,7 +72,7 @@ export function SearchBar({
           enterKeyHint="search"
         />
         {shown !== "" && (
-          <IconButton icon={X} label={t("list.clearSearch")} onPress={() => change("")} />
+          <IconButton icon={X} label={t("list.clearSearch")} onPress={() => setAhead("")} />
         )}
       </Box>
       {filters && (
