@@ -29,7 +29,7 @@ import { layouts, spaces } from "./space";
 
 export const bookingStatuses = ["option", "confirmed", "released"] as const;
 
-export const MAX_BOOKING_DAYS = 366;
+const MAX_BOOKING_DAYS = 366;
 const DAYS_TO_DECIDE = 14;
 const DAY_MS = 24 * 60 * 60_000;
 

@@ -84,7 +84,7 @@ export type Lead = z.infer<typeof record>;
 export type LeadFields = ValuesOf<typeof fields>;
 export type LeadFilters = z.infer<typeof filters>;
 
-export function isOpenLead({ status }: Lead): boolean {
+function isOpenLead({ status }: Lead): boolean {
   return status !== "converted" && status !== "lost";
 }
 

@@ -4,7 +4,7 @@ import * as z from "zod";
 import { dayOf, daysBetween, monthOf, startOfDayIn } from "../values/days";
 import { day, problem } from "../values/schemas";
 
-export const MAX_PERIOD_DAYS = 366;
+const MAX_PERIOD_DAYS = 366;
 
 /** Calendar days at the hotel, with both ends included. */
 export const reportPeriod = z

@@ -88,10 +88,6 @@ const filters = z.object({ ...baseFilters, task_id: id.optional() });
 
 export type Attachment = z.infer<typeof record>;
 export type AttachmentFilters = z.infer<typeof filters>;
-export type AttachedFile = Pick<
-  Attachment,
-  "task_id" | "file_name" | "file_path" | "mime_type" | "size_bytes" | "has_thumbnail"
->;
 
 /** Made by an upload. All that can be done to one afterwards is to archive it. */
 export const attachments: RecordKind<Attachment, BaseFields, AttachmentFilters> = {
