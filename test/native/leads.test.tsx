@@ -1,8 +1,8 @@
-import { screen, waitFor } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { DeviceEventEmitter, Linking, Platform } from "react-native";
 
 import { aLead } from "../support/hotel";
-import { find, installApp, signIn, tap, type } from "./support/app";
+import { find, installApp, signIn, tap, type, wait } from "./support/app";
 
 test("check 2: a lead is captured in four steps, found by phone and called", async () => {
   const { mei } = await installApp();
@@ -47,3 +47,24 @@ test("check 10: an offline edit waits, meets a colleague's change, and is saved 
     expect(await mei.list("/leads")).toMatchObject([{ last_name: "Raman", rating: "cold" }]),
   );
 });
+
+if (Platform.OS === "android")
+  test("the back button asks before it drops a form, and closes a sheet", async () => {
+    const back = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
+    const { mei } = await installApp();
+    await signIn(mei);
+    await screen.findByText("No leads yet – add your first");
+    await tap("New lead");
+    await type("First name", "Priya");
+
+    await back();
+    // A sheet's own window takes the button.
+    fireEvent(await find("button", "Keep editing"), "requestClose");
+    await wait(500);
+    expect(screen.queryByText("Keep editing")).toBeNull();
+    expect(screen.getByDisplayValue("Priya")).toBeOnTheScreen();
+
+    await back();
+    await tap("Discard");
+    expect(screen.queryByDisplayValue("Priya")).toBeNull();
+  });

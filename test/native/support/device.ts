@@ -1,5 +1,7 @@
 // Doubles for the native modules that Jest has no device for.
 
+import "./hermes";
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -10,23 +12,26 @@ jest.mock("react-native-keyboard-controller", () =>
 
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 
-jest.mock("expo-localization", () => ({
-  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],
-  getLocales: () => [
-    {
-      languageTag: "en-GB",
-      languageCode: "en",
-      decimalSeparator: ".",
-      digitGroupingSeparator: ",",
-    },
-  ],
-}));
+jest.mock("expo-localization", () => {
+  const useDeviceLocale = jest.requireActual("zustand").create(() => ({
+    languageTag: "en-GB",
+    languageCode: "en",
+    decimalSeparator: ".",
+    digitGroupingSeparator: ",",
+  }));
+  return {
+    setLocale: useDeviceLocale.setState,
+    getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],
+    getLocales: () => [useDeviceLocale.getState()],
+    useLocales: () => [useDeviceLocale()],
+  };
+});
 
 jest.mock("expo-secure-store", () => {
   const secrets = new Map();
   return {
     secrets,
-    getItemAsync: async (key) => secrets.get(key) ?? null,
+    getItemAsync: jest.fn(async (key) => secrets.get(key) ?? null),
     setItemAsync: async (key, value) => void secrets.set(key, value),
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
@@ -80,11 +85,14 @@ jest.mock("expo-notifications", () => {
     AndroidImportance: { HIGH: 6 },
     setNotificationHandler() {},
     setNotificationChannelAsync: jest.fn(async () => {}),
-    getPermissionsAsync: async () => ({ granted: true }),
-    scheduleNotificationAsync: async (request) =>
-      request.trigger?.date
-        ? scheduled.set(request.identifier, request)
-        : tray.push(request.content),
+    getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    requestPermissionsAsync: jest.fn(),
+    async scheduleNotificationAsync(request) {
+      const date = request.trigger?.date;
+      if (!date) return tray.push(request.content);
+      if (date - (date % 1000) <= Date.now()) throw new Error("The interval must be above 0");
+      return scheduled.set(request.identifier, request);
+    },
     getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
     cancelScheduledNotificationAsync: async (identifier) => scheduled.delete(identifier),
     dismissAllNotificationsAsync: async () => tray.splice(0),
@@ -143,7 +151,10 @@ jest.mock("expo-file-system", () => {
     }
     copy = async (to) => disk.set(to.uri, this.size);
     arrayBuffer = async () => new ArrayBuffer(this.size);
-    write = (bytes) => disk.set(this.uri, bytes.length);
+    write(bytes) {
+      if (Buffer.byteLength(this.uri.split("/").at(-1)) > 255) throw new Error("Name too long");
+      disk.set(this.uri, bytes.length);
+    }
     delete = () => disk.delete(this.uri);
   }
   return {
