@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { registered } from "expo-background-task";
-import { scheduled, tray } from "expo-notifications";
+import { getPermissionsAsync, requestPermissionsAsync, scheduled, tray } from "expo-notifications";
 import { defined } from "expo-task-manager";
 
+import { alerts } from "@/features/notifications/lib/alerts";
 import { defineBackgroundTask } from "@/features/notifications/lib/background-task";
 
 import { aLead, inHours } from "../support/hotel";
@@ -10,6 +11,8 @@ import { installApp, signIn, tap, wait } from "./support/app";
 
 const ringing = () =>
   [...scheduled.values()].map(({ trigger }) => trigger.date.toISOString()).sort();
+
+afterEach(() => getPermissionsAsync.mockResolvedValue({ granted: true }));
 
 async function withFollowUps(hours: number[]) {
   const phone = await installApp();
@@ -72,4 +75,41 @@ test("with the app closed, the background task alerts once and brings the remind
 
   expect(ringing()).toEqual([added.next_at]);
   expect(tray).toMatchObject([{ body: "Nadia assigned you this follow-up" }]);
+});
+
+test("a background run lasts until what waited has been sent", async () => {
+  const { mei, network, setSignal } = await withFollowUps([]);
+  await setSignal(false);
+  await tap(/^Priya/);
+  await tap(/^Archive/);
+  screen.unmount();
+  defineBackgroundTask({ connect: network.connect });
+  network.fault = ({ method }) =>
+    method === "PATCH" ? new Promise((resolve) => setTimeout(resolve, 3000)) : undefined;
+
+  const [name] = registered;
+  const leftAtItsEnd = defined
+    .get(name)()
+    .then(() => mei.list("/leads"));
+  await wait(4000);
+
+  expect(await leftAtItsEnd).toEqual([]);
+});
+
+test("a reminder whose time comes while it is being scheduled does not cost the others", async () => {
+  await withFollowUps([]);
+  await alerts.schedule([0, 1].map((hours) => ({ at: inHours(hours), target: {} })));
+  expect(ringing()).toHaveLength(2);
+});
+
+test("permission is asked for once, although Android calls it denied from the start", async () => {
+  const denied = { granted: false, status: "denied", canAskAgain: true };
+  getPermissionsAsync.mockResolvedValue(denied);
+  requestPermissionsAsync.mockResolvedValue(denied);
+
+  const { restart } = await withFollowUps([]);
+  await restart();
+  await wait(1000);
+
+  expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });

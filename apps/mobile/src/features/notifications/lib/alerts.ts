@@ -2,11 +2,19 @@ import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
+import { openShelf } from "@/shared/lib/device/shelf";
+import { thisDevice } from "@/shared/lib/device/this-device";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import type { Alerts, AlertTarget, Reminder } from "./alerts-type";
 
 const channelId = "work";
+
+/** iOS cuts a date to the second, and refuses one that has then passed. */
+const SOONEST_MS = 2000;
+
+/** From Android 13 the status is "denied" before anyone was asked, so the app keeps its own record. */
+const asked = openShelf<true>(thisDevice.storage, "asked");
 
 // Without a handler, nothing is shown while the app is open.
 Notifications.setNotificationHandler({
@@ -42,7 +50,7 @@ async function replaceScheduled(reminders: Reminder[]): Promise<void> {
       content: { title, body, data: target, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: new Date(at),
+        date: new Date(Math.max(Date.parse(at), Date.now() + SOONEST_MS)),
         channelId,
       },
     });
@@ -60,10 +68,13 @@ export const alerts: Alerts = {
         importance: Notifications.AndroidImportance.HIGH,
       });
     }
-    const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync();
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (granted) return true;
-    if (canAskAgain && (insist || status === "undetermined"))
-      return (await Notifications.requestPermissionsAsync()).granted;
+    if (canAskAgain && (insist || !(await asked.get("alerts")))) {
+      const answer = await Notifications.requestPermissionsAsync();
+      await asked.put("alerts", true).catch(() => undefined);
+      return answer.granted;
+    }
     if (insist) await openSettings();
     return false;
   },

@@ -61,6 +61,8 @@ export async function lookAtFeed(services: AppServices): Promise<void> {
     await announce(workspace, chosen, await newlyHeard(workspace, news.items));
     // A reminder's follow-up must open without signal.
     await workspace.savePages();
+    // The session stops with this run, which would cut off what it is sending.
+    await workspace.sync();
   } finally {
     if (session.store.getState().expired) await alerts.clear();
     release();
