@@ -6,8 +6,12 @@ import {
   launchCameraAsync,
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
+import { startActivityAsync } from "expo-intent-launcher";
 import { tapAlert, tray } from "expo-notifications";
+import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
+
+import { cabinet } from "@/shared/lib/device/cabinet";
 
 import { createLocalPushChannel } from "../../dev/push-channel";
 import { find, installApp, signIn, tap, wait } from "./support/app";
@@ -64,12 +68,25 @@ test("a photo taken while the system closed the app is attached at the next star
   await waitFor(async () => expect(await attached()).toHaveLength(1));
 });
 
-test("a denied camera offers the system settings", async () => {
+test("a denied camera, or the storage that an old Android asks for with it, offers the system settings", async () => {
   await openTask();
   requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await attachFrom(/^Camera/);
   await tap("Open settings");
-  expect(Linking.openSettings).toHaveBeenCalled();
+  await wait(300);
+  launchCameraAsync.mockRejectedValueOnce({ code: "ERR_USER_REJECTED_PERMISSIONS" });
+  await attachFrom(/^Camera/);
+  await tap("Open settings");
+  expect(Linking.openSettings).toHaveBeenCalledTimes(2);
+});
+
+test("a file with the longest name is kept, and is shared where no app can show it", async () => {
+  const file = { key: "menu", name: `${"宴".repeat(195)}.docx`, type: "application/msword" };
+  startActivityAsync.mockRejectedValue(new Error("No Activity found to handle Intent"));
+
+  await cabinet.open(await cabinet.download(file, async () => new ArrayBuffer(1)), file);
+
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/宴\.docx$/), expect.anything());
 });
 
 async function assignToMei(token: string | null) {

@@ -31,12 +31,23 @@ function renamed(name: string, extension: string): string {
   return `${name.replace(/\.[^.]*$/, "")}.${extension}`;
 }
 
+async function takePhoto(): Promise<PickedFile[] | "denied"> {
+  if (!(await requestCameraPermissionsAsync()).granted) return "denied";
+  return launchCameraAsync({ quality: QUALITY }).then(
+    (result) => photosOf(result, false),
+    (error: { code?: string }) => {
+      // Up to Android 9 the camera then asks for storage too.
+      if (error.code === "ERR_USER_REJECTED_PERMISSIONS") return "denied";
+      throw error;
+    },
+  );
+}
+
 /** The gallery is the system's own picker, which needs no permission. */
 export async function pickFiles(source: Source, most: number): Promise<PickedFile[] | "denied"> {
   switch (source) {
     case "camera":
-      if (!(await requestCameraPermissionsAsync()).granted) return "denied";
-      return photosOf(await launchCameraAsync({ quality: QUALITY }), false);
+      return takePhoto();
     case "gallery":
       return photosOf(
         await launchImageLibraryAsync({

@@ -8,6 +8,9 @@ import type { Cabinet } from "./device";
 /** Android's FLAG_GRANT_READ_URI_PERMISSION. */
 const GRANT_READ = 1;
 
+/** At four bytes each, these and an extension still fit a file system's 255. */
+const NAME_CHARACTERS = 60;
+
 // By name and not by path: iOS moves an app's folders when it is updated.
 const unsentFile = (id: string): File => new File(Paths.document, "unsent", id);
 const downloads = (): Directory => new Directory(Paths.cache, "downloads");
@@ -15,6 +18,12 @@ const downloads = (): Directory => new Directory(Paths.cache, "downloads");
 function withFolder(file: File): File {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+}
+
+function storableName(name: string): string {
+  const plain = name.replace(/[/\\:*?"<>|#%[\]^{}`]/g, "_");
+  const stem = plain.replace(/\.\w{1,4}$/, "");
+  return [...stem].slice(0, NAME_CHARACTERS).join("") + plain.slice(stem.length);
 }
 
 export const cabinet: Cabinet = {
@@ -38,11 +47,7 @@ export const cabinet: Cabinet = {
 
   async download({ key, name }, fetchBytes) {
     // Under its own name, which is what the app that opens it will show.
-    const file = new File(
-      downloads(),
-      key.replace(/\W/g, "_"),
-      name.replace(/[/\\:*?"<>|#%[\]^{}`]/g, "_"),
-    );
+    const file = new File(downloads(), key.replace(/\W/g, "_"), storableName(name));
     if (file.exists) return file.uri;
     const bytes = new Uint8Array(await fetchBytes());
     withFolder(file).write(bytes);
@@ -52,12 +57,14 @@ export const cabinet: Cabinet = {
     if (downloads().exists) downloads().delete();
   },
   async open(uri, { name, type }) {
+    const share = (): Promise<void> => shareAsync(uri, { mimeType: type, dialogTitle: name });
     // iOS's share sheet previews a file. Android's only sends it, and viewers answer another intent.
-    if (Platform.OS !== "android") return shareAsync(uri, { mimeType: type, dialogTitle: name });
+    if (Platform.OS !== "android") return share();
+    // With no viewer for its type, it can still be sent on.
     await startActivityAsync("android.intent.action.VIEW", {
       data: new File(uri).contentUri,
       type,
       flags: GRANT_READ,
-    });
+    }).catch(share);
   },
 };

@@ -11,9 +11,6 @@ const A4 = { width: 595, height: 842 };
 const LETTER = { width: 612, height: 792 };
 const LETTER_REGIONS = ["US", "CA", "MX", "PH", "CL", "CO"];
 
-/** At four bytes each, these still fit a file system's 255. */
-const NAME_CHARACTERS = 60;
-
 export function usePrinter({ title, html }: Paper): Printer {
   const { region } = useIdentity().organization;
   const page = {
@@ -31,7 +28,7 @@ export function usePrinter({ title, html }: Paper): Printer {
       }),
     async share() {
       const made = new File((await printToFileAsync(page)).uri);
-      const name = `${[...title].slice(0, NAME_CHARACTERS).join("")}.pdf`;
+      const name = `${title}.pdf`;
       const pdf = { key: randomUUID(), name, type: "application/pdf" };
       // In the cabinet it has a name that means something, and goes when its user signs out.
       const uri = await cabinet
