@@ -33,9 +33,9 @@ export function trackOwedSignOut(
   async function send(): Promise<void> {
     const address = await shelf.get(NAME);
     if (!address) return;
-    await call(clientFor(address), logout, {
-      body: { refresh_token: token ?? (await vault.read()) },
-    });
+    // Android's keystore can fail to decrypt, and nobody may sign in while this is owed.
+    const refresh_token = token ?? (await vault.read().catch(() => null));
+    await call(clientFor(address), logout, { body: { refresh_token } });
     await writeOff();
   }
 
