@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
-import { secrets } from "expo-secure-store";
+import { act, screen } from "@testing-library/react-native";
+import { setLocale } from "expo-localization";
+import { getItemAsync, secrets } from "expo-secure-store";
 
 import { chooseServer, enterCredentials, find, installApp, signIn, tap } from "./support/app";
 
@@ -54,4 +55,33 @@ test("check 1: without remember-me, a restart shows Sign-in", async () => {
 
   expect(await find("button", "Sign in")).toBeOnTheScreen();
   expect(secrets.size).toBe(0);
+});
+
+test("a token that can no longer be decrypted keeps nobody out after a sign-out without signal", async () => {
+  const { mei, network, restart, setSignal } = await installApp();
+  await signIn(mei, "More");
+  await tap("Settings");
+  await setSignal(false);
+  await tap("Sign out");
+  await find("button", "Sign in");
+
+  await getItemAsync.withImplementation(
+    () => Promise.reject(new Error("Could not decrypt")),
+    async () => {
+      await restart(() => network.always(undefined));
+      await enterCredentials(mei);
+    },
+  );
+
+  expect(await find("tab", "Leads")).toBeOnTheScreen();
+});
+
+test("the app follows the device's language while it runs", async () => {
+  await installApp();
+  await find("button", "Continue");
+
+  await act(async () => setLocale({ languageTag: "es-ES", languageCode: "es" }));
+  expect(await find("button", "Continuar")).toBeOnTheScreen();
+  await act(async () => setLocale({ languageTag: "en-GB", languageCode: "en" }));
+  expect(await find("button", "Continue")).toBeOnTheScreen();
 });

@@ -5,17 +5,24 @@ import { expo } from "../../scripts/expo";
 // An Expo library adds its permissions by being installed, so a new one shows up here.
 test("the phone apps declare only permissions that they use, in our own words", async () => {
   const { stdout } = await expo("apps/mobile", ["config", "--type", "introspect", "--json"]);
-  const { ios, android } = JSON.parse(stdout)._internal.modResults;
+  const { locales, _internal } = JSON.parse(stdout);
+  const { ios, android } = _internal.modResults;
 
   const ours = expect.stringMatching(/^Placecard /);
+  const texts = {
+    NSCameraUsageDescription: ours,
+    NSLocationWhenInUseUsageDescription: ours,
+    NSPhotoLibraryUsageDescription: ours,
+  };
   expect(
     Object.fromEntries(
       Object.entries(ios.infoPlist).filter(([key]) => key.endsWith("UsageDescription")),
     ),
-  ).toEqual({
-    NSCameraUsageDescription: ours,
-    NSLocationWhenInUseUsageDescription: ours,
-    NSPhotoLibraryUsageDescription: ours,
+  ).toEqual(texts);
+  expect(locales.es.ios).toEqual(texts);
+  expect(ios.infoPlist).toMatchObject({
+    CFBundleLocalizations: ["en", "es"],
+    ExpoLocalization_supportsRTL: false,
   });
   expect(
     android.manifest.manifest["uses-permission"]

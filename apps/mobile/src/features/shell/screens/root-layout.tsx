@@ -1,7 +1,8 @@
+import { useLocales } from "expo-localization";
 import { Stack, ThemeProvider } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect } from "react";
+import { Fragment, type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
@@ -21,6 +22,7 @@ import { useNavigationTheme } from "../lib/use-navigation-theme";
 /** The one place that decides between Sign-in and the app. */
 function GuardedRoutes({ session }: { session: SessionControl }): ReactNode {
   const signedIn = useStore(session.store, ({ workspace }) => workspace !== null);
+  const language = useLanguage((state) => state.language);
   useEffect(hideSplash, []);
   useEffect(() => {
     if (!signedIn) void alerts.clear();
@@ -28,7 +30,13 @@ function GuardedRoutes({ session }: { session: SessionControl }): ReactNode {
   }, [signedIn]);
   return (
     <SessionContext value={session}>
-      <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
+      <Stack
+        screenOptions={{ headerShown: false, animation: "fade" }}
+        // Sign-in is drawn anew in another language. The app does that screen by screen, and keeps its place.
+        screenLayout={({ route, children }) => (
+          <Fragment key={route.name === "sign-in" ? language : null}>{children}</Fragment>
+        )}
+      >
         <Stack.Protected guard={signedIn}>
           <Stack.Screen name="(app)" />
         </Stack.Protected>
@@ -44,7 +52,9 @@ function GuardedRoutes({ session }: { session: SessionControl }): ReactNode {
 
 export function RootLayout(): ReactNode {
   const session = useRunningSession();
-  useEffect(() => void loadLanguage(), []);
+  // Android does not restart the app when the device's language changes.
+  const [{ languageTag }] = useLocales();
+  useEffect(() => void loadLanguage(), [languageTag]);
   const ready = [useLanguage(({ choice }) => choice !== null), useAppliedTheme(), useInter()].every(
     Boolean,
   );
