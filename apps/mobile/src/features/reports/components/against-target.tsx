@@ -7,6 +7,7 @@ import { SyncBadge } from "@/shared/components/records/sync-badge";
 import { Bar } from "@/shared/components/ui/bar";
 import { Button } from "@/shared/components/ui/button";
 import { Card } from "@/shared/components/ui/card";
+import { Figure } from "@/shared/components/ui/figure";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Text } from "@/shared/components/ui/text";
 import { useMoneyText } from "@/shared/lib/format/numbers";
@@ -76,7 +77,7 @@ export function TargetCard(shown: ShownReport): ReactNode {
     >
       <CardTitle title={title} note={left} />
       <View className="flex-row flex-wrap items-baseline gap-x-2">
-        <Text variant="figure">{won}</Text>
+        <Figure text={won} />
         <Aside text={goal} />
         {percent && (
           <Text variant="strong" tone="good" className="ml-auto">

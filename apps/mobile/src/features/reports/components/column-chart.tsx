@@ -56,20 +56,21 @@ export function ColumnChart({
   return (
     <Card label={title} className="gap-2 p-5">
       <CardTitle title={title} note={t(`reports.scales.${scale}`, { currency })} />
-      <ScrollView horizontal contentContainerClassName="grow">
+      {/* Six columns that a thumb can hit need some of the card's padding on a small phone. */}
+      <ScrollView horizontal className="-mx-3.5" contentContainerClassName="grow">
         {columns.map(({ month, amount, tone }) => (
           <Touchable
             key={month}
             aria-label={`${monthText(month)}: ${moneyText(amount)}`}
             onPress={() => onOpen(month)}
-            className="min-h-11 min-w-11 grow items-center justify-end gap-1 rounded-small px-1.5 web:!-outline-offset-2"
+            className="min-h-11 min-w-11 grow items-center justify-end gap-1 rounded-small web:!-outline-offset-2"
           >
             <Text variant="tag" tone={tone}>
               {shortText(Number(amount) / divisor)}
             </Text>
             <View
               className={clsx(
-                "self-stretch rounded-t-small",
+                "mx-2 self-stretch rounded-t-small",
                 tone === "accent" ? "bg-accent" : "bg-rule",
               )}
               style={{ height: Math.max(2, TALLEST * shareOf(amount, most)) }}

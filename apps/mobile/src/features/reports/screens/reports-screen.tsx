@@ -40,7 +40,11 @@ export function ReportsScreen(): ReactNode {
     >
       <RefusalStrip id={TARGETS_SUBJECT} />
       <Page refreshControl={refresher.control}>
-        {(!shown || state.error) && <ReadFallback state={state} shape="card" />}
+        {(!shown || state.error) && (
+          <View className="pt-4">
+            <ReadFallback state={state} shape="card" />
+          </View>
+        )}
         {shown && (
           <View className="flex-row flex-wrap gap-x-6 gap-y-3 pt-4">
             <View className={column}>
