@@ -6,6 +6,7 @@ body,
 body {
   overflow: hidden;
   background: var(--page);
+  scrollbar-color: var(--field-edge) transparent;
 }
 #root {
   display: flex;
@@ -28,6 +29,8 @@ body {
   text-align: start;
 }
 :where(.words) {
+  min-width: 0;
+  max-width: 100%;
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }
@@ -36,7 +39,6 @@ body {
 }
 :where(.one-line),
 :where(.two-lines) {
-  max-width: 100%;
   overflow: hidden;
   text-overflow: ellipsis;
 }
@@ -71,11 +73,23 @@ body {
   outline: 2px solid var(--accent);
   outline-offset: 2px;
 }
+/* What Tab reaches scrolls clear of the tab bar and the floating button. */
+:where(button) {
+  scroll-margin-block: 8px 168px;
+}
 /* A text field shows its focus with its own edge and fill. */
 :root :is(input, textarea, [tabindex="-1"]):focus-visible {
   outline: none;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+/* As on a phone, it grows with what is typed. */
+textarea {
+  field-sizing: content;
+  max-height: 50vh;
+}
 select {
   appearance: none;
   cursor: pointer;

@@ -13,12 +13,15 @@ import { clsx } from "clsx";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View, type ViewStyle } from "react-native";
 
+import type { PressProps } from "@/shared/components/ui/element-props";
+import { Box } from "@/shared/components/ui/elements";
 import { Text } from "@/shared/components/ui/text";
 import { Touchable } from "@/shared/components/ui/touchable";
 import { dotted } from "@/shared/lib/format/text";
 import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 import { openRecord } from "@/shared/lib/navigation/record-routes";
+import { useWidth } from "@/shared/lib/theme/use-width";
 
 import { lookOf } from "../lib/booking-looks";
 import { inLanes, shareOf } from "../lib/day-layout";
@@ -28,6 +31,8 @@ const LANE_HEIGHT = 44;
 const LANE_GAP = 4;
 /** A block narrower than this would cut its times short, so it leaves them to the scale and the list. */
 const SHARE_FOR_TIMES = 0.45;
+/** WCAG's smallest target, and the gap between blocks. */
+const NARROWEST_TARGET = 24 + 2;
 
 const holdLooks = {
   firm: "border-good bg-good",
@@ -43,12 +48,20 @@ function across(span: Span, bar: Span): ViewStyle {
 
 type SpaceBarProps = { space: Space; day: HotelDay; bar: Span; diary: Diary };
 
+type BlockProps = SpaceBarProps & { sliver: boolean };
+
+/** A sliver is only drawn, since no finger could hit it. The list below opens and adds bookings too. */
+function Block({ sliver, ...block }: PressProps & { sliver: boolean }): ReactNode {
+  return sliver ? <Box className={block.className} /> : <Touchable {...block} />;
+}
+
 function BookingBlock({
+  sliver,
   booking,
   space,
   bar,
   diary,
-}: SpaceBarProps & { booking: Booking }): ReactNode {
+}: BlockProps & { booking: Booking }): ReactNode {
   const look = lookOf(booking, diary);
   const times = useHotelClock().timesText(spanOf(booking));
   const roomy = shareOf(spanOf(booking), bar).width >= SHARE_FOR_TIMES;
@@ -57,11 +70,13 @@ function BookingBlock({
   const hold = elsewhere ? "elsewhere" : look.hold;
   const tone = ({ firm: "page", elsewhere: "quiet", first: null, loose: null } as const)[hold];
   return (
-    <Touchable
+    <Block
+      sliver={sliver}
       aria-label={[booking.deal_name, booking.space_name, look.label, times].join(", ")}
       onPress={() => openRecord("booking", booking.id)}
       className={clsx(
-        "flex-1 justify-center overflow-hidden rounded-small border px-1.5",
+        "flex-1 justify-center overflow-hidden rounded-small border",
+        !sliver && "px-1.5",
         holdLooks[hold],
       )}
     >
@@ -71,16 +86,23 @@ function BookingBlock({
       <Text variant="tag" tone={tone ?? look.tone} numberOfLines={1}>
         {dotted(look.label, roomy && times)}
       </Text>
-    </Touchable>
+    </Block>
   );
 }
 
-function FreeBlock({ stretch, space, day, bar }: SpaceBarProps & { stretch: Span }): ReactNode {
+function FreeBlock({
+  sliver,
+  stretch,
+  space,
+  day,
+  bar,
+}: BlockProps & { stretch: Span }): ReactNode {
   const times = useHotelClock().timesText(stretch);
   const { width } = shareOf(stretch, bar);
   const from = stretch.to > day.opens ? Math.max(stretch.from, day.opens) : stretch.from;
   return (
-    <Touchable
+    <Block
+      sliver={sliver}
       aria-label={t("diary.book", { space: space.name, times })}
       onPress={() =>
         startBooking({
@@ -94,7 +116,7 @@ function FreeBlock({ stretch, space, day, bar }: SpaceBarProps & { stretch: Span
       <Text variant="tag" tone="quiet" numberOfLines={1}>
         {width > 0.09 && t(width === 1 ? "diary.freeAllDay" : "diary.occupancy.free")}
       </Text>
-    </Touchable>
+    </Block>
   );
 }
 
@@ -104,6 +126,8 @@ export function SpaceBar(props: SpaceBarProps): ReactNode {
   const height = LANE_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
   const placed = inLanes(bookingsIn(space, bar, diary));
   const topOf = (lane: number): number => lane * (height + LANE_GAP);
+  const [room, measure] = useWidth();
+  const isSliver = (span: Span): boolean => shareOf(span, bar).width * room < NARROWEST_TARGET;
   const seats = seatsOf(space);
   const parts = diary.spaces.filter(({ id }) => space.part_ids.includes(id));
 
@@ -121,12 +145,13 @@ export function SpaceBar(props: SpaceBarProps): ReactNode {
         </Text>
       </View>
       <View
+        onLayout={measure}
         className="-mx-px"
         style={{ height: topOf(Math.max(0, ...placed.map(({ lane }) => lane))) + height }}
       >
         {freeStretches(space, bar, diary).map((stretch) => (
           <View key={stretch.from} className="absolute h-full px-px" style={across(stretch, bar)}>
-            <FreeBlock {...props} stretch={stretch} />
+            <FreeBlock {...props} stretch={stretch} sliver={isSliver(stretch)} />
           </View>
         ))}
         {placed.map(({ booking, lane }) => (
@@ -135,7 +160,7 @@ export function SpaceBar(props: SpaceBarProps): ReactNode {
             className="absolute px-px"
             style={{ ...across(spanOf(booking), bar), top: topOf(lane), height }}
           >
-            <BookingBlock {...props} booking={booking} />
+            <BookingBlock {...props} booking={booking} sliver={isSliver(spanOf(booking))} />
           </View>
         ))}
       </View>

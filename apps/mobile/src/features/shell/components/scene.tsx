@@ -4,6 +4,8 @@ import { Platform, View } from "react-native";
 
 import { useLanguage } from "@/shared/lib/i18n/language";
 
+import { useFocusKept } from "../lib/use-focus-kept";
+
 /**
  * In a browser a navigator takes the screens under the open one out of the layout, and FlashList
  * then measures its rows as empty. With this they stay laid out, and `Scene` hides them instead.
@@ -12,8 +14,10 @@ export const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
 function Scene({ children }: { children: ReactNode }): ReactNode {
   const language = useLanguage((state) => state.language);
+  const open = useIsFocused();
+  const scene = useFocusKept(open);
   return (
-    <View key={language} className={useIsFocused() ? "scene flex-1" : "scene covered flex-1"}>
+    <View key={language} ref={scene} className={open ? "scene flex-1" : "scene covered flex-1"}>
       {children}
     </View>
   );

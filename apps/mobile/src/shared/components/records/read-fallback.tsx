@@ -9,6 +9,7 @@ import { failureText } from "@/shared/lib/i18n/failure-text";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { Page, Screen } from "../shell/screen";
+import { Box } from "../ui/elements";
 import { Notice } from "../ui/notice";
 import { Skeleton } from "../ui/skeleton";
 
@@ -23,11 +24,13 @@ export function ReadFallback({
   if (error instanceof Refusal && error.code === "not_found")
     return <Notice icon={SearchX} message={failureText(error)} />;
   return (
-    <Notice
-      icon={error ? TriangleAlert : CloudOff}
-      message={error ? failureText(error) : t("sync.notOnDevice")}
-      action={{ label: t("common.retry"), onPress: retry }}
-    />
+    <Box role="alert" aria-live="polite">
+      <Notice
+        icon={error ? TriangleAlert : CloudOff}
+        message={error ? failureText(error) : t("sync.notOnDevice")}
+        action={{ label: t("common.retry"), onPress: retry }}
+      />
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { createContext, type ReactNode, use, useEffect, useEffectEvent, useRef } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, Platform, View } from "react-native";
 
 import { Remark } from "./badge";
 import { Text } from "./text";
@@ -10,16 +10,26 @@ export const RevealErrorContext = createContext<((field: View) => void) | null>(
 
 export type FieldProps = { label: string; error?: string };
 
-export function ErrorText({ message }: { message: string }): ReactNode {
+export function ErrorText({ message, id }: { message: string; id?: string }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === "ios")
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
   return (
-    <View role="alert" aria-live="polite">
+    <View id={id} role="alert" aria-live="polite">
       <Remark icon={CircleAlert} tone="bad" strong label={message} />
     </View>
   );
 }
 
 /** A label above a control, and its error below. */
-export function Field({ label, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  error,
+  errorId,
+  children,
+}: FieldProps & { errorId?: string; children: ReactNode }): ReactNode {
   const view = useRef<View>(null);
   const reveal = use(RevealErrorContext);
   const revealIfWrong = useEffectEvent(() => error && view.current && reveal?.(view.current));
@@ -29,7 +39,7 @@ export function Field({ label, error, children }: FieldProps & { children: React
     <View ref={view} className="gap-2">
       <Text variant="label">{label}</Text>
       {children}
-      {error ? <ErrorText message={error} /> : null}
+      {error ? <ErrorText id={errorId} message={error} /> : null}
     </View>
   );
 }

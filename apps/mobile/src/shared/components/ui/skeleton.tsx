@@ -44,7 +44,7 @@ export function Skeleton({
   const slow = useElapsed(SLOW_AFTER_MS);
 
   return (
-    <View>
+    <View aria-busy>
       <Animated.View aria-hidden style={still ? undefined : pulse}>
         {Array.from({ length: count }, (_, index) => (
           <View key={index}>{shapes[shape]}</View>

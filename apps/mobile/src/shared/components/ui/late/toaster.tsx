@@ -3,13 +3,14 @@ import { createTamagui, TamaguiProvider } from "@tamagui/core";
 import { PortalProvider } from "@tamagui/portal";
 import { Toast, toast, type ToastItemRenderProps } from "@tamagui/toast";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "@/shared/lib/i18n/i18n";
 import { tabBar, useIsWide } from "@/shared/lib/theme/layout";
 
 import type { Action } from "../button";
+import { Box } from "../elements";
 import { FLOATING_BUTTON_ROOM } from "../floating-button";
 import { Text } from "../text";
 import { Touchable } from "../touchable";
@@ -34,12 +35,23 @@ export function presentToast(message: string, action?: Action): void {
 
 function renderToast({ toast: item, index, handleClose }: ToastItemRenderProps): ReactNode {
   const { action } = item;
+  // A line above the message names a record, and a long name would fill the screen.
+  const lines = (item.title as string).split("\n");
   return (
     <Toast.Item toast={item} index={index}>
-      <View className="min-h-12 flex-row items-center rounded-field bg-ink pl-5 pr-2">
-        <Text variant="strong" tone="page" className="flex-1 py-3 pr-3">
-          {item.title as string}
-        </Text>
+      <View className="min-h-12 flex-row items-center rounded-field bg-ink pl-5 pr-2 web:mx-2">
+        <View className="flex-1 py-3 pr-3">
+          {lines.map((line, index) => (
+            <Text
+              key={index}
+              variant="strong"
+              tone="page"
+              numberOfLines={index < lines.length - 1 ? 1 : undefined}
+            >
+              {line}
+            </Text>
+          ))}
+        </View>
         {action && (
           <Touchable
             className="min-h-11 justify-center rounded-full px-3"
@@ -62,20 +74,31 @@ function renderToast({ toast: item, index, handleClose }: ToastItemRenderProps):
 export function Toaster(): ReactNode {
   const tabs = useIsWide() ? tabBar.margin : tabBar.margin + tabBar.height;
   const bottom = useSafeAreaInsets().bottom + tabs + FLOATING_BUTTON_ROOM;
+  const inBrowser = Platform.OS === "web";
+  const toasts = (
+    <Toast position="bottom-center" visibleToasts={1}>
+      <Toast.Viewport
+        role="group"
+        label={t("common.messages")}
+        offset={{ bottom }}
+        portalToRoot={!inBrowser}
+        portalZIndex={UNDER_SHEETS}
+        zIndex={UNDER_SHEETS}
+      >
+        <Toast.List renderItem={renderToast} />
+      </Toast.Viewport>
+    </Toast>
+  );
   return (
     <TamaguiProvider config={config} defaultTheme="plain">
-      <PortalProvider>
-        <Toast position="bottom-center" visibleToasts={1}>
-          <Toast.Viewport
-            label={t("common.messages")}
-            offset={{ bottom }}
-            portalZIndex={UNDER_SHEETS}
-            zIndex={UNDER_SHEETS}
-          >
-            <Toast.List renderItem={renderToast} />
-          </Toast.Viewport>
-        </Toast>
-      </PortalProvider>
+      {inBrowser ? (
+        // The viewport comes and goes with its toast, and a screen reader misses a region that is new.
+        <Box role="log" aria-live="polite" aria-label={t("common.messages")}>
+          {toasts}
+        </Box>
+      ) : (
+        <PortalProvider>{toasts}</PortalProvider>
+      )}
     </TamaguiProvider>
   );
 }
