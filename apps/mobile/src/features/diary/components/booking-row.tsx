@@ -41,7 +41,7 @@ export const BookingRow = memo(function BookingRow({
       className={last ? "gap-0.5 py-3" : "gap-0.5 border-b border-rule py-3"}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="strong" className="shrink">
+        <Text variant="strong" numberOfLines={2} className="shrink">
           {onDeal ? dotted(booking.space_name, booking.name) : booking.deal_name}
         </Text>
         <View className="flex-row flex-wrap gap-1">

@@ -5,8 +5,8 @@ import Clock from "lucide-react-native/icons/clock";
 import Globe from "lucide-react-native/icons/globe";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
-import { View } from "react-native";
 
+import { FieldPair } from "@/shared/components/form/field-pair";
 import { useField } from "@/shared/components/form/use-field";
 import type { RecordForm } from "@/shared/components/form/use-record-form";
 import { Remark } from "@/shared/components/ui/badge";
@@ -45,7 +45,7 @@ function MomentField({
   const clock = useHotelClock();
   return (
     <Field label={label} error={error}>
-      <View className="flex-row gap-2">
+      <FieldPair uneven>
         <SelectBox
           label={label}
           error={error}
@@ -53,7 +53,6 @@ function MomentField({
           value={clock.dayText(moment.getTime())}
           placeholder={label}
           onPress={calendar.show}
-          className="flex-[3]"
         />
         <SelectBox
           label={timeLabel}
@@ -62,9 +61,8 @@ function MomentField({
           value={clock.timeText(moment.getTime())}
           placeholder={timeLabel}
           onPress={times.show}
-          className="flex-[2]"
         />
-      </View>
+      </FieldPair>
       <CalendarSheet
         {...calendar}
         title={label}

@@ -21,17 +21,19 @@ function SpaceLine({ space, day, diary, askerId }: SpaceLineProps): ReactNode {
   const seats = seatsOf(space);
   const times = (own.length > 0 ? own : stretches).map(timesText).join(", ");
   return (
-    <View role="listitem" className="flex-row items-center justify-between gap-3">
-      <View className="shrink">
-        <Text variant="strong">{space.name}</Text>
-        <Text variant="note" tone="quiet">
-          {dotted(
-            seats !== null && t("space.seats", { count: seats }),
-            times && t(own.length > 0 ? "diary.ownAt" : "diary.freeAt", { times }),
-          )}
+    <View role="listitem">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="strong" className="shrink">
+          {space.name}
         </Text>
+        <Badge {...look} />
       </View>
-      <Badge {...look} />
+      <Text variant="note" tone="quiet">
+        {dotted(
+          seats !== null && t("space.seats", { count: seats }),
+          times && t(own.length > 0 ? "diary.ownAt" : "diary.freeAt", { times }),
+        )}
+      </Text>
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { EventChange } from "@placecard/domain";
+import { clsx } from "clsx";
 import Check from "lucide-react-native/icons/check";
 import CheckCheck from "lucide-react-native/icons/check-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
@@ -16,11 +17,15 @@ import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
+import { hasLargeText } from "@/shared/lib/theme/layout";
 
 import { changeText } from "../lib/change-text";
 import { confirmSeen, useNames } from "../lib/seeing";
 
 const MOST_FACES = 3;
+
+/** Around unseen changes: from edge to edge, or rounded where the page does not reach the edges. */
+export const changeBand = "-mx-5 gap-px overflow-hidden lg:mx-0 lg:mt-4 lg:rounded-field";
 
 type ChangeNoticeProps = {
   change: EventChange;
@@ -35,7 +40,10 @@ export function ChangeNotice({ change, onOpen }: ChangeNoticeProps): ReactNode {
   const { lines, unseen_by, event_date } = change;
   const waiting = unseen_by.length > 0;
 
-  const layout = "min-h-11 shrink grow basis-44 flex-row items-center gap-3 rounded-small";
+  const layout = clsx(
+    "min-h-11 shrink grow flex-row items-center gap-3 rounded-small",
+    hasLargeText() ? "basis-full" : "basis-44",
+  );
   const words = (
     <>
       <Icon glyph={waiting ? TriangleAlert : CheckCheck} tone={waiting ? "caution" : "good"} />

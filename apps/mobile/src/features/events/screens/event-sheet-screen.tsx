@@ -21,7 +21,7 @@ import { useRecord } from "@/shared/lib/data/use-record";
 import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 
-import { ChangeNotice, Witnesses } from "../components/change-notice";
+import { changeBand, ChangeNotice, Witnesses } from "../components/change-notice";
 import { PrintButtons } from "../components/print-buttons";
 import { Checklist, Contacts, Notes, Schedule } from "../components/sheet-sections";
 import { headlineOf, spacesOf } from "../lib/sheet-words";
@@ -76,7 +76,7 @@ function SheetOf({ deal }: { deal: Deal }): ReactNode {
       <Page refreshControl={refresher.control}>
         <Headline sheet={sheet} />
         {open > 0 && (
-          <View className="-mx-5 gap-px pt-4">
+          <View className={`${changeBand} mt-4`}>
             <Changes
               changes={sheet.changes.slice(0, open)}
               className="gap-1 bg-caution-fill px-5 py-3"

@@ -2,8 +2,8 @@ import { isSameDay } from "date-fns/isSameDay";
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
+import { FieldPair } from "@/shared/components/form/field-pair";
 import { CalendarSheet } from "@/shared/components/ui/calendar-sheet";
 import { SelectBox } from "@/shared/components/ui/select-box";
 import { useSheet } from "@/shared/components/ui/sheet";
@@ -28,27 +28,27 @@ export function MomentBoxes({ value, error, onChange }: MomentBoxesProps): React
   }
 
   return (
-    <View className="flex-row gap-2">
-      <SelectBox
-        label={t("dates.date")}
-        error={error}
-        icon={Calendar}
-        value={moment && dayText(moment, today)}
-        placeholder={t("dates.chooseDate")}
-        onPress={calendar.show}
-        className="flex-[3]"
-      />
-      <SelectBox
-        label={t("dates.time")}
-        error={error}
-        icon={Clock}
-        value={moment && timeText(moment)}
-        placeholder={t("dates.time")}
-        onPress={clock.show}
-        className="flex-[2]"
-      />
+    <>
+      <FieldPair uneven>
+        <SelectBox
+          label={t("dates.date")}
+          error={error}
+          icon={Calendar}
+          value={moment && dayText(moment, today)}
+          placeholder={t("dates.chooseDate")}
+          onPress={calendar.show}
+        />
+        <SelectBox
+          label={t("dates.time")}
+          error={error}
+          icon={Clock}
+          value={moment && timeText(moment)}
+          placeholder={t("dates.time")}
+          onPress={clock.show}
+        />
+      </FieldPair>
       <CalendarSheet {...calendar} title={t("dates.date")} value={moment} onChange={chooseDay} />
       <TimeSheet {...clock} value={moment ?? onDay(today)} onChange={choose} />
-    </View>
+    </>
   );
 }

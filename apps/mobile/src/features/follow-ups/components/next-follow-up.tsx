@@ -33,6 +33,7 @@ export function NextFollowUp({ parent }: { parent: Parent }): ReactNode {
           </>
         }
         note={followUp.notes}
+        wraps
         chevron={!dueVisit}
         control={dueVisit && <CheckInButton followUp={followUp} compact />}
         last

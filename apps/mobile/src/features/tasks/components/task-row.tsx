@@ -42,6 +42,8 @@ export function Tick({ task }: { task: Task }): ReactNode {
 
 export const TaskRow = memo(function TaskRow({ record: task, last }: RowProps<Task>): ReactNode {
   const due = dueOf(task, useHotelToday());
+  // Checklists give many tasks one title, and their event says more than "Open".
+  const event = task.status === "open" ? task.deal_name : null;
   return (
     <Row
       {...useOpening("task", task.id)}
@@ -56,7 +58,7 @@ export const TaskRow = memo(function TaskRow({ record: task, last }: RowProps<Ta
             label={t(`task.choices.priority.${task.priority}`)}
             tone={task.priority === "urgent" ? "bad" : "quiet"}
           />
-          {` · ${t(`task.choices.status.${task.status}`)}`}
+          {` · ${event ?? t(`task.choices.status.${task.status}`)}`}
         </>
       }
       control={<Tick task={task} />}

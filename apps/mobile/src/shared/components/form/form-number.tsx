@@ -1,8 +1,10 @@
 import { type BaseFields, plainCharacters, readAmount } from "@placecard/domain";
 import { type ReactNode, useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { decimalMark, useMoneyText } from "@/shared/lib/format/numbers";
 
+import { Box } from "../ui/elements";
 import type { FieldProps } from "../ui/field";
 import { Text } from "../ui/text";
 import { TextField } from "../ui/text-field";
@@ -33,6 +35,8 @@ export function FormCount<Fields extends BaseFields>({
 }
 
 const STORED = /^\d{1,12}\.\d\d$/;
+/** Past this many characters, the amount as understood would crowd out the typed one. */
+const LONGEST_BESIDE = 16;
 
 export function FormMoney<Fields extends BaseFields>(field: FieldOf<Fields>): ReactNode {
   return <MoneyField {...useField<string, Fields>(field)} />;
@@ -46,29 +50,33 @@ export function MoneyField({ label, error, value, onChange }: MoneyFieldProps): 
   const moneyText = useMoneyText();
   const read = (text: string): string => readAmount(text || "0", decimalMark) ?? text;
   const amount = value && STORED.test(value) ? value : null;
+  const words = amount ? moneyText(amount) : "";
+  const beside = words.length * useWindowDimensions().fontScale <= LONGEST_BESIDE;
+  const understood = (
+    <Text variant="label" tone="quiet" className="text-right">
+      {words}
+    </Text>
+  );
 
   return (
-    <TextField
-      label={label}
-      error={error}
-      inputMode="decimal"
-      placeholder="0"
-      value={
-        read(typed) === value
-          ? typed
-          : (amount?.replace(/\.00$/, "").replace(".", decimalMark) ?? value ?? "")
-      }
-      onChangeText={(text) => {
-        setTyped(text);
-        onChange(read(text));
-      }}
-      end={
-        amount && (
-          <Text variant="label" tone="quiet" className="shrink">
-            {moneyText(amount)}
-          </Text>
-        )
-      }
-    />
+    <Box className="gap-1">
+      <TextField
+        label={label}
+        error={error}
+        inputMode="decimal"
+        placeholder="0"
+        value={
+          read(typed) === value
+            ? typed
+            : (amount?.replace(/\.00$/, "").replace(".", decimalMark) ?? value ?? "")
+        }
+        onChangeText={(text) => {
+          setTyped(text);
+          onChange(read(text));
+        }}
+        end={beside && understood}
+      />
+      {!beside && understood}
+    </Box>
   );
 }

@@ -33,7 +33,9 @@ export function ColleagueName({ id, name }: ColleagueProps): ReactNode {
   return (
     <Box className="-my-[3px] flex-row items-center gap-2">
       <ColleagueAvatar id={id} name={name} size="small" />
-      <Text className="shrink">{name}</Text>
+      <Text numberOfLines={2} className="shrink">
+        {name}
+      </Text>
     </Box>
   );
 }

@@ -53,7 +53,7 @@ export function reachActions({ phone, email, whatsapp }: Reachable, party?: Part
 
 /** The things to do with a record, across the top of its detail. The first is the main one. */
 export function QuickActions({ actions }: { actions: QuickAction[] }): ReactNode {
-  const roomy = useIsRoomy();
+  const roomy = useIsRoomy() || actions.length === 1;
   return (
     <Box className="flex-row flex-wrap gap-2 border-b border-rule pb-4">
       {actions.map(({ short, ...action }, index) =>

@@ -13,6 +13,7 @@ import { hasForm, openRecordForm } from "@/shared/lib/navigation/record-routes";
 import { useWorkspace } from "@/shared/lib/session/use-session";
 import { type OutboxEntry, withDependents } from "@/shared/lib/sync/entry";
 
+import { FieldPair } from "../form/field-pair";
 import { Button } from "../ui/button";
 import { Sheet, type SheetState } from "../ui/sheet";
 import { Text } from "../ui/text";
@@ -20,7 +21,7 @@ import { showFailure } from "../ui/toasts";
 
 function Side({ whose, value, by }: { whose: string; value: string; by: string }): ReactNode {
   return (
-    <View className="flex-1 rounded-well bg-well p-3">
+    <View className="grow rounded-well bg-well p-3">
       <Text variant="label" tone="quiet">
         {whose}
       </Text>
@@ -55,7 +56,7 @@ function Comparison({
     .map((name) => (
       <View key={name} className="gap-2">
         <Text variant="label">{fieldLabel(kind.entity, name)}</Text>
-        <View className="flex-row gap-2">
+        <FieldPair>
           <Side
             whose={t("sync.theirs")}
             value={valueText(name, theirs[name])}
@@ -66,7 +67,7 @@ function Comparison({
             value={valueText(name, mine[name])}
             by={byline(t("common.you"), entry.savedAt)}
           />
-        </View>
+        </FieldPair>
       </View>
     ));
 }

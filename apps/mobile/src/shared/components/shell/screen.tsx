@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { createContext, type ReactNode, use } from "react";
 import { ScrollView, type ScrollViewProps } from "react-native";
@@ -5,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { t } from "@/shared/lib/i18n/i18n";
 import { goBack } from "@/shared/lib/navigation/go-back";
-import { InTabsContext, useBottomClearance } from "@/shared/lib/theme/layout";
+import { hasLargeText, InTabsContext, useBottomClearance } from "@/shared/lib/theme/layout";
 
 import { IconButton } from "../ui/button";
 import { Box } from "../ui/elements";
@@ -40,7 +41,7 @@ export function Screen({
   return (
     <Box className="relative flex-1 bg-page" style={{ paddingTop: Math.max(top, 8) }}>
       <Box className="min-h-11 flex-row items-center border-b border-rule px-2">
-        <Box className="min-w-11 flex-1 flex-row">
+        <Box className="min-w-11 flex-1 flex-row web:min-w-max">
           {canGoBack ? (
             <IconButton icon={ChevronLeft} label={t("common.goBack")} onPress={onBack} />
           ) : (
@@ -57,7 +58,12 @@ export function Screen({
         >
           {title}
         </Text>
-        <Box className="min-w-[88px] flex-1 flex-row justify-end">
+        <Box
+          className={clsx(
+            "flex-1 flex-row justify-end web:min-w-max",
+            hasLargeText() ? "min-w-28" : "min-w-[88px]",
+          )}
+        >
           {actions}
           {inTabs && !besideList && <Bell />}
         </Box>

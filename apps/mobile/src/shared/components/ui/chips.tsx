@@ -1,8 +1,8 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { haptics } from "@/shared/lib/device/haptics";
+import { hasLargeText } from "@/shared/lib/theme/layout";
 
 import { Box } from "./elements";
 import { Field, type FieldProps } from "./field";
@@ -33,7 +33,7 @@ export function Chips<T>({
 }: ChipsProps<T>): ReactNode {
   const fillsRows = columns !== undefined || choices.length <= 4;
   // With large text, a long label needs a row to itself.
-  const halves = useWindowDimensions().fontScale <= 1.3 && columns === 2;
+  const halves = columns === 2 && !hasLargeText();
   return (
     <Box role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {choices.map((choice) => {
@@ -57,7 +57,7 @@ export function Chips<T>({
             )}
           >
             {choice.icon && <Icon glyph={choice.icon} size={16} tone={tone} />}
-            <Text variant="label" tone={tone} className="shrink">
+            <Text variant="label" tone={tone} numberOfLines={2} className="shrink text-center">
               {choice.label}
             </Text>
           </Touchable>

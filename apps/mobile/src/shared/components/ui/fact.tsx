@@ -1,6 +1,8 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 
+import { hasLargeText } from "@/shared/lib/theme/layout";
+
 import { Box } from "./elements";
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -11,13 +13,24 @@ type FactProps = { label: string; children: ReactNode; onPress?(): void };
 /** One line of a detail screen: a label, and its value as text or as anything else. */
 export function Fact({ label, children, onPress }: FactProps): ReactNode {
   const layout = "min-h-11 flex-row items-start gap-3 border-b border-rule py-2.5";
+  const large = hasLargeText();
+  const caption = (
+    <Text variant="note" tone="quiet" className={large ? undefined : "w-24 pt-0.5"}>
+      {label}
+    </Text>
+  );
   const content = (
     <>
-      <Text variant="note" tone="quiet" className="w-24 pt-0.5">
-        {label}
-      </Text>
+      {!large && caption}
       <Box className="flex-1">
-        {typeof children === "string" ? <Text selectable={!onPress}>{children}</Text> : children}
+        {large && caption}
+        {typeof children === "string" ? (
+          <Text selectable={!onPress} numberOfLines={onPress && 2}>
+            {children}
+          </Text>
+        ) : (
+          children
+        )}
       </Box>
       {onPress && <Icon glyph={ChevronRight} tone="quiet" />}
     </>

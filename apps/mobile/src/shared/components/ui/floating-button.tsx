@@ -11,7 +11,7 @@ export const FLOATING_BUTTON_ROOM = 80;
 
 export function FloatingButton(action: Action): ReactNode {
   return (
-    <View className="absolute right-5" style={{ bottom: useBottomClearance() + 16 }}>
+    <View className="absolute right-5 max-w-[88%]" style={{ bottom: useBottomClearance() + 16 }}>
       <Button look="main" tall={false} icon={Plus} className="py-3" {...action} />
     </View>
   );

@@ -3,6 +3,8 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { type Role } from "react-native";
 
+import { hasLargeText, isSmallPhone } from "@/shared/lib/theme/layout";
+
 import { Box } from "./elements";
 import { Icon } from "./icon";
 import { Text } from "./text";
@@ -20,6 +22,8 @@ type RowProps = {
   note?: ReactNode;
   /** Values or badges on the right. */
   end?: ReactNode;
+  /** The title and the note may each take a second line. */
+  wraps?: boolean;
   chevron?: boolean;
   /** A button of its own on the right, such as call or tick. */
   control?: ReactNode;
@@ -38,6 +42,7 @@ export function Row({
   flag,
   note,
   end,
+  wraps,
   chevron,
   control,
   selected,
@@ -47,23 +52,31 @@ export function Row({
   onPress,
 }: RowProps): ReactNode {
   const layout = "min-h-[68px] flex-1 flex-row items-center gap-3 rounded-field px-3 py-2";
+  const large = hasLargeText();
+  const lines = large || wraps ? 2 : 1;
+  const cramped = large || ((control || chevron) && end && isSmallPhone());
+  // A choice's mark does not grow with the text, so it keeps its place.
+  const endBelow = cramped && checked === undefined;
   const content = (
     <>
       {start}
       <Box className="flex-1">
-        <Box className="flex-row items-center gap-2">
-          <Text variant="strong" numberOfLines={1} className="shrink">
+        <Box className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="strong" numberOfLines={lines} className="shrink">
             {title}
           </Text>
           {flag}
         </Box>
         {note ? (
-          <Text variant="note" tone="quiet" numberOfLines={1}>
+          <Text variant="note" tone="quiet" numberOfLines={lines}>
             {note}
           </Text>
         ) : null}
+        {end && endBelow ? (
+          <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">{end}</Box>
+        ) : null}
       </Box>
-      {end ? <Box className="max-w-[45%] items-end gap-1">{end}</Box> : null}
+      {end && !endBelow ? <Box className="max-w-[45%] items-end gap-1">{end}</Box> : null}
       {chevron && <Icon glyph={ChevronRight} tone="quiet" />}
     </>
   );

@@ -52,7 +52,8 @@ export function SearchBar({
     <Box className="flex-row gap-2">
       <Box
         className={clsx(
-          "flex-1 flex-row items-center gap-2 rounded-field border bg-card pl-4 pr-1",
+          "flex-1 flex-row items-center gap-2 rounded-field border bg-card pl-4",
+          shown === "" ? "pr-3" : "pr-1",
           focused ? "border-accent" : "border-rule",
         )}
       >

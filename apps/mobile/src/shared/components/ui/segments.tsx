@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { Platform, ScrollView } from "react-native";
 
 import { haptics } from "@/shared/lib/device/haptics";
 
@@ -20,7 +20,8 @@ export function Segments<T extends string>({
     <Box className="overflow-hidden rounded-field bg-well">
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+        // A mouse cannot swipe.
+        showsHorizontalScrollIndicator={Platform.OS === "web"}
         contentContainerClassName="grow"
       >
         <Box role="tablist" aria-label={label} className="grow flex-row">
@@ -39,7 +40,7 @@ export function Segments<T extends string>({
               >
                 <Box
                   className={clsx(
-                    "grow items-center justify-center rounded-field border px-3",
+                    "grow items-center justify-center rounded-field border px-2",
                     chosen ? "border-rule bg-card" : "border-well bg-well",
                   )}
                 >

@@ -14,7 +14,6 @@ type SelectBoxProps = FieldProps & {
   /** Takes the place of the chevron. */
   icon?: Glyph;
   start?: ReactNode;
-  className?: string;
   onPress(): void;
 };
 
@@ -26,14 +25,13 @@ export function SelectBox({
   placeholder,
   icon,
   start,
-  className,
   onPress,
 }: SelectBoxProps): ReactNode {
   return (
     <Touchable
       aria-label={`${label}: ${value || placeholder}`}
       onPress={onPress}
-      className={clsx(fieldBox(error), "py-2", className)}
+      className={clsx(fieldBox(error), "py-2")}
     >
       {icon ? <Icon glyph={icon} tone="quiet" /> : start}
       <Text tone={value ? "ink" : "quiet"} numberOfLines={2} className="flex-1">

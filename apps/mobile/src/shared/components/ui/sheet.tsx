@@ -126,11 +126,11 @@ function Panel({
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
-              <View className="flex-row items-center">
-                <View className="flex-1">
+              <View className="flex-row">
+                <View className="flex-1 pt-2.5">
                   <Heading title={title} note={note} />
                 </View>
-                <View className="-mr-3 self-start">
+                <View className="-mr-3">
                   <IconButton icon={X} label={t("common.close")} onPress={onClose} />
                 </View>
               </View>

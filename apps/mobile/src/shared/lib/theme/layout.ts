@@ -1,9 +1,11 @@
 import { createContext, use } from "react";
-import { useWindowDimensions } from "react-native";
+import { Dimensions, PixelRatio, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+const PHONE_WIDTH = 375;
 const TABLET_WIDTH = 768;
 const ROOMY_WIDTH = 1150;
+const LARGE_TEXT_SCALE = 1.3;
 
 export const tabBar = { height: 72, margin: 16 } as const;
 
@@ -15,6 +17,15 @@ export function useIsWide(): boolean {
 /** From this width a detail beside its list has room for two columns. */
 export function useIsRoomy(): boolean {
   return useWindowDimensions().width >= ROOMY_WIDTH;
+}
+
+/** With large text, what stood side by side goes one under the other. Not a hook, since every row asks. */
+export function hasLargeText(): boolean {
+  return PixelRatio.getFontScale() > LARGE_TEXT_SCALE;
+}
+
+export function isSmallPhone(): boolean {
+  return Dimensions.get("window").width < PHONE_WIDTH;
 }
 
 export const InTabsContext = createContext(false);

@@ -15,7 +15,7 @@ export const follow_up: typeof en.follow_up = {
   about: "Sobre",
   when: "Fecha y hora",
   choose: { lead: "Elige un lead", account: "Elige una cuenta", deal: "Elige un negocio" },
-  segments: { fresh: "Primeras", repeat: "Sucesivas", today: "Mías de hoy" },
+  segments: { fresh: "Primeras", repeat: "Sucesivas", today: "Mi día" },
   empty: {
     fresh: "No hay primeras gestiones – planea la de un lead",
     repeat: "No hay gestiones sucesivas – planea la siguiente de un lead",

@@ -38,7 +38,7 @@ export const sync: typeof en.sync = {
   syncAndSignOut: "Enviar y cerrar sesión",
   keepAndSignOut: "Conservar y cerrar sesión",
   discardAndSignOut: "Descartar y cerrar sesión",
-  offline: "Sin conexión – se muestran datos guardados",
+  offline: "Sin conexión – datos guardados",
   notOnDevice: "Esto aún no está guardado en este dispositivo",
   pending: "Sin enviar",
   refused: "Rechazado",
