@@ -1,5 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
+import { violationsOn } from "./support/audit";
 import { consoleOn } from "./support/console";
 import { expect, test } from "./support/fixtures";
 
@@ -19,11 +18,7 @@ for (const { colorScheme, width } of looks) {
     const desk = consoleOn(page);
     async function check() {
       await page.waitForLoadState();
-      const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-      expect(
-        violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-        page.url(),
-      ).toEqual([]);
+      expect(await violationsOn(page), page.url()).toEqual([]);
       expect(await page.evaluate(() => document.documentElement.scrollWidth), page.url()).toBe(
         width,
       );

@@ -13,14 +13,7 @@ test("a due lead is called, the result recorded and the next planned in 4 taps",
   const lead = await mei.create("/leads", aLead());
   const { id } = await mei.create("/follow-ups", { lead_id: lead.id, notes: "Numbers?", ...due() });
   await app.signIn(mei, { tab: "Dashboard" });
-  // Chromium's own question about a tel: link would take all further input from the page.
-  await page.evaluate(() =>
-    navigation.addEventListener("navigate", (event) => {
-      if (!event.destination.url.startsWith("tel:")) return;
-      event.preventDefault();
-      window.dialled = event.destination.url;
-    }),
-  );
+  await app.holdCalls();
 
   const taps = await countTaps(page, async () => {
     await app.press("Call Priya");

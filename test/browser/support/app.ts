@@ -2,7 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import { PASSWORD } from "../../support/hotel";
 
-type Name = string | RegExp;
+export type Name = string | RegExp;
 
 /** The app as a user finds things in it: by role and label, among what is on screen. */
 export function appOn(page: Page) {
@@ -43,6 +43,15 @@ export function appOn(page: Page) {
         await chooser
       ).setFiles(Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType })));
     },
+    /** Chromium's own question about a tel: link would take all further input from the page. */
+    holdCalls: () =>
+      page.evaluate(() =>
+        navigation.addEventListener("navigate", (event) => {
+          if (!event.destination.url.startsWith("tel:")) return;
+          event.preventDefault();
+          window.dialled = event.destination.url;
+        }),
+      ),
     async enterCredentials(email: string, password = PASSWORD, remember = true) {
       await app.fill({ Email: email, Password: password });
       await app.toggle("Remember me").setChecked(remember);
