@@ -21,7 +21,7 @@ export async function violationsOn(page: Page, runOnly?: string[]) {
   );
 }
 
-/** axe judges nothing in a covered screen, yet spends most of its time measuring what is there. */
+/** axe judges nothing in a covered screen, yet spends much of its time measuring what is there. */
 export function skipCoveredScreens(page: Page) {
   return page.addInitScript(() =>
     Object.defineProperty(HTMLDivElement.prototype, "childNodes", {
