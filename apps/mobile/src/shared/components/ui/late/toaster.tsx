@@ -35,7 +35,7 @@ export function presentToast(message: string, action?: Action): void {
 
 function renderToast({ toast: item, index, handleClose }: ToastItemRenderProps): ReactNode {
   const { action } = item;
-  // A line above the message names a record, and a long name would fill the screen.
+  // A line above an offer names its record, and a long name would fill the screen.
   const lines = (item.title as string).split("\n");
   return (
     <Toast.Item toast={item} index={index}>
@@ -46,7 +46,7 @@ function renderToast({ toast: item, index, handleClose }: ToastItemRenderProps):
               key={index}
               variant="strong"
               tone="page"
-              numberOfLines={index < lines.length - 1 ? 1 : undefined}
+              numberOfLines={action && index < lines.length - 1 ? 1 : undefined}
             >
               {line}
             </Text>
