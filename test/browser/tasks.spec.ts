@@ -63,7 +63,8 @@ test("check 8: a 12 MB PDF is refused, and a camera photo uploads with its thumb
   );
   await app.press("Next");
   const download = page.waitForEvent("download");
-  await app.press("Open");
+  // The toast that reminds of this task can come at any moment, and has an Open too.
+  await page.getByRole("main").locator(app.button("Open")).click();
   expect((await download).suggestedFilename()).toBe("floor #3.pdf");
   await app.press("Remove");
   await expect(app.text("1 of 10")).toBeVisible();
