@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { requestForegroundPermissionsAsync } from "expo-location";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { aLead } from "../support/hotel";
 import { find, installApp, signIn, tap, type, wait } from "./support/app";
@@ -94,4 +94,23 @@ test("a call that the phone did not place asks nothing", async () => {
   await find("tab", "Leads");
 
   expect(screen.queryByText("How did it go?")).toBeNull();
+});
+
+test("on iOS, a conflict that comes up behind the question waits for its turn", async () => {
+  const { mei, setSignal } = await openLead();
+  await setSignal(false);
+  await tap("Edit");
+  await type("Last name", "Raman");
+  await tap("Save");
+  await mei.edit("/leads", (await mei.list("/leads"))[0], { rating: "cold" });
+  await tap("Call");
+  await setSignal(true);
+  await wait(5000);
+
+  const closers = screen.getAllByRole("button", { name: "Close" });
+  expect(closers).toHaveLength(Platform.OS === "ios" ? 1 : 2);
+  await tap("Spoke", "radio");
+  await tap("Save");
+  await wait(500);
+  expect(await find("heading", "Changed by someone else – reload?")).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { type SheetState, useSheet } from "@/shared/components/ui/sheet";
 import { showToast } from "@/shared/components/ui/toasts";
+import { DISMISSAL_MS } from "@/shared/components/ui/use-sheet-turn";
 import { openShelf } from "@/shared/lib/device/shelf";
 import { thisDevice } from "@/shared/lib/device/this-device";
 import { t } from "@/shared/lib/i18n/i18n";
@@ -14,9 +15,6 @@ import { photosTakenMeanwhile, pickFiles, type Source } from "./pick-files";
 
 /** The task that each user last opened a picker for. */
 const pickingFor = openShelf<string>(thisDevice.storage, "picking");
-
-/** iOS is still taking the sheet's window down when React has let go of it. */
-const DISMISSAL_MS = 150;
 
 type Attaching = {
   sourceSheet: SheetState & { show(): void; onHidden(): void };

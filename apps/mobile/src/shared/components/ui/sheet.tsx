@@ -16,6 +16,7 @@ import { usePalette } from "@/shared/lib/theme/theme";
 
 import { IconButton } from "./button";
 import { Heading } from "./section-title";
+import { SheetLineContext, useSheetTurn } from "./use-sheet-turn";
 
 const OPENING = { duration: 320 };
 const CLOSING = { duration: 220 };
@@ -153,5 +154,12 @@ export function Sheet(props: SheetProps): ReactNode {
   if (props.open && !onScreen) setOnScreen(true);
   const hidden = useEffectEvent(() => props.onHidden?.());
   useEffect(() => (onScreen ? () => hidden() : undefined), [onScreen]);
-  return onScreen && <Panel {...props} onGone={() => setOnScreen(false)} />;
+  const [within] = useState([]);
+  return (
+    useSheetTurn(onScreen) && (
+      <SheetLineContext value={within}>
+        <Panel {...props} onGone={() => setOnScreen(false)} />
+      </SheetLineContext>
+    )
+  );
 }
