@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 const PROBE_EVERY_MS = 3000;
+const BETWEEN_RECONNECTIONS_MS = 2000;
 
 /** Whether the server can be reached, by the latest evidence. Unknown is not offline. */
 export type Connection = {
@@ -28,13 +29,34 @@ export function watchConnection(probe: () => Promise<unknown>): Connection {
     PROBE_EVERY_MS,
   );
 
+  /** A proxy that fails only some routes would have each refetch end in another reconnection. */
+  function onReconnect(listener: () => void): () => void {
+    let resting: ReturnType<typeof setTimeout> | undefined;
+    let missed = false;
+    function tell(): void {
+      if (store.getState().offline) return;
+      missed = resting !== undefined;
+      if (missed) return;
+      resting = setTimeout(() => {
+        resting = undefined;
+        if (missed) tell();
+      }, BETWEEN_RECONNECTIONS_MS);
+      listener();
+    }
+    const unsubscribe = store.subscribe(tell);
+    return () => {
+      unsubscribe();
+      clearTimeout(resting);
+    };
+  }
+
   return {
     store,
     check,
     report(reached) {
       if (store.getState().offline === reached) store.setState({ offline: !reached });
     },
-    onReconnect: (listener) => store.subscribe(({ offline }) => !offline && listener()),
+    onReconnect,
     stop: () => clearInterval(timer),
   };
 }
