@@ -58,6 +58,7 @@ export function TaskAttachments({ task }: { task: Task }): ReactNode {
               start={<IconWell icon={sourceIcons[source]} />}
               title={t(`attachment.sources.${source}`)}
               note={t(`attachment.sourceNotes.${source}`)}
+              wraps
               last={source === "files"}
               onPress={() => choose(source)}
             />

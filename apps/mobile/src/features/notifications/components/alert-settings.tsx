@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import BellRing from "lucide-react-native/icons/bell-ring";
 import { type ReactNode, useEffect, useState } from "react";
 import { Platform, View } from "react-native";
@@ -19,7 +20,12 @@ export function AlertSettings(): ReactNode {
   const workspace = useWorkspace();
   const preferences = usePreferences();
   const [allowed, setAllowed] = useState(true);
-  useEffect(() => void alerts.allowed().then(setAllowed), []);
+  useEffect(() => {
+    const look = (): void => void alerts.allowed().then(setAllowed);
+    look();
+    // Also on the way back from the system's settings.
+    return focusManager.subscribe(look);
+  }, []);
 
   async function ask(): Promise<void> {
     const granted = await alerts.ask(true);
