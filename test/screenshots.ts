@@ -3,12 +3,10 @@ import { palettes } from "@placecard/brand";
 import { chromium } from "@playwright/test";
 import sharp from "sharp";
 
-import { loadDemo } from "../dev/demo/hotel";
 import { DEMO_PASSWORD, demoLogins } from "../dev/demo/logins";
 import { type App, appOn } from "./browser/support/app";
 import { chromiumOptions } from "./support/chromium";
-import { startProductionServer } from "./support/production-server";
-import { startRealServer } from "./support/real-server";
+import { startDemoServer } from "./support/demo-server";
 
 const screens: ["light" | "dark", (app: App) => Promise<unknown>][] = [
   ["light", (app) => app.tab("Dashboard").click()],
@@ -24,9 +22,7 @@ const screens: ["light" | "dark", (app: App) => Promise<unknown>][] = [
   ["dark", (app) => app.openFromMore("Diary")],
 ];
 
-const hotel = await startRealServer();
-await loadDemo(hotel.services);
-const server = await startProductionServer(hotel.database.url);
+const server = await startDemoServer();
 const browser = await chromium.launch(chromiumOptions());
 try {
   const pictures: Buffer[] = [];
@@ -48,5 +44,4 @@ try {
 } finally {
   await browser.close();
   await server.stop();
-  await hotel.stop();
 }

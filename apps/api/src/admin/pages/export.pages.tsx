@@ -8,7 +8,7 @@ import { countRecords } from "../../modules/exports/exports.queries";
 import { exportCsv } from "../../modules/exports/exports.service";
 import type { ConsoleEnv } from "../frame/context";
 import { sendCsv } from "../frame/send-csv";
-import { ActionButton, Actions, type Column, Page, Table } from "../ui";
+import { Actions, type Column, Page, PostButton, Table } from "../ui";
 import { inWords } from "./import/wording";
 
 const columns: Column<{ name: string; count: number }>[] = [
@@ -20,13 +20,13 @@ const columns: Column<{ name: string; count: number }>[] = [
     end: true,
     cell: ({ name }) => (
       <Actions>
-        <ActionButton
+        <PostButton
           action={`/admin/export/${name}`}
           icon={Download}
           aria-label={`Download ${name}`}
         >
           Download
-        </ActionButton>
+        </PostButton>
       </Actions>
     ),
   },

@@ -32,7 +32,7 @@ export const LinkButton: FC<Look & { href: string }> = ({
 );
 
 /** A button that is a form of its own, with no fields. */
-export const ActionButton: FC<Look & { action: string }> = ({ action, ...look }) => (
+export const PostButton: FC<Look & { action: string }> = ({ action, ...look }) => (
   <form method="post" action={action}>
     <Button {...look} />
   </form>

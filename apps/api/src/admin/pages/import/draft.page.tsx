@@ -8,7 +8,6 @@ import type { Preview } from "../../../modules/imports/preview";
 import { ChoiceNeeded } from "../../../modules/imports/sheets/sheet";
 import type { FormState } from "../../frame/forms";
 import {
-  ActionButton,
   Actions,
   Button,
   ChipsField,
@@ -17,6 +16,7 @@ import {
   Notice,
   type Option,
   Page,
+  PostButton,
   SelectField,
 } from "../../ui";
 import { encodings, formValuesOf } from "./choices";
@@ -87,7 +87,7 @@ export const DraftPage: FC<DraftProps> = ({ draft, preview, team, categories, re
     <Page
       title={draft.file_name}
       back="/admin/import"
-      action={<ActionButton action={`${address}/discard`}>Discard</ActionButton>}
+      action={<PostButton action={`${address}/discard`}>Discard</PostButton>}
     >
       {draft.failure && <Notice tone="bad">Nothing was imported. {draft.failure}</Notice>}
       <Form action={address} state={state} wide>

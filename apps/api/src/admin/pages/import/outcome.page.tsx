@@ -3,7 +3,7 @@ import { Download, Undo2 } from "lucide-static";
 
 import type { Import } from "../../../modules/imports/imports.queries";
 import { counted } from "../../../modules/imports/imports.service";
-import { ActionButton, Actions, Figures, Group, LinkButton, Notice, Page } from "../../ui";
+import { Actions, Figures, Group, LinkButton, Notice, Page, PostButton } from "../../ui";
 import { importAddress } from "./wording";
 
 const Progress: FC<{ of: Import }> = ({ of: { created, duplicate, refused, total } }) => {
@@ -76,9 +76,9 @@ export const UndoPage: FC<{ of: Import }> = ({ of: { id, kind, created, file_nam
       archived. They can still be found and restored in the app, one by one.
     </p>
     <Actions>
-      <ActionButton action={`${importAddress(id)}/undo`} kind="danger">
+      <PostButton action={`${importAddress(id)}/undo`} kind="danger">
         Archive {kind}
-      </ActionButton>
+      </PostButton>
       <LinkButton href={importAddress(id)}>Keep them</LinkButton>
     </Actions>
   </Page>

@@ -15,7 +15,6 @@ import { done } from "../../frame/confirmation";
 import { type ConsoleContext, type ConsoleEnv, logChange } from "../../frame/context";
 import { type FormState, pathId, submit } from "../../frame/forms";
 import {
-  ActionButton,
   Actions,
   Button,
   type Column,
@@ -23,6 +22,7 @@ import {
   Group,
   Icon,
   Page,
+  PostButton,
   Table,
   TextField,
   Time,
@@ -52,19 +52,19 @@ const columns: Column<Invitation>[] = [
     heading: "Actions",
     cell: ({ id, name }) => (
       <Actions>
-        <ActionButton
+        <PostButton
           action={`${INVITATIONS}/${id}/renew`}
           aria-label={`Renew the invitation of ${name}`}
         >
           Renew
-        </ActionButton>
-        <ActionButton
+        </PostButton>
+        <PostButton
           kind="danger"
           action={`${INVITATIONS}/${id}/revoke`}
           aria-label={`Revoke the invitation of ${name}`}
         >
           Revoke
-        </ActionButton>
+        </PostButton>
       </Actions>
     ),
     end: true,

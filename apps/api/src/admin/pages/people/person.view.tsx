@@ -7,7 +7,6 @@ import { listMembers, type Member, requireMember } from "../../../modules/member
 import type { ConsoleContext } from "../../frame/context";
 import { type FormState, pathId } from "../../frame/forms";
 import {
-  ActionButton,
   Actions,
   Button,
   FileField,
@@ -15,6 +14,7 @@ import {
   Group,
   Notice,
   Page,
+  PostButton,
   SelectField,
   TextField,
 } from "../../ui";
@@ -90,13 +90,13 @@ const SignIn: FC<PartProps> = ({ member: { id, sessions } }) => (
       {sessions || "No"} open {sessions === 1 ? "session" : "sessions"}.
     </p>
     <Actions>
-      <ActionButton action={`${PEOPLE}/${id}/reset-password`} icon={KeyRound}>
+      <PostButton action={`${PEOPLE}/${id}/reset-password`} icon={KeyRound}>
         Reset password
-      </ActionButton>
+      </PostButton>
       {sessions > 0 && (
-        <ActionButton action={`${PEOPLE}/${id}/end-sessions`} icon={LogOut}>
+        <PostButton action={`${PEOPLE}/${id}/end-sessions`} icon={LogOut}>
           End sessions
-        </ActionButton>
+        </PostButton>
       )}
     </Actions>
   </Group>
@@ -108,18 +108,18 @@ const Activation: FC<PartProps> = ({ member: { id, active } }) =>
       title="Leaving"
       note="Deactivating signs them out everywhere. Their records stay, and you can reactivate them."
     >
-      <ActionButton kind="danger" action={`${PEOPLE}/${id}/deactivate`} icon={UserX}>
+      <PostButton kind="danger" action={`${PEOPLE}/${id}/deactivate`} icon={UserX}>
         Deactivate
-      </ActionButton>
+      </PostButton>
     </Group>
   ) : (
     <Group
       title="Coming back"
       note="Once reactivated, they sign in with the password that they had."
     >
-      <ActionButton action={`${PEOPLE}/${id}/reactivate`} icon={UserCheck}>
+      <PostButton action={`${PEOPLE}/${id}/reactivate`} icon={UserCheck}>
         Reactivate
-      </ActionButton>
+      </PostButton>
     </Group>
   );
 

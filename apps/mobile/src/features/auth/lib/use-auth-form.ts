@@ -13,7 +13,7 @@ import { haptics } from "@/shared/lib/device/haptics";
 import { resolverFor } from "@/shared/lib/forms/resolver";
 import { t } from "@/shared/lib/i18n/i18n";
 
-export type AuthForm<Values extends FieldValues> = UseFormReturn<Values> & {
+export type AttemptForm<Values extends FieldValues> = UseFormReturn<Values> & {
   /** The name of the last request, and why it failed if it did. */
   last: string | null;
   failure: unknown;
@@ -36,7 +36,7 @@ export function useAuthForm<Values extends FieldValues>(
   schema: z.ZodType,
   defaultValues: DefaultValues<Values>,
   firstFailure: unknown = null,
-): AuthForm<Values> {
+): AttemptForm<Values> {
   const [failure, setFailure] = useState(firstFailure);
   const [last, setLast] = useState<string | null>(null);
   const [waiting, setWaiting] = useState(false);

@@ -7,10 +7,10 @@ import { ListDetail } from "@/shared/components/shell/list-detail";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { ContactDetail } from "../components/contact-detail";
-import { ContactRow } from "../components/contact-row";
+import { ContactListRow } from "../components/contact-list-row";
 
 function ContactList(): ReactNode {
-  return <Directory of="contact" kind={contacts} row={ContactRow} icon={BookUser} />;
+  return <Directory of="contact" kind={contacts} row={ContactListRow} icon={BookUser} />;
 }
 
 export function ContactsScreen(): ReactNode {

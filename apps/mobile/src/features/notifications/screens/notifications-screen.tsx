@@ -10,7 +10,7 @@ import { useUnread } from "@/shared/lib/data/use-unread";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useWorkspace } from "@/shared/lib/session/use-session";
 
-import { NotificationRow } from "../components/notification-row";
+import { FeedRow } from "../components/feed-row";
 import { readAll } from "../lib/reading";
 
 function groupOf(entry: Notification): Group {
@@ -35,7 +35,7 @@ export function NotificationsScreen(): ReactNode {
         )
       }
       list={useList(notifications, {})}
-      row={NotificationRow}
+      row={FeedRow}
       groupOf={groupOf}
       empty={{ icon: Bell, message: t("notification.empty") }}
     />

@@ -19,7 +19,7 @@ import { showFailure } from "@/shared/components/ui/toasts";
 import { hostOf } from "@/shared/lib/api/server-address";
 import { choosePreferences } from "@/shared/lib/data/use-preferences";
 import { languages, t } from "@/shared/lib/i18n/i18n";
-import { chooseLanguage, type LanguageChoice, useLanguage } from "@/shared/lib/i18n/language";
+import { chooseLanguage, type LanguageChoice, useSpokenLanguage } from "@/shared/lib/i18n/language";
 import { useIdentity, useSessionControl, useWorkspace } from "@/shared/lib/session/use-session";
 import { chooseTheme, useAppearance } from "@/shared/lib/theme/theme";
 
@@ -31,7 +31,7 @@ export function SettingsScreen(): ReactNode {
   const session = useSessionControl();
   const { profile, organization } = useIdentity();
   const workspace = useWorkspace();
-  const language = useLanguage((state) => state.choice);
+  const language = useSpokenLanguage((state) => state.choice);
   const theme = useAppearance((state) => state.theme);
 
   return (

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { Platform, View } from "react-native";
 
-import { useLanguage } from "@/shared/lib/i18n/language";
+import { useSpokenLanguage } from "@/shared/lib/i18n/language";
 
 import { useFocusKept } from "../lib/use-focus-kept";
 
@@ -13,7 +13,7 @@ import { useFocusKept } from "../lib/use-focus-kept";
 export const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
 function Scene({ children }: { children: ReactNode }): ReactNode {
-  const language = useLanguage((state) => state.language);
+  const language = useSpokenLanguage((state) => state.language);
   const open = useIsFocused();
   const scene = useFocusKept(open);
   return (

@@ -5,14 +5,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Mark } from "@/shared/components/ui/mark";
 import { t } from "@/shared/lib/i18n/i18n";
-import { useLanguage } from "@/shared/lib/i18n/language";
+import { useSpokenLanguage } from "@/shared/lib/i18n/language";
 
 import { mainTabs, useCurrentTab } from "../lib/tabs";
 import { TabButton } from "./tab-button";
 
 /** The tabs on a tablet. They stay in sight beside every screen, forms included. */
 export function SideRail(): ReactNode {
-  const language = useLanguage((state) => state.language);
+  const language = useSpokenLanguage((state) => state.language);
   const current = useCurrentTab();
   const { top } = useSafeAreaInsets();
   return (

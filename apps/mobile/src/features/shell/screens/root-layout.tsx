@@ -10,7 +10,7 @@ import { useStore } from "zustand";
 import { alerts } from "@/features/notifications/lib/alerts";
 import { wantBackgroundTask } from "@/features/notifications/lib/background-task";
 import { ToastHost } from "@/shared/components/ui/toasts";
-import { loadLanguage, useLanguage } from "@/shared/lib/i18n/language";
+import { loadLanguage, useSpokenLanguage } from "@/shared/lib/i18n/language";
 import type { SessionControl } from "@/shared/lib/session/session";
 import { useRunningSession } from "@/shared/lib/session/use-running-session";
 import { SessionContext } from "@/shared/lib/session/use-session";
@@ -22,7 +22,7 @@ import { useNavigationTheme } from "../lib/use-navigation-theme";
 /** The one place that decides between Sign-in and the app. */
 function GuardedRoutes({ session }: { session: SessionControl }): ReactNode {
   const signedIn = useStore(session.store, ({ workspace }) => workspace !== null);
-  const language = useLanguage((state) => state.language);
+  const language = useSpokenLanguage((state) => state.language);
   useEffect(hideSplash, []);
   useEffect(() => {
     if (!signedIn) void alerts.clear();
@@ -55,9 +55,11 @@ export function RootLayout(): ReactNode {
   // Android does not restart the app when the device's language changes.
   const [{ languageTag }] = useLocales();
   useEffect(() => void loadLanguage(), [languageTag]);
-  const ready = [useLanguage(({ choice }) => choice !== null), useAppliedTheme(), useInter()].every(
-    Boolean,
-  );
+  const ready = [
+    useSpokenLanguage(({ choice }) => choice !== null),
+    useAppliedTheme(),
+    useInter(),
+  ].every(Boolean);
   const theme = useNavigationTheme();
   if (!session || !ready) return null;
   return (

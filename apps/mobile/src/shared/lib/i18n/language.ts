@@ -16,10 +16,12 @@ const dateLocales = { en: enUS, es };
 const shelf = openShelf<LanguageChoice>(thisDevice.storage, "appearance");
 
 /** `choice` is null until storage has been read. */
-export const useLanguage = create<{ choice: LanguageChoice | null; language: Language }>(() => ({
-  choice: null,
-  language: "en",
-}));
+export const useSpokenLanguage = create<{ choice: LanguageChoice | null; language: Language }>(
+  () => ({
+    choice: null,
+    language: "en",
+  }),
+);
 
 /** The first of the device's languages that the app speaks. */
 function deviceLanguage(): Language {
@@ -35,7 +37,7 @@ async function apply(choice: LanguageChoice): Promise<void> {
   await speak(language);
   setDefaultOptions({ locale: dateLocales[language] });
   if (typeof document !== "undefined") document.documentElement.lang = language;
-  useLanguage.setState({ choice, language });
+  useSpokenLanguage.setState({ choice, language });
 }
 
 export async function loadLanguage(): Promise<void> {
@@ -48,5 +50,7 @@ export async function chooseLanguage(choice: LanguageChoice): Promise<void> {
 
 /** "2nd". Only options are ranked, and in Spanish they are feminine. */
 export function ordinalText(rank: number): string {
-  return useLanguage.getState().language === "es" ? `${rank}.ª` : enUS.localize.ordinalNumber(rank);
+  return useSpokenLanguage.getState().language === "es"
+    ? `${rank}.ª`
+    : enUS.localize.ordinalNumber(rank);
 }

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import DatePicker from "react-native-ui-datepicker";
 
 import { firstWeekday } from "@/shared/lib/format/dates";
-import { useLanguage } from "@/shared/lib/i18n/language";
+import { useSpokenLanguage } from "@/shared/lib/i18n/language";
 import { usePalette } from "@/shared/lib/theme/theme";
 
 import { Icon } from "../icon";
@@ -24,7 +24,7 @@ export function Calendar({ value, onChoose }: CalendarProps): ReactNode {
     <DatePicker
       mode="single"
       date={value ?? undefined}
-      locale={useLanguage.getState().language}
+      locale={useSpokenLanguage.getState().language}
       firstDayOfWeek={firstWeekday}
       weekdaysFormat="short"
       onChange={({ date }) => onChoose(date ? new Date(date.valueOf()) : null)}

@@ -33,7 +33,7 @@ const icons: Record<Notification["kind"], Glyph> = {
   passed_over: CalendarX,
 };
 
-export const NotificationRow = memo(function NotificationRow({
+export const FeedRow = memo(function FeedRow({
   record: entry,
   last,
 }: RowProps<Notification>): ReactNode {

@@ -11,7 +11,10 @@ import { dotted } from "@/shared/lib/format/text";
 
 import { partyOf } from "../lib/contact-party";
 
-export const ContactRow = memo(function ContactRow({ record, last }: RowProps<Contact>): ReactNode {
+export const ContactListRow = memo(function ContactListRow({
+  record,
+  last,
+}: RowProps<Contact>): ReactNode {
   const { id, full_name: name, designation, account_name, phone } = record;
   return (
     <Row
