@@ -134,6 +134,10 @@ export async function openWorkspace({
     () => queryClient.clear(),
     siblings.onChange(outboxShelf.prefix, () => void followSibling()),
     connection.onReconnect(() => void catchUp()),
+    // Writes do not wait out the rest between reconnections: a sender paces itself.
+    connection.store.subscribe(
+      ({ offline }) => offline || senders.forEach(({ nudge }) => void nudge()),
+    ),
   ];
 
   return {
