@@ -2,11 +2,12 @@ import { type Palette, palettes } from "@placecard/brand";
 import type { Preferences } from "@placecard/domain";
 import { colorScheme } from "nativewind";
 import { useEffect, useLayoutEffect } from "react";
-import { Platform, useColorScheme } from "react-native";
+import { Platform } from "react-native";
 import { create } from "zustand";
 
 import { openShelf } from "../device/shelf";
 import { thisDevice } from "../device/this-device";
+import { useSystemScheme } from "./use-system-scheme";
 
 type Theme = Preferences["theme"];
 
@@ -39,7 +40,7 @@ export function usePalette(): Palette {
 /** Loads the chosen theme and keeps the whole app in it. Gives false until it is known. */
 export function useAppliedTheme(): boolean {
   const theme = useAppearance((state) => state.theme);
-  const system = useColorScheme() === "dark" ? "dark" : "light";
+  const system = useSystemScheme() === "dark" ? "dark" : "light";
 
   useEffect(() => {
     void shelf.get("theme").then((stored) => useAppearance.setState({ theme: stored ?? "system" }));
