@@ -1,11 +1,12 @@
 import { atHourIn, plusDays } from "../values/days";
+import { MINUTE_MS } from "../values/durations";
 import { type Booking, isLive, standingOf } from "./booking";
 import { type Diary, type Place, type Span, spanClosedBy, spanOf, spansOverlap } from "./overlap";
 import type { Space } from "./space";
 
 /** The hours of a day that are sold begin here, and end at midnight. */
 export const OPENING_HOUR = 8;
-const SHORTEST_STRETCH_MS = 60 * 60_000;
+const SHORTEST_STRETCH_MS = 60 * MINUTE_MS;
 
 /** A day at the hotel, and when it opens. On the day of a clock change it is not 24 hours long. */
 export type HotelDay = Span & { opens: number };

@@ -12,6 +12,7 @@ import {
 import { matchesExactly } from "../records/list";
 import type { FieldProblems } from "../refusal";
 import { dayIn, plusDays } from "../values/days";
+import { DAY_MS } from "../values/durations";
 import {
   day,
   flag,
@@ -31,7 +32,6 @@ export const bookingStatuses = ["option", "confirmed", "released"] as const;
 
 const MAX_BOOKING_DAYS = 366;
 const DAYS_TO_DECIDE = 14;
-const DAY_MS = 24 * 60 * 60_000;
 
 const fields = {
   deal_id: id,

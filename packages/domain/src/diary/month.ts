@@ -3,11 +3,12 @@ import * as z from "zod";
 import { changesTo, view } from "../contract/view";
 import { applyToList, listFilter } from "../records/list";
 import { instantAtStartOf, monthOf, plusDays } from "../values/days";
+import { DAY_MS } from "../values/durations";
 import { instant, problem } from "../values/schemas";
 import { bookings } from "./booking";
 import { reachOf } from "./overlap";
 
-const LONGEST_MS = 62 * 24 * 60 * 60_000;
+const LONGEST_MS = 62 * DAY_MS;
 
 const query = z
   .object({ from: instant, before: instant })

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "../values/durations";
 import { onceEach } from "../values/once-each";
 import { type Booking, isLive } from "./booking";
 import { hallsOf, MAX_BUFFER_MINUTES, type Space } from "./space";
@@ -9,8 +10,6 @@ export type Diary = { spaces: Space[]; bookings: Booking[] };
 export type Span = { from: number; to: number };
 
 export type Place = Pick<Booking, "space_id" | "starts_at" | "ends_at">;
-
-const MINUTE_MS = 60_000;
 
 // A month's grid asks for every booking's span on each of its days, and records are never mutated.
 export const spanOf = onceEach((place: Omit<Place, "space_id">): Span => ({

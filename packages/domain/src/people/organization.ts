@@ -25,7 +25,7 @@ export const startingTaskTypes = [
   "Other",
 ];
 
-/** Only named zones: a bare offset has no clock changes, and PostgreSQL reads its sign backwards. */
+/** Only named zones: a bare offset has no clock changes. */
 function isTimeZone(name: string): boolean {
   try {
     new Intl.DateTimeFormat("en", { timeZone: name });

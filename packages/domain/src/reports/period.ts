@@ -1,7 +1,6 @@
-import { addMonths } from "date-fns/addMonths";
 import * as z from "zod";
 
-import { dayOf, daysBetween, monthOf, startOfDayIn } from "../values/days";
+import { daysBetween, monthOf, plusMonths } from "../values/days";
 import { day, problem } from "../values/schemas";
 
 const MAX_PERIOD_DAYS = 366;
@@ -25,7 +24,7 @@ export function yearMonthOf(date: string): string {
 }
 
 export function monthAfter(month: string, count: number): string {
-  return yearMonthOf(dayOf(addMonths(startOfDayIn(`${month}-01`), count)));
+  return yearMonthOf(plusMonths(`${month}-01`, count));
 }
 
 export function periodOfMonths(first: string, last = first): ReportPeriod {
