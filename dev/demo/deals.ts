@@ -42,12 +42,15 @@ export async function addDeals(
   { nadia, tomas, mei }: Cast,
   leads: Lead[],
 ): Promise<void> {
+  // Converting past enquiries has made these, with no more than a name.
+  const known = await nadia.list(accounts, {});
   for (const [index, [name, dealStage, amount, closesIn]] of business.entries()) {
     const seller = nth([nadia, mei, tomas], index);
     const company = nth(companies, index);
     stage.travelTo(dayAt(Math.min(closesIn, 0) - 10 - index, 11));
-    const { id: account_id } = await seller.create(accounts, {
-      name: company.name,
+    const account = known.find((each) => each.name === company.name);
+    if (!account) throw new Error(`No past enquiry came from ${company.name}`);
+    const { id: account_id } = await seller.edit(accounts, account, {
       address: company.address,
       // Ofcom keeps 0117 496 0xxx for fiction.
       phone: `0117 496 0${100 + index * 7}`,

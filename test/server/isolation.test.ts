@@ -1,6 +1,7 @@
 import { raw, sql } from "@placecard/database";
 import { beforeAll, expect, test } from "vitest";
 
+import { companies } from "../../dev/demo/clients";
 import { loadDemo } from "../../dev/demo/hotel";
 import { DEMO_PASSWORD, demoLogins } from "../../dev/demo/logins";
 import { realServerForSuite } from "../support/backends";
@@ -61,6 +62,11 @@ beforeAll(async () => {
     select relname as name, relrowsecurity as guarded
     from pg_class join pg_attribute on attrelid = oid
     where attname = 'org_id' and relkind = 'r' and relname <> 'record_template'`);
+});
+
+test("the demo hotel has each account once", async () => {
+  const names = (await owner.list("/accounts")).map(({ name }) => name);
+  expect(names.sort()).toEqual(companies.map(({ name }) => name).sort());
 });
 
 test("nobody gets anything from any route", async () => {
