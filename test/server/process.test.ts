@@ -9,6 +9,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from "vi
 import { freePort } from "../../dev/ports";
 import { linkTo } from "../support/database-link";
 import { sendTo } from "../support/exchange";
+import { upload } from "../support/files";
 import { aLead, openHotel, type Person } from "../support/hotel";
 import { runSourceServer } from "../support/production-server";
 import { administer, filesOf, scratchDatabase } from "../support/real-server";
@@ -72,6 +73,22 @@ test("SIGTERM lets a long poll and an upload finish, and the process exits with 
 
   expect(await answer).toMatchObject({ status: 201, body: { size_bytes: 17 } });
   expect(await exitCode).toBe(0);
+});
+
+test("the file of an upload that SIGKILL cut short is removed later, and a whole one stays", async () => {
+  const url = `/tasks/${(await mei.create("/tasks", { title: "Floor plan" })).id}/attachments`;
+  const stored = () => readdir(`${filesOf(scratch.url)}/${hotelId}/attachments`);
+  await mei.create(url, upload());
+  const whole = await stored();
+  startPost(`${origin}/api${url}`, mei.session.access_token, {
+    "content-type": MULTIPART,
+  }).sending.write(FILE_START);
+  await expect.poll(stored, WAIT).toHaveLength(2);
+
+  await server.stop("SIGKILL");
+  await database.system.rows(sql`update loose_files set since = since - interval '25 hours'`);
+  await start();
+  await expect.poll(stored, WAIT).toEqual(whole);
 });
 
 test("SIGTERM ends the process while PostgreSQL is silent", async () => {

@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import type { Services } from "./lib/services";
 import { deleteExpiredCodes, deleteExpiredSessions } from "./modules/auth/auth.queries";
+import { removeLooseFiles } from "./modules/files/loose-files";
 import { forgetOldDrafts } from "./modules/imports/drafts.service";
 import { deleteExpiredLinks } from "./modules/invitations/invitations.queries";
 import { MAIL_SIGNAL } from "./modules/mail/mail.queries";
@@ -27,6 +28,7 @@ const jobs: Job[] = [
   { name: "mail unread entries", everyMs: 15_000, run: mailUnreadEntries },
   { name: "deliver mail", everyMs: 5_000, wakesOn: MAIL_SIGNAL, run: deliverMail },
   { name: "forget abandoned imports", everyMs: HOUR_MS, run: forgetOldDrafts },
+  { name: "remove loose files", everyMs: HOUR_MS, run: removeLooseFiles },
   {
     name: "forget old idempotency keys",
     everyMs: HOUR_MS,

@@ -10,8 +10,11 @@ export type FileStore = {
   /** Resolves once the content is on the disk. */
   put(name: string, content: AsyncIterable<Uint8Array> | Uint8Array[]): Promise<void>;
   pathOf(name: string): string;
+  /** Each goes with its thumbnail. One that is already gone is no fault. */
   remove(...names: string[]): Promise<void>;
 };
+
+export const thumbnailName = (name: string): string => `${name}.thumbnail`;
 
 export async function openFileStore(folder: string): Promise<FileStore> {
   const pathOf = (name: string): string => resolve(folder, name);
@@ -30,7 +33,8 @@ export async function openFileStore(folder: string): Promise<FileStore> {
       await pipeline(content, createWriteStream(pathOf(name), { flush: true }));
     },
     async remove(...names) {
-      await Promise.all(names.map((name) => rm(pathOf(name), { force: true })));
+      const paths = [...names, ...names.map(thumbnailName)].map(pathOf);
+      await Promise.all(paths.map((path) => rm(path, { force: true })));
     },
   };
 }

@@ -23,6 +23,7 @@ async function receive(
   const content = new PassThrough();
   const stored = destination.files.put(destination.name, content);
 
+  // The catch is for Busboy, which throws at once when the type names no boundary.
   const failure = await new Promise<unknown>((settle) => {
     stored.catch(settle);
     const parser = new Busboy({
@@ -54,7 +55,7 @@ async function receive(
   return { fileName: file.fileName, bytes: file.stream.bytesRead, fields };
 }
 
-/** Streams a form's one `file` to the store, never holding it in memory. A refusal leaves nothing behind. */
+/** Streams a form's one `file` to the store, never holding it in memory. */
 export async function receiveUpload(request: Request, destination: Destination): Promise<Upload> {
   const contentType = request.headers.get("content-type") ?? "";
   if (!/^multipart\/form-data/i.test(contentType)) {
@@ -64,10 +65,5 @@ export async function receiveUpload(request: Request, destination: Destination):
     );
   }
   const body = limitedBody(request, destination.maxBytes + ENVELOPE_BYTES, destination.tooLarge);
-  try {
-    return await receive(Readable.from(body), contentType, destination);
-  } catch (error) {
-    await destination.files.remove(destination.name);
-    throw error;
-  }
+  return receive(Readable.from(body), contentType, destination);
 }

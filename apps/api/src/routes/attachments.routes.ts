@@ -1,5 +1,6 @@
 import { attach, attachmentContent, attachmentThumbnail } from "@placecard/domain";
 
+import { thumbnailName } from "../lib/file-store";
 import type { Router } from "../lib/router";
 import { sendFile } from "../lib/send-file";
 import type { Services } from "../lib/services";
@@ -7,16 +8,16 @@ import {
   attachFile,
   attachmentTable,
   findLiveAttachment,
-  thumbnailName,
 } from "../modules/attachments/attachments.service";
 import { serveEdit, serveList } from "./records.routes";
 
-export function serveAttachments(router: Router, { files }: Services): void {
+export function serveAttachments(router: Router, services: Services): void {
+  const { files } = services;
   serveList(router, attachmentTable);
   serveEdit(router, attachmentTable);
 
   router.handle(attach, (c, { id }) =>
-    attachFile({ database: c.var.database, files, taskId: id, request: c.req.raw }, (change) =>
+    attachFile(services, { database: c.var.database, taskId: id, request: c.req.raw }, (change) =>
       router.perform(c, attach, change),
     ),
   );

@@ -11,9 +11,11 @@ import {
   requireRoomToAttach,
 } from "@placecard/domain";
 
-import type { FileStore } from "../../lib/file-store";
+import { type FileStore, thumbnailName } from "../../lib/file-store";
+import type { Services } from "../../lib/services";
 import { thumbnailOf } from "../../lib/thumbnail";
-import { receiveUpload } from "../../lib/upload";
+import { receiveUpload, type Upload } from "../../lib/upload";
+import { withNewFile } from "../files/loose-files";
 import { create, findRecord, hold } from "../records/records.service";
 import type { Write } from "../records/write";
 import { taskTable } from "../tasks/tasks.queries";
@@ -31,50 +33,52 @@ export const attachmentTable: typeof attachmentRows = {
   },
 };
 
-export const thumbnailName = (filePath: string): string => `${filePath}.thumbnail`;
+/** Checks a stored upload, makes its thumbnail, and gives the columns that describe it. */
+async function examine(
+  files: FileStore,
+  name: string,
+  upload: Upload,
+): Promise<Partial<Attachment>> {
+  const file_name = parseOrRefuse(fileName, upload.fields.get("name") ?? upload.fileName, "name");
+  const mime_type = attachmentTypeOf(file_name, upload.bytes);
+  await requireContentOfType(files.pathOf(name), mime_type);
+  const thumbnail = mime_type.startsWith("image/") ? await thumbnailOf(files.pathOf(name)) : null;
+  if (thumbnail) await files.put(thumbnailName(name), [thumbnail]);
+  return {
+    file_name,
+    file_path: name,
+    mime_type,
+    size_bytes: upload.bytes,
+    has_thumbnail: thumbnail !== null,
+  };
+}
 
-type Attaching = { database: UserDatabase; files: FileStore; taskId: string; request: Request };
+type Attaching = { database: UserDatabase; taskId: string; request: Request };
 
 /** Stores the file first and its row last, so that a slow upload holds no database connection. */
 export async function attachFile<T>(
-  { database, files, taskId, request }: Attaching,
+  services: Services,
+  { database, taskId, request }: Attaching,
   perform: (change: (write: Write) => Promise<Attachment>) => Promise<T>,
 ): Promise<T> {
+  const { files } = services;
   const task = await findRecord(database, taskTable, taskId);
   const name = `${task.org_id}/attachments/${crypto.randomUUID()}`;
-  const upload = await receiveUpload(request, {
-    files,
-    name,
-    maxBytes: attachmentLimits.bytes,
-    tooLarge: fileTooLarge,
-  });
-
-  // Once the row is written the file stays, even if the commit's answer is lost.
-  let written = false;
-  try {
-    const file_name = parseOrRefuse(fileName, upload.fields.get("name") ?? upload.fileName, "name");
+  return withNewFile(services, task.org_id, name, async (keep) => {
+    const upload = await receiveUpload(request, {
+      files,
+      name,
+      maxBytes: attachmentLimits.bytes,
+      tooLarge: fileTooLarge,
+    });
     const body = { id: parseOrRefuse(id.optional(), upload.fields.get("id"), "id") };
-    const mime_type = attachmentTypeOf(file_name, upload.bytes);
-    await requireContentOfType(files.pathOf(name), mime_type);
-    const thumbnail = mime_type.startsWith("image/") ? await thumbnailOf(files.pathOf(name)) : null;
-    if (thumbnail) await files.put(thumbnailName(name), [thumbnail]);
-
-    const file = {
-      task_id: task.id,
-      file_name,
-      file_path: name,
-      mime_type,
-      size_bytes: upload.bytes,
-      has_thumbnail: thumbnail !== null,
-    };
-    return await perform(async (write) => {
+    const file = { ...(await examine(files, name, upload)), task_id: task.id };
+    return perform(async (write) => {
       const attachment = await create(write, attachmentTable, body, file);
-      written = true;
+      await keep(write.queries);
       return attachment;
     });
-  } finally {
-    if (!written) await files.remove(name, thumbnailName(name));
-  }
+  });
 }
 
 export async function findLiveAttachment(

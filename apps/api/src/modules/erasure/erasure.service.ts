@@ -2,7 +2,6 @@ import { LONG_PATIENCE_MS, type Queries, sql } from "@placecard/database";
 import { differences, Refusal } from "@placecard/domain";
 
 import type { Services } from "../../lib/services";
-import { thumbnailName } from "../attachments/attachments.service";
 import { recoverCutShort, storedName } from "../imports/drafts.service";
 import { deleteDraft, waitForOtherImports } from "../imports/imports.queries";
 import { type Actor, writeLog } from "../log/log.queries";
@@ -104,7 +103,7 @@ function eraseFromMail(services: Services, traces: Traces): Promise<void> {
 function attachedFiles({ records }: Traces): string[] {
   return [...records.values()]
     .filter(({ patch }) => "file_name" in patch)
-    .flatMap(({ record }) => [String(record.file_path), thumbnailName(String(record.file_path))]);
+    .map(({ record }) => String(record.file_path));
 }
 
 /** What erasing the person would change. */

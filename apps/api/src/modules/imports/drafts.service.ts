@@ -7,6 +7,7 @@ import * as z from "zod";
 import type { Services } from "../../lib/services";
 import { receiveUpload } from "../../lib/upload";
 import { refusalFor } from "../../middleware/refusals";
+import { releaseFile, withNewFile } from "../files/loose-files";
 import type { Actor } from "../log/log.queries";
 import { findColleagues } from "../people/people.queries";
 import { importKinds } from "./import-kinds";
@@ -40,23 +41,24 @@ const running = new WeakMap<Services, number>();
 export const storedName = (id: string): string => `imports/${id}`;
 
 /** Keeps the form's file where every server finds it, and gives the draft's id. */
-export async function receiveDraft(
-  { database, files }: Services,
+export function receiveDraft(
+  services: Services,
   actor: Actor,
   request: Request,
   /** Is told the chosen kind, so that a refused form can show it again. */
   typed: { kind?: string },
 ): Promise<string> {
+  const { database, files } = services;
   const id = crypto.randomUUID();
   const name = storedName(id);
-  const upload = await receiveUpload(request, {
-    files,
-    name,
-    maxBytes: importLimits.bytes,
-    tooLarge,
-  });
-  typed.kind = upload.fields.get("kind");
-  try {
+  return withNewFile(services, actor.orgId, name, async (keep) => {
+    const upload = await receiveUpload(request, {
+      files,
+      name,
+      maxBytes: importLimits.bytes,
+      tooLarge,
+    });
+    typed.kind = upload.fields.get("kind");
     if (upload.bytes === 0) throw invalid({ file: upload.fileName ? "empty_file" : "required" });
     const kind = parseOrRefuse(z.enum(importKindNames), typed.kind, "kind");
     const file_name = upload.fileName
@@ -68,12 +70,10 @@ export async function receiveDraft(
         kind === "deals" && actor.userId ? await findColleagues(queries, [actor.userId]) : [];
       const options = importOptions.parse({ owner: self?.active ? self.id : undefined });
       await insertImport(queries, { id, kind, file_name: file_name || kind, options });
+      await keep(queries);
     });
     return id;
-  } catch (error) {
-    await files.remove(name);
-    throw error;
-  }
+  });
 }
 
 export function draftLayout({ files }: Services, draft: Import): Promise<Layout> {
@@ -108,7 +108,11 @@ async function runDraft({ database, files, logger }: Services, run: Run): Promis
   try {
     const counts = await database.inOrganization(
       orgId,
-      async (queries) => (await holdRunning(queries, id)) && runAndLog(queries, run, report),
+      async (queries) => {
+        if (!(await holdRunning(queries, id))) return undefined;
+        await releaseFile(queries, storedName(id));
+        return runAndLog(queries, run, report);
+      },
       LONG_PATIENCE_MS,
     );
     if (counts) await files.remove(storedName(id));
@@ -163,12 +167,17 @@ export async function discardDraft(
   orgId: string,
   id: string,
 ): Promise<void> {
-  const draft = await database.inOrganization(orgId, (queries) => deleteDraft(queries, id));
-  if (!draft) throw new Refusal("conflict", "This import has already begun");
+  await database.inOrganization(orgId, async (queries) => {
+    if (!(await deleteDraft(queries, id)))
+      throw new Refusal("conflict", "This import has already begun");
+    await releaseFile(queries, storedName(id));
+  });
   await files.remove(storedName(id));
 }
 
-export async function forgetOldDrafts({ database, files }: Services): Promise<void> {
-  const drafts = await deleteOldDrafts(database.system);
-  await files.remove(...drafts.map(({ id }) => storedName(id)));
+export function forgetOldDrafts({ database, files }: Services): Promise<void> {
+  return database.system.transaction(async (system) => {
+    const drafts = await deleteOldDrafts(system);
+    await files.remove(...drafts.map(({ id }) => storedName(id)));
+  });
 }

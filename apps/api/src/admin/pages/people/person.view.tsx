@@ -4,6 +4,7 @@ import { ArrowRightLeft, KeyRound, LogOut, Upload, UserCheck, UserX } from "luci
 import { countOpenWork } from "../../../modules/handover/handover.queries";
 import { canTakeOver, describeWork } from "../../../modules/handover/handover.service";
 import { listMembers, type Member, requireMember } from "../../../modules/members/members.queries";
+import { PHOTO_MEGABYTES } from "../../../modules/people/team-photos";
 import type { ConsoleContext } from "../../frame/context";
 import { type FormState, pathId } from "../../frame/forms";
 import {
@@ -19,8 +20,6 @@ import {
   TextField,
 } from "../../ui";
 import { AccessBadges, AccessFields, Avatar, PEOPLE } from "./parts";
-
-export const PHOTO_MEGABYTES = 10;
 
 type PartProps = { member: Member; form?: FormState };
 
