@@ -39,17 +39,20 @@ test("entries come at 08:00 in New York on both sides of the clock change, once 
   ]);
 });
 
-test("closing a task, or archiving a lead, takes their reminders out of the feed", async () => {
+test("closing a task, or archiving a lead or a deal, takes their reminders out of the feed", async () => {
   server.setNow("2027-04-01T00:00:00Z");
   const mei = await (await openHotel(server)).hire("Mei");
   const task = await mei.create("/tasks", { title: "Quote" });
   const lead = await mei.create("/leads", aLead());
   await mei.create("/follow-ups", { lead_id: lead.id, next_at: "2027-04-01T10:00:00Z" });
-  expect(await feedAt(mei, "2027-04-01T03:00:00Z")).toHaveLength(2);
+  const deal = await mei.create("/deals", { name: "Gala" });
+  await mei.create("/follow-ups", { deal_id: deal.id, next_at: "2027-04-01T10:00:00Z" });
+  expect(await feedAt(mei, "2027-04-01T03:00:00Z")).toHaveLength(3);
 
   const later = await signIn(server, mei);
   await later.edit("/tasks", task, { status: "closed" });
   await later.edit("/leads", lead, { archived: true });
+  await later.edit("/deals", deal, { archived: true });
 
   expect(await later.list("/notifications")).toEqual([]);
 });

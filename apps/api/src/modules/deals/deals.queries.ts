@@ -8,7 +8,6 @@ import {
 } from "@placecard/domain";
 
 import { accountName } from "../accounts/accounts.queries";
-import { silenceWhenArchived } from "../follow-ups/archived-parent";
 import { matchingRows } from "../records/list.queries";
 import { equalities, profileName, type RecordTable, whether } from "../records/table";
 import { dealFigureConditions } from "../reports/figure-filters";
@@ -27,7 +26,6 @@ export const dealRows: RecordTable<Deal, DealFilters> = {
     ...dealFigureConditions(filters),
     whether(filters.open, isOpen),
   ],
-  stored: silenceWhenArchived("deal"),
 };
 
 export function summaryQuery(filters: DealFilters, words: string[]): Sql {

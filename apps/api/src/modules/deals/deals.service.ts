@@ -3,6 +3,7 @@ import { clientsFromLead, type CreateBody, type Deal, dealFromLead } from "@plac
 import { accountTable, claimAccountName, contactTable } from "../accounts/accounts.queries";
 import { settleBookings } from "../bookings/deal-bookings";
 import { followDeal, withBookedDay } from "../events/events.service";
+import { silenceWhenArchived } from "../follow-ups/archived-parent";
 import { leadTable } from "../leads/leads.service";
 import { change, create, hold } from "../records/records.service";
 import type { Write } from "../records/write";
@@ -13,6 +14,7 @@ export const dealTable: typeof dealRows = {
   ...dealRows,
   complete: withBookedDay,
   async stored(write, deal, previous) {
+    await silenceWhenArchived("deal")(write, deal, previous);
     await settleBookings(write, deal, previous);
     await followDeal(write, deal, previous);
   },
