@@ -97,3 +97,13 @@ test("another hotel's manager gets none of it", async () => {
   const year = { from: "2026-01-01", to: "2026-12-31" };
   expect(await stranger.read("/reports", year)).toEqual(report.empty);
 });
+
+test("a hotel gets its report in a zone whose old name PostgreSQL has dropped", async () => {
+  server.setNow("2026-04-01T05:59:00Z");
+  const mei = await (
+    await openHotel(server, { time_zone: "Canada/East-Saskatchewan" })
+  ).hire("Mei");
+  await mei.create("/deals", { name: "Gala", stage: "won" });
+  const { won_by_month } = await mei.read("/reports", { from: "2026-04-01", to: "2026-04-30" });
+  expect(won_by_month).toMatchObject([{ month: "2026-03", count: 1 }]);
+});

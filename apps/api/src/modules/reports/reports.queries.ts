@@ -1,5 +1,13 @@
 import { join, raw, type Sql, sql } from "@placecard/database";
-import { type Caller, type Report, reportLists, type ReportPeriod } from "@placecard/domain";
+import {
+  type Caller,
+  instantAtStartOf,
+  lookingBack,
+  monthsIn,
+  type Report,
+  reportLists,
+  type ReportPeriod,
+} from "@placecard/domain";
 
 import { dealRows } from "../deals/deals.queries";
 import { followUpRows } from "../follow-ups/follow-ups.queries";
@@ -9,6 +17,13 @@ import { matchingRows } from "../records/list.queries";
 const worth = sql`count(*), sum(r.amount)::text as amount`;
 const expectedWorth = sql`count(*), sum(r.expected_value)::text as amount`;
 const reason = sql`coalesce(r.lost_reason, 'none') collate "C" as reason`;
+
+/** The hotel's month in which `r` was closed. Not `at time zone`: PostgreSQL may not know the zone's name. */
+function closingMonth(days: ReportPeriod, timeZone: string): Sql {
+  const months = monthsIn(lookingBack(days));
+  const starts = months.map((month) => instantAtStartOf(`${month}-01`, timeZone));
+  return sql`(${months}::text[])[width_bucket(r.closed_at, ${starts}::timestamptz[])]`;
+}
 
 /** One statement, so that all the tables are of the same moment. */
 export function reportQuery(days: ReportPeriod, caller: Caller): Sql {
@@ -24,7 +39,7 @@ export function reportQuery(days: ReportPeriod, caller: Caller): Sql {
       select r.owner_id as user_id, ${worth}
       from ${matchingRows(dealRows, lists.won)} group by 1 order by 1`,
     won_by_month: sql`
-      select to_char(r.closed_at at time zone ${caller.organization.time_zone}, 'YYYY-MM') collate "C" as month,
+      select ${closingMonth(days, caller.organization.time_zone)} collate "C" as month,
         r.owner_id as user_id, ${worth}
       from ${matchingRows(dealRows, lists.won_by_month)} group by 1, 2 order by 1, 2`,
     expected: sql`
