@@ -109,7 +109,7 @@ test("importing an export gives the same records", async () => {
 });
 
 test("every kind of record exports all its fields, with names beside ids, and is logged", async () => {
-  const { nadia, browser, download } = await openConsole();
+  const { nadia, browser, download, addSpace } = await openConsole();
   for (const { path, fields } of recordKinds)
     expect(parse(await download(path.slice(1)))).toEqual([
       expect.arrayContaining(Object.keys(fields)),
@@ -119,6 +119,15 @@ test("every kind of record exports all its fields, with names beside ids, and is
   await nadia.create("/follow-ups", { lead_id: lead.id, next_at: inHours(1) });
   expect(rowsOf(await download("follow-ups"))).toMatchObject([
     { lead_id: lead.id, parent_name: "Priya", assigned_to_name: "Nadia Rahman" },
+  ]);
+  await nadia.create("/bookings", {
+    deal_id: (await nadia.create("/deals", { name: "Gala" })).id,
+    space_id: await addSpace({ name: "Hall A" }),
+    starts_at: inHours(24),
+    ends_at: inHours(26),
+  });
+  expect(rowsOf(await download("bookings"))).toMatchObject([
+    { deal_name: "Gala", space_name: "Hall A", owner_name: "Nadia Rahman" },
   ]);
   expect((await browser.get("/log?kind=export")).html).toContain("Exported follow-ups");
 });

@@ -1,6 +1,7 @@
 import { type Queries, raw, sql } from "@placecard/database";
 import type { BaseRecord, ListedKind } from "@placecard/domain";
 
+import { tables } from "../records/catalog";
 import { recordJson, type Table } from "../records/table";
 
 /** A kind's stored columns, without labels. Every table is named after its kind's path. */
@@ -12,7 +13,7 @@ export function plainTable<R extends BaseRecord>(kind: ListedKind<R>): Table<R> 
 export async function findIdPages(queries: Queries, kind: ListedKind): Promise<string[]> {
   const pages = await queries.rows<{ ids: string }>(sql`
     select string_agg(id::text, ',' order by place) as ids
-    from (select id, row_number() over (order by created_at, id) as place from ${raw(plainTable(kind).name)}) placed
+    from (select id, row_number() over (order by created_at, id) as place from ${raw(tables[kind.entity].name)}) placed
     group by place / 1000 order by place / 1000`);
   return pages.map(({ ids }) => ids);
 }
@@ -23,7 +24,7 @@ export async function findRecords(
   kind: ListedKind,
   ids: string[],
 ): Promise<BaseRecord[]> {
-  const table = plainTable(kind);
+  const table = tables[kind.entity];
   const rows = await queries.rows<{ record: BaseRecord | null }>(sql`
     select (select ${recordJson(table)} from ${raw(table.name)} r where r.id = wanted.id) as record
     from unnest(${ids}::uuid[]) with ordinality wanted (id, place) order by place`);
@@ -32,7 +33,7 @@ export async function findRecords(
 
 export async function countRecords(queries: Queries, kind: ListedKind): Promise<number> {
   const row = await queries.first<{ count: number }>(
-    sql`select count(*)::int from ${raw(plainTable(kind).name)}`,
+    sql`select count(*)::int from ${raw(tables[kind.entity].name)}`,
   );
   return row?.count ?? 0;
 }

@@ -1,45 +1,13 @@
 import { Readable } from "node:stream";
 
-import type { Database, Queries } from "@placecard/database";
-import {
-  type BaseRecord,
-  type Entity,
-  kinds,
-  type ListedKind,
-  type Lookup,
-  notFound,
-  recordKinds,
-  type TrackedRecord,
-  type Values,
-} from "@placecard/domain";
+import type { Database } from "@placecard/database";
+import { type ListedKind, notFound, type Values } from "@placecard/domain";
 
 import { type Actor, writeLog } from "../log/log.queries";
 import { findOrganization } from "../people/people.queries";
 import { csvHeader, csvLines } from "./csv";
 import { exportCell, exportColumns } from "./export-columns";
 import { findIdPages, findRecords } from "./exports.queries";
-
-/** Labels the records twice: first to learn which others the kind asks for, then with those. */
-async function readLabelled(queries: Queries, kind: ListedKind, ids: string[]): Promise<Values[]> {
-  const records = await findRecords(queries, kind, ids);
-  const labelled = recordKinds.find((each) => each === kind);
-  if (!labelled) return records;
-
-  const wanted = new Map<Entity, Set<string>>();
-  const found = new Map<string, BaseRecord>();
-  const lookup = (({ entity }, id) => {
-    if (id) wanted.set(entity, (wanted.get(entity) ?? new Set<string>()).add(id));
-    return found.get(`${entity} ${id}`);
-  }) as Lookup;
-  const labelsOf = (record: BaseRecord): Values => labelled.labels(record as TrackedRecord, lookup);
-
-  records.forEach(labelsOf);
-  for (const [entity, linkedIds] of wanted) {
-    for (const linked of await findRecords(queries, kinds[entity], [...linkedIds]))
-      found.set(`${entity} ${linked.id}`, linked);
-  }
-  return records.map((record) => Object.assign(record, labelsOf(record)));
-}
 
 /** Each page has a transaction of its own, so a slow download holds no connection. */
 async function* csvOf(
@@ -51,7 +19,7 @@ async function* csvOf(
   const columns = exportColumns(kind);
   yield csvHeader(columns);
   const read = (page: string): Promise<Values[]> =>
-    database.inOrganization(orgId, (queries) => readLabelled(queries, kind, page.split(",")));
+    database.inOrganization(orgId, (queries) => findRecords(queries, kind, page.split(",")));
   // PostgreSQL reads one page while the last is written out.
   const readPages: AsyncIterable<Values[]> = Readable.from(pages).map(read, { concurrency: 2 });
   for await (const records of readPages) {

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { join, type Queries, raw, sql } from "@placecard/database";
 import { type RecordKind, recordKinds } from "@placecard/domain";
 
-import { plainTable } from "../exports/exports.queries";
+import { tables } from "../records/catalog";
 import { updateStatement } from "../records/history.queries";
 import type { ImportKindName, ImportOptions } from "./options";
 import type { Survey } from "./survey";
@@ -149,7 +149,7 @@ export async function archiveUntouched(
   const links = recordKinds.flatMap((other) =>
     Object.entries(other.links ?? {})
       .filter(([, entity]) => entity === kind.entity)
-      .map(([field]) => ({ table: raw(plainTable(other).name), field: raw(field) })),
+      .map(([field]) => ({ table: raw(tables[other.entity].name), field: raw(field) })),
   );
   const batches = await queries.rows<{ batch: string }>(sql`
     select ${raw(ids)}::text as batch from import_batches where import_id = ${id} and ${raw(ids)} <> '{}'`);
@@ -162,7 +162,7 @@ export async function archiveUntouched(
     );
     // With `not archived`, the planner would walk the list's index instead of going by id.
     const archived = await queries.rows(
-      updateStatement(plainTable(kind), {
+      updateStatement(tables[kind.entity], {
         set: sql`archived = true, updated_by = null`,
         where: sql`updated_at = ${stored_at} and archived is not true
         and id = any (array(${join([sql`select unnest(${batch}::uuid[])`, ...inUse], " except ")}))`,

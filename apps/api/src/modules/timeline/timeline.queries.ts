@@ -1,8 +1,8 @@
 import { empty, join, raw, type Sql, sql } from "@placecard/database";
 import { hasFollowUps, type ListedKind, PAGE_SIZE, readTimelineCursor } from "@placecard/domain";
 
-import { plainTable } from "../exports/exports.queries";
 import { followUpRows } from "../follow-ups/follow-ups.queries";
+import { tables } from "../records/catalog";
 import { recordJson } from "../records/table";
 import { commentTable } from "./comments.queries";
 
@@ -68,5 +68,5 @@ export function timelineQuery(kind: ListedKind, id: string, cursor: string | und
         from (${join(items, " union all ")}) items
       ) placed
     ) as json
-    from ${raw(plainTable(kind).name)} r where r.id = ${id}`;
+    from ${raw(tables[kind.entity].name)} r where r.id = ${id}`;
 }
