@@ -1,6 +1,7 @@
 import type { Database, Queries } from "@placecard/database";
 import {
   dayIn,
+  differences,
   firstClash,
   fold,
   hallsOf,
@@ -8,11 +9,12 @@ import {
   parseOrRefuse,
   Refusal,
   type Space,
+  type SpaceFields,
   spaceFields,
 } from "@placecard/domain";
 import * as z from "zod";
 
-import { findBookings } from "../bookings/bookings.queries";
+import { findBookings, sharingAHall } from "../bookings/bookings.queries";
 import { type Actor, writeLog } from "../log/log.queries";
 import { lockOrganization } from "../organization/organization.queries";
 import { insertRecord, updateRecord } from "../records/records.queries";
@@ -58,6 +60,13 @@ function requireFit(space: Space, others: Space[]): void {
     throw refused(`There is already a space named ${space.name}`);
 }
 
+const BEARS_ON_BOOKINGS: (keyof SpaceFields)[] = [
+  "setup_minutes",
+  "cleardown_minutes",
+  "part_ids",
+  "archived",
+];
+
 /** Events that are over stay as they were. Those to come must still fit. */
 async function requireBookingsFit(
   queries: Queries,
@@ -65,7 +74,11 @@ async function requireBookingsFit(
   others: Space[],
   timeZone: string,
 ): Promise<void> {
-  const bookings = await findBookings(queries, { live: true, from: space.updated_at });
+  const bookings = await findBookings(
+    queries,
+    { live: true, from: space.updated_at },
+    sharingAHall([space.id, ...space.part_ids]),
+  );
   const held = space.archived && bookings.find(({ space_id }) => space_id === space.id);
   if (held) {
     const day = dayIn(timeZone, held.starts_at);
@@ -121,7 +134,9 @@ export function saveSpace(
       `${describeSave(space, before)} the space ${space.name}`,
     );
     if (!before) return (await insertRecord(queries, spaceTable, space)) ?? space;
-    await requireBookingsFit(queries, space, others, time_zone);
+    const changed = differences(before, space);
+    if (BEARS_ON_BOOKINGS.some((name) => name in changed))
+      await requireBookingsFit(queries, space, others, time_zone);
     return updateRecord(queries, spaceTable, space, space.updated_at);
   });
 }
