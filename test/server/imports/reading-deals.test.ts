@@ -111,3 +111,16 @@ test("a workbook's dates, percentages and formulas give their values", async () 
     { name: "Gala", amount: "1000.30", probability: 20, expected_close: "2027-03-04" },
   ]);
 });
+
+test("a deal finds its lead beside an archived copy, but not beside a namesake", async () => {
+  const leads = [
+    "Name,Phone,Archived",
+    "Ann Lee,+918123000001,yes",
+    "Ann Lee,+918123000001,no",
+    "Bo Lee,+918123000002,yes",
+    "Bo Lee,+918123000003,no",
+  ];
+  const [, ann] = (await hotel.importFile("leads", leads.join("\n"))).created;
+  const { created } = await dealsIn("Deal,Contact name\nGala,Ann Lee\nForum,Bo Lee");
+  expect(created.map(({ lead_id }) => lead_id)).toEqual([ann.id, null]);
+});

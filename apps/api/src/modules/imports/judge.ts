@@ -76,13 +76,17 @@ async function settingFor(
   };
 }
 
-/** Gives the function that decides each row. It remembers what it has let in, and stores nothing. */
+/** Decides each row. It remembers what it has let in, stores nothing and needs no database. */
+export type Judge = (cells: string[]) => Verdict;
+
+/** With `phones`, the judge knows only the stored records that have one of them. */
 export async function openJudge(
   queries: Queries,
   organization: Organization,
   plan: Plan,
   now: string,
-): Promise<(cells: string[]) => Verdict> {
+  phones?: string[],
+): Promise<Judge> {
   const { kind, layout, mapping, options } = plan;
   const setting = await settingFor(queries, organization, plan);
   const row = new MappedRow(layout.headers, mapping, layout.isExport);
@@ -92,7 +96,7 @@ export async function openJudge(
   const identityOf = (record: Values): string =>
     `${record.archived ? "-" : ""}${kind.identity(record)}`;
   const known = new Set<string>();
-  for await (const records of findStored(queries, kind))
+  for await (const records of findStored(queries, kind, phones))
     for (const record of records) known.add(identityOf(record));
 
   const author = options.owner ?? null;

@@ -1,7 +1,7 @@
 import { type Queries, raw, sql } from "@placecard/database";
 import { fold, type Values } from "@placecard/domain";
 
-import { plainTable } from "../exports/exports.queries";
+import { tables } from "../records/catalog";
 import type { ImportKind } from "./import-kinds";
 
 type Named = { id: string; name: string };
@@ -25,9 +25,15 @@ export async function findColleagueIds(queries: Queries): Promise<Map<string, st
   );
 }
 
+/** An archived copy of a live lead, as an undone import leaves, does not make its name ambiguous. */
 export async function findLeadIds(queries: Queries): Promise<Map<string, string | null>> {
   return byName(
-    await queries.rows(sql`select id, concat_ws(' ', first_name, last_name) as name from leads`),
+    await queries.rows(sql`
+      select id, concat_ws(' ', first_name, last_name) as name from leads l
+      where not (archived and exists (
+        select from leads live where not live.archived and live.phone = l.phone
+          and (live.first_name, live.last_name) is not distinct from (l.first_name, l.last_name)
+      ))`),
   );
 }
 
@@ -39,13 +45,19 @@ export async function findAccountIds(queries: Queries): Promise<Map<string, stri
   return new Map(rows.map(({ id, name }) => [fold(name), id]));
 }
 
-/** What identifies each stored record of a kind. */
-export async function* findStored(queries: Queries, kind: ImportKind): AsyncGenerator<Values[]> {
+/** What identifies each stored record of a kind, or each that has one of these phones. */
+export async function* findStored(
+  queries: Queries,
+  kind: ImportKind,
+  phones?: string[],
+): AsyncGenerator<Values[]> {
+  const { name } = tables[kind.records.entity];
+  const stored = sql`select archived, ${raw(kind.identifiedBy.join(", "))} from ${raw(name)}`;
+  if (phones) return yield await queries.rows(sql`${stored} where phone = any (${phones})`);
+
   // Statements are prepared by their text, so cursors with different columns need different names.
-  const { name } = plainTable(kind.records);
   const cursor = raw(`stored_${name}`);
-  await queries.rows(sql`
-    declare ${cursor} cursor for select archived, ${raw(kind.identifiedBy.join(", "))} from ${raw(name)}`);
+  await queries.rows(sql`declare ${cursor} cursor for ${stored}`);
   for (;;) {
     const rows = await queries.rows<Values>(sql`fetch 5000 from ${cursor}`);
     if (rows.length === 0) return;

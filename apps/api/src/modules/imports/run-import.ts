@@ -4,11 +4,11 @@ import { type Database, expectManyInserts, type Queries } from "@placecard/datab
 import { notFound } from "@placecard/domain";
 
 import { accountTable } from "../accounts/accounts.queries";
-import { plainTable } from "../exports/exports.queries";
 import { findOrganization } from "../people/people.queries";
+import { tables } from "../records/catalog";
 import { insertRecords } from "../records/records.queries";
 import { type Counts, finishImport, insertBatch, waitForOtherImports } from "./imports.queries";
-import { openJudge, type Verdict } from "./judge";
+import { type Judge, openJudge, type Verdict } from "./judge";
 import { filledRows } from "./layout";
 import type { Plan } from "./plan";
 import { refusedLines } from "./refused-file";
@@ -27,15 +27,16 @@ const BATCHES_AHEAD = 16;
 /** A few milliseconds of work, after which requests that are waiting get their turn. */
 const ROWS_PER_TURN = 50;
 
+/** Reading this many rows twice is quicker than fetching the phone of every lead of a large hotel. */
+const FEW_ROWS = 2000;
+
+type Reading = { orgId: string; plan: Plan; now: string; most?: number };
+
 async function judgeRows(
-  queries: Queries,
-  { orgId, plan, now, most = Infinity }: { orgId: string; plan: Plan; now: string; most?: number },
+  judge: Judge,
+  { plan, most = Infinity }: Reading,
   listener: Listener,
 ): Promise<Counts> {
-  const organization = await findOrganization(queries, orgId);
-  if (!organization) throw notFound("organization");
-  const judge = await openJudge(queries, organization, plan, now);
-
   const counts: Counts = { created: 0, duplicate: 0, refused: 0 };
   const batch: JudgedRow[] = [];
   let row = 0;
@@ -56,13 +57,31 @@ async function judgeRows(
   return counts;
 }
 
+async function judgeFor(queries: Queries, reading: Reading): Promise<Judge> {
+  const { orgId, plan, now, most = Infinity } = reading;
+  const organization = await findOrganization(queries, orgId);
+  if (!organization) throw notFound("organization");
+  const knowing = (phones?: string[]): Promise<Judge> =>
+    openJudge(queries, organization, plan, now, phones);
+  if (plan.kind.records.entity !== "lead" || Math.min(most, plan.survey.rows) > FEW_ROWS)
+    return knowing();
+
+  const phones: string[] = [];
+  await judgeRows(await knowing([]), reading, (rows) => {
+    for (const row of rows) if (row.outcome !== "refused") phones.push(String(row.record.phone));
+  });
+  return knowing(phones);
+}
+
 /** What an import would do with the file, or with its first `most` rows. */
-export function tryImport(
+export async function tryImport(
   database: Database,
-  trial: { orgId: string; plan: Plan; now: string; most?: number },
+  trial: Reading,
   listener: Listener,
 ): Promise<Counts> {
-  return database.inOrganization(trial.orgId, (queries) => judgeRows(queries, trial, listener));
+  const judge = await database.inOrganization(trial.orgId, (queries) => judgeFor(queries, trial));
+  // Outside the transaction, which PostgreSQL would end as idle while a large file is read.
+  return judgeRows(judge, trial, listener);
 }
 
 /** Not `async`, which would keep the rows in memory for as long as they wait. */
@@ -74,7 +93,7 @@ function storeBatch(queries: Queries, id: string, plan: Plan, rows: JudgedRow[])
   const accounts = created.flatMap(({ account }) => account ?? []);
   return Promise.all([
     insertRecords(queries, accountTable, accounts),
-    insertRecords(queries, plainTable(plan.kind.records), records),
+    insertRecords(queries, tables[plan.kind.records.entity], records),
     insertBatch(queries, id, {
       firstRow: first.row,
       recordIds: records.map((record) => record.id),
@@ -90,14 +109,14 @@ function storeBatch(queries: Queries, id: string, plan: Plan, rows: JudgedRow[])
  */
 export async function runImport(
   queries: Queries,
-  run: { id: string; orgId: string; plan: Plan; now: string },
+  run: Reading & { id: string },
   listener: Listener,
 ): Promise<Counts> {
   await Promise.all([waitForOtherImports(queries), expectManyInserts(queries)]);
   const storing: Promise<unknown>[] = [];
   let counts: Counts;
   try {
-    counts = await judgeRows(queries, run, async (rows, soFar) => {
+    counts = await judgeRows(await judgeFor(queries, run), run, async (rows, soFar) => {
       const stored = storeBatch(queries, run.id, run.plan, rows);
       // Its failure is met when its turn comes.
       stored.catch(() => undefined);
