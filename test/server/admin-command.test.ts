@@ -1,8 +1,10 @@
+import { openDatabase } from "@placecard/database";
 import { afterAll, beforeAll, expect, onTestFinished, test } from "vitest";
 
+import { databaseUrl, dropDatabase, onServer } from "../../dev/local-postgres";
 import { aLead, clientOf, PASSWORD } from "../support/hotel";
 import { adminCommandOn, ownedDatabase } from "../support/operator";
-import { serveDatabase } from "../support/real-server";
+import { scratchDatabase, serveDatabase } from "../support/real-server";
 
 let database: Awaited<ReturnType<typeof ownedDatabase>>;
 beforeAll(async () => void (database = await ownedDatabase()));
@@ -61,5 +63,21 @@ test("a wrong value is told by its option, with the cure and no stack", async ()
     await admin("set-password --email mei@example.com --password-stdin", "short"),
   ).toMatchObject(
     refusal("--password-stdin is too short: send 8 to 128 characters on standard input."),
+  );
+});
+
+test("a database that cannot serve is refused with the cure", async () => {
+  const others = await scratchDatabase();
+  const latin = `${others.name}_latin`;
+  onTestFinished(() => others.drop().then(() => dropDatabase(latin)));
+  await onServer((client) =>
+    client.query(`create database ${latin} template template0 encoding 'LATIN1' locale 'C'`),
+  );
+  const open = (url: string) => expect(openDatabase({ url, onError() {} })).rejects;
+
+  await open("postgres://placecard:half/half@localhost/placecard").toThrow("percent-encoded");
+  await open(databaseUrl(latin)).toThrow("is not UTF-8");
+  await open(Object.assign(new URL(database.url), { pathname: others.name }).href).toThrow(
+    "the database's owner",
   );
 });

@@ -9,7 +9,7 @@ export function sqlStateOf(error: unknown): string | undefined {
 
 export const sqlStates = {
   foreignKeyViolation: "23503",
-  uniqueViolation: "23505",
+  insufficientPrivilege: "42501",
   exclusionViolation: "23P01",
 } as const;
 

@@ -1,8 +1,6 @@
 import pg from "pg";
 
-import { SetupError, sqlStateOf } from "./errors";
-
-const INSUFFICIENT_PRIVILEGE = "42501";
+import { SetupError, sqlStateOf, sqlStates } from "./errors";
 
 async function canTake(client: pg.Client, role: string): Promise<boolean> {
   return client.query(`set role ${role}; reset role`).then(
@@ -19,7 +17,7 @@ async function acquire(client: pg.Client, name: string, owner: string): Promise<
   try {
     await client.query(cure);
   } catch (error) {
-    if (sqlStateOf(error) !== INSUFFICIENT_PRIVILEGE) throw error;
+    if (sqlStateOf(error) !== sqlStates.insufficientPrivilege) throw error;
     throw new SetupError(
       `The database user ${owner} needs CREATEROLE, or a superuser must run: ${cure}`,
     );
