@@ -4,7 +4,7 @@ import { invalid, notFound, Refusal } from "../refusal";
 import { type Booking, isLive, keepsItsPlace } from "./booking";
 import { collide, type Diary, optionsAhead, rivalsOf, takenBy } from "./overlap";
 
-type Writer = Caller & { now: string };
+export type Writer = Caller & { now: string };
 
 /** A booking that reaches someone it was not up against before goes behind them: nobody is overtaken. */
 export function inTurn(

@@ -1,7 +1,7 @@
 import type { Deal } from "../deals/deal";
 import type { NotificationFacts } from "../notifications/notification";
 import type { Caller } from "../people/caller";
-import { differences } from "../records/write";
+import { changesAField } from "../records/write";
 import { dayIn } from "../values/days";
 import { fallsOn, hotelDay } from "./availability";
 import { type Booking, bookings, isLive, keepsItsPlace } from "./booking";
@@ -14,15 +14,13 @@ import {
   rivalsOf,
   takenBy,
 } from "./overlap";
-import { optionsPassed, stillHolds } from "./placing";
+import { optionsPassed, stillHolds, type Writer } from "./placing";
 import { fits } from "./space";
 
 /** A deal that was lost because its date was taken, with the places that it had asked for. */
 export type TurnedAway = Pick<Deal, "id" | "name" | "owner_id" | "event_date" | "guests"> & {
   places: Place[];
 };
-
-type Writer = Caller & { now: string };
 
 function toOwnerOf(
   booking: Booking,
@@ -47,8 +45,7 @@ export function noticesOfBooking(
   diary: Diary,
   caller: Caller,
 ): NotificationFacts[] {
-  const changed =
-    previous && Object.keys(differences(previous, booking)).some((name) => name in bookings.fields);
+  const changed = changesAField(bookings, previous, booking);
   return [
     ...(changed ? [toOwnerOf(booking, "updated", caller)] : []),
     ...optionsPassed(booking, previous, diary).map((each) =>

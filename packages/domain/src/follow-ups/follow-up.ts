@@ -10,11 +10,12 @@ import {
 } from "../records/kind";
 import { matchesExactly } from "../records/list";
 import { latestFirst } from "../records/order";
+import { checkSoleLink } from "../records/sole-link";
 import type { FieldProblems } from "../refusal";
 import { followUpFigureFilters, inFollowUpFigure } from "../reports/filters";
 import { flag, id, instant, limits, optionalInstant, optionalText } from "../values/schemas";
 import { searchText } from "../values/search";
-import { checkParent, parentFields, parentLabels, parentsIn } from "./parent";
+import { parentFields, parentLabels, parentsIn } from "./parent";
 
 export const followUpStatuses = ["pending", "done", "rescheduled", "cancelled"] as const;
 export const outcomes = ["spoke", "no_answer", "call_back", "not_interested"] as const;
@@ -138,7 +139,7 @@ export const followUps: RecordKind<FollowUp, FollowUpFields, FollowUpFilters> = 
   check: (draft, previous, { savedAt }) => ({
     ...checkPlan(draft, previous, savedAt),
     ...checkCheckIn(draft, previous),
-    ...checkParent(draft, previous),
+    ...checkSoleLink(parentFields, draft, previous),
   }),
   derive(followUp, previous, { savedAt }) {
     const checkin_at = followUp.checkin_at ?? (followUp.checkin_lat === null ? null : savedAt);

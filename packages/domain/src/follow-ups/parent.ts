@@ -2,7 +2,6 @@ import { accounts } from "../accounts/account";
 import { deals } from "../deals/deal";
 import { leads } from "../leads/lead";
 import type { Lookup } from "../records/kind";
-import type { FieldProblems } from "../refusal";
 
 export const parentEntities = ["lead", "account", "deal"] as const;
 export const parentFields = parentEntities.map((entity) => `${entity}_id` as const);
@@ -28,16 +27,6 @@ export function parentOf(followUp: Required<ParentIds>): Parent {
 /** A follow-up's link to this parent, which is also the filter for the parent's follow-ups. */
 export function parentLink({ entity, id }: Parent): Partial<Record<keyof ParentIds, string>> {
   return { [`${entity}_id`]: id };
-}
-
-export function checkParent(draft: ParentIds, previous: ParentIds | null): FieldProblems {
-  if (previous) {
-    const moved = parentFields.filter((name) => draft[name] !== previous[name]);
-    return Object.fromEntries(moved.map((name) => [name, "locked"]));
-  }
-  const [first, ...others] = parentFields.filter((name) => draft[name] !== null);
-  if (!first) return { lead_id: "required" };
-  return Object.fromEntries(others.map((name) => [name, "invalid"]));
 }
 
 type ParentLabels = {

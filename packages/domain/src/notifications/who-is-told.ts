@@ -1,7 +1,7 @@
 import { newAssignees } from "../people/assignment";
 import type { Caller } from "../people/caller";
 import type { RecordKind, TrackedRecord } from "../records/kind";
-import { differences } from "../records/write";
+import { changesAField } from "../records/write";
 import { type NotificationFacts, notifiedEntities } from "./notification";
 
 /** The entries that a write causes. Whoever made it is never told. */
@@ -16,8 +16,7 @@ export function noticesOf<R extends TrackedRecord>(
   if (!entity || entity === "booking") return [];
 
   const assigned = newAssignees(kind, previous, record, caller);
-  const changed =
-    previous && Object.keys(differences(previous, record)).some((name) => name in kind.fields);
+  const changed = changesAField(kind, previous, record);
   const concerned = changed ? [...kind.assignees(record), record.created_by] : assigned;
 
   return [...new Set(concerned)]

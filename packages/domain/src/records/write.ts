@@ -78,6 +78,7 @@ function finish<R extends TrackedRecord, Fields extends BaseFields>(
 ): R {
   const { fields, problems } = checkWrite(kind, previous, values, context);
   if (Object.keys(problems).length > 0) throw invalid(problems);
+  // Every field has passed its schema, and `derive` adds the other columns.
   const record = Object.assign({}, start, fields, {
     updated_by: context.profile.id,
   }) as unknown as R;
@@ -136,4 +137,15 @@ export function differences<T extends object>(before: object, after: T): Partial
     ([name, value]) => JSON.stringify(value) !== JSON.stringify((before as Values)[name]),
   );
   return Object.fromEntries(changed) as Partial<T>;
+}
+
+/** Whether an edit changed anything that users set. */
+export function changesAField<R extends object>(
+  { fields }: { fields: object },
+  previous: R | null,
+  record: R,
+): boolean {
+  return (
+    previous !== null && Object.keys(differences(previous, record)).some((name) => name in fields)
+  );
 }

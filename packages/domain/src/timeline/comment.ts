@@ -9,6 +9,7 @@ import {
   type ValuesOf,
 } from "../records/kind";
 import { latestFirst } from "../records/order";
+import { checkSoleLink } from "../records/sole-link";
 import { id, instant, limits, requiredText } from "../values/schemas";
 import { searchText } from "../values/search";
 
@@ -58,17 +59,9 @@ export const comments: RecordKind<Comment, CommentFields, CommentFilters> = {
   links,
   defaults: () => ({}),
   check(draft, previous, { profile }) {
-    if (previous) {
-      // A manager may archive a colleague's comment, but not put words in their mouth.
-      const fixed: (keyof CommentFields)[] =
-        previous.created_by === profile.id ? commentLinks : [...commentLinks, "text"];
-      const changed = fixed.filter((name) => draft[name] !== previous[name]);
-      return Object.fromEntries(changed.map((name) => [name, "locked"]));
-    }
-    const [first, ...others] = commentLinks.filter((name) => draft[name] !== null);
-    return first
-      ? Object.fromEntries(others.map((name) => [name, "invalid"]))
-      : { lead_id: "required" };
+    // A manager may archive a colleague's comment, but not put words in their mouth.
+    const forged = previous && previous.created_by !== profile.id && draft.text !== previous.text;
+    return { ...checkSoleLink(commentLinks, draft, previous), ...(forged && { text: "locked" }) };
   },
   derive: (_comment, previous, { savedAt }) => (previous ? {} : { written_at: savedAt }),
   mayEdit: (comment, { profile }) =>
