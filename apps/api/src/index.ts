@@ -16,12 +16,8 @@ export { deliverMail } from "./modules/mail/mail.service";
 export type { Mail, Mailer } from "./modules/mail/mailer";
 export { mailUnreadEntries } from "./modules/mail/unread-mail.service";
 export { remindOfDueWork } from "./modules/notifications/reminders.service";
-export {
-  addOrganization,
-  addUser,
-  type NewOrganization,
-  type NewUser,
-} from "./modules/people/people.service";
+export { addOrganization } from "./modules/organization/organization.service";
+export { addUser } from "./modules/people/people.service";
 export { setTeamPhoto } from "./modules/people/team-photos";
 export { saveSpace } from "./modules/spaces/spaces.service";
 export { type RunningServer, startServer } from "./server";

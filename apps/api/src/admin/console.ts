@@ -1,8 +1,8 @@
-import { sql } from "@placecard/database";
 import { notFound } from "@placecard/domain";
 import type { Hono } from "hono";
 
 import type { Services } from "../lib/services";
+import { hasSpace } from "../modules/spaces/spaces.queries";
 import { assetRoutes } from "./frame/assets";
 import { carryConfirmation } from "./frame/confirmation";
 import type { ConsoleEnv } from "./frame/context";
@@ -21,9 +21,7 @@ export function consoleRoutes(services: Services): Hono<ConsoleEnv> {
   router.use(carryConfirmation(services.settings));
   router.use(sessions.administratorsOnly);
   router.use(async (c, next) => {
-    const space = await c.var.inOrganization((queries) =>
-      queries.first(sql`select from spaces limit 1`),
-    );
+    const space = await c.var.inOrganization(hasSpace);
     const shown = sections.filter(({ needsSpaces }) => space || !needsSpaces);
     c.set("sections", shown);
     return next();

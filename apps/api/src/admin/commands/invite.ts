@@ -7,7 +7,7 @@ import { invite, type NewInvitation } from "../../modules/invitations/invitation
 import { commandLine, writeLog } from "../../modules/log/log.queries";
 import type { MailServices } from "../../modules/mail/mail.service";
 import { createSmtpMailer } from "../../modules/mail/smtp-mailer";
-import { newcomer } from "../../modules/people/people.service";
+import { describeNewcomer, newcomer } from "../../modules/people/people.service";
 
 function mailServices(database: Database): MailServices {
   const { PUBLIC_URL, AUTH_SECRET, SMTP_URL, MAIL_FROM } = settingSchemas;
@@ -25,7 +25,8 @@ export async function inviteFromCommandLine(
   database: Database,
   input: NewInvitation,
 ): Promise<string> {
-  const { organization, email, name } = parseOrRefuse(newcomer, input);
+  const person = parseOrRefuse(newcomer, input);
+  const { organization, email } = person;
   // Unlike one hotel's administrator, whoever runs the server may know of every account.
   if (await findAccount(database.system, email))
     throw new Refusal("already_exists", `${email} already has an account`);
@@ -35,7 +36,7 @@ export async function inviteFromCommandLine(
     database.system,
     commandLine(organization),
     "change",
-    `Invited ${name} (${email})`,
+    `Invited ${describeNewcomer(person)}`,
   );
   console.error(
     link

@@ -3,7 +3,8 @@ import { text } from "node:stream/consumers";
 import { roles } from "@placecard/domain";
 import { type Command, Option } from "commander";
 
-import { addOrganization, addUser, type NewUser } from "../../modules/people/people.service";
+import { addOrganization } from "../../modules/organization/organization.service";
+import { addUser, type NewUser } from "../../modules/people/people.service";
 import { inviteFromCommandLine } from "./invite";
 import { withDatabase } from "./with-database";
 

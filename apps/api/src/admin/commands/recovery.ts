@@ -1,10 +1,10 @@
-import { sql } from "@placecard/database";
 import { credentialsSchema, newPassword, parseOrRefuse, Refusal } from "@placecard/domain";
 import { hashPassword } from "better-auth/crypto";
 import type { Command } from "commander";
 
 import { findAccount, replacePassword } from "../../modules/auth/auth.queries";
 import { commandLine, writeLog } from "../../modules/log/log.queries";
+import { findOrganizations } from "../../modules/organization/organization.queries";
 import { passwordFromStdin } from "./people";
 import { withDatabase } from "./with-database";
 
@@ -43,11 +43,7 @@ async function setPassword(options: { email: string }): Promise<void> {
 }
 
 async function listOrganizations(): Promise<void> {
-  const organizations = await withDatabase(({ system }) =>
-    system.rows<{ id: string; name: string }>(
-      sql`select id, name from organizations order by name`,
-    ),
-  );
+  const organizations = await withDatabase(({ system }) => findOrganizations(system));
   for (const { id, name } of organizations) console.log(`${id}  ${name}`);
 }
 

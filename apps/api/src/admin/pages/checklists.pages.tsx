@@ -19,7 +19,7 @@ import {
   Form,
   Group,
   LinkButton,
-  type Option,
+  optionsAsListed,
   Page,
   SelectField,
   Table,
@@ -89,13 +89,6 @@ async function showAll(c: ConsoleContext): Promise<Response> {
   );
 }
 
-function optionsOf(labels: string[], chosen: string | undefined): Option[] {
-  return [...new Set(chosen ? [...labels, chosen] : labels)].map((label) => ({
-    value: label,
-    label,
-  }));
-}
-
 async function showForm(c: ConsoleContext, form: FormState, id?: string): Promise<Response> {
   const { categories, task_types } = c.var.organization;
   const staff = (await c.var.inOrganization(listMembers))
@@ -107,10 +100,14 @@ async function showForm(c: ConsoleContext, form: FormState, id?: string): Promis
         <SelectField
           name="category"
           label="Category"
-          options={optionsOf(categories, form.values.category)}
+          options={optionsAsListed(categories, form.values.category)}
         />
         <TextField name="title" label="Title" />
-        <SelectField name="type" label="Type" options={optionsOf(task_types, form.values.type)} />
+        <SelectField
+          name="type"
+          label="Type"
+          options={optionsAsListed(task_types, form.values.type)}
+        />
         <SelectField
           name="assignee_id"
           label="Assignee"

@@ -8,8 +8,7 @@ import { countRecords } from "../../modules/exports/exports.queries";
 import { exportCsv } from "../../modules/exports/exports.service";
 import type { ConsoleEnv } from "../frame/context";
 import { sendCsv } from "../frame/send-csv";
-import { Actions, type Column, Page, PostButton, Table } from "../ui";
-import { inWords } from "./import/wording";
+import { Actions, type Column, inWords, Page, PostButton, Table } from "../ui";
 
 const columns: Column<{ name: string; count: number }>[] = [
   { heading: "Kind", cell: ({ name }) => <strong>{inWords(name)}</strong> },

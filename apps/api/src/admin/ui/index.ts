@@ -4,3 +4,4 @@ export * from "./form";
 export * from "./icon";
 export * from "./page";
 export * from "./table";
+export * from "./wording";

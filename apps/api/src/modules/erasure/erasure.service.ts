@@ -6,7 +6,7 @@ import { recoverCutShort, storedName } from "../imports/drafts.service";
 import { deleteDraft, waitForOtherImports } from "../imports/imports.queries";
 import { type Actor, writeLog } from "../log/log.queries";
 import { rewordQueuedMail } from "../mail/mail.service";
-import { findColleagues } from "../people/people.queries";
+import { findProfileOf } from "../people/people.queries";
 import { lockRecord, recordQuery, updateRecord } from "../records/records.queries";
 import { readJson } from "../records/records.service";
 import { lockDiary } from "../spaces/spaces.queries";
@@ -121,8 +121,7 @@ export async function erasePerson(services: Services, actor: Actor, id: string):
     // This lock also keeps out new rows that would link to theirs.
     const traces = await findTraces(queries, id, sql`for update of r`);
     const now = clock().toISOString();
-    // Records can name only an administrator who has a profile.
-    const [author] = await findColleagues(queries, actor.userId ? [actor.userId] : []);
+    const author = await findProfileOf(queries, actor);
 
     const drafts = await eraseFromImports(queries, traces);
     await eraseFromRecords(queries, traces, author?.id ?? null, now);

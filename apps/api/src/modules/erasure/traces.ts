@@ -2,24 +2,17 @@ import { empty, join, type Queries, raw, type Sql, sql } from "@placecard/databa
 import {
   type BaseRecord,
   differences,
+  type Entity,
   type RecordKind,
   timelines,
   type Values,
 } from "@placecard/domain";
 import { parse } from "csv-parse/sync";
 
-import { accountTable, contactTable } from "../accounts/accounts.queries";
-import { attachmentRows } from "../attachments/attachments.queries";
-import { bookingRows } from "../bookings/bookings.queries";
-import { dealRows } from "../deals/deals.queries";
-import { changeTable } from "../events/changes.queries";
 import { csvLines } from "../exports/csv";
-import { followUpRows } from "../follow-ups/follow-ups.queries";
 import type { Import } from "../imports/imports.queries";
-import { leadRows } from "../leads/leads.queries";
+import { tables } from "../records/catalog";
 import type { Table } from "../records/table";
-import { taskTable } from "../tasks/tasks.queries";
-import { commentTable } from "../timeline/comments.queries";
 import { type Bond, cleaned, textColumns } from "./cleaning";
 import {
   findAllImports,
@@ -35,17 +28,17 @@ import type { Mentions } from "./mentions";
 import { findPerson, type Person } from "./person";
 
 /** Each comes after those that it links to. */
-const tables: Table[] = [
-  leadRows,
-  accountTable,
-  contactTable,
-  dealRows,
-  followUpRows,
-  taskTable,
-  bookingRows,
-  changeTable,
-  attachmentRows,
-  commentTable,
+const SEARCHED: Entity[] = [
+  "lead",
+  "account",
+  "contact",
+  "deal",
+  "follow_up",
+  "task",
+  "booking",
+  "event_change",
+  "attachment",
+  "comment",
 ];
 
 export type RecordTrace = {
@@ -113,7 +106,8 @@ async function traceRecords(
   const wanted = [...ownIds, ...edits.map(({ record_id }) => record_id)];
 
   const traced: Traces["records"] = new Map();
-  for (const table of tables) {
+  for (const entity of SEARCHED) {
+    const table = tables[entity];
     const links = linksOf(table);
     const text = raw(["search", ...textColumns(table.kind)].map((name) => `r.${name}`).join());
     const ways = [

@@ -5,7 +5,7 @@ import { type Actor, writeLog } from "../log/log.queries";
 import { type Member, requireMember } from "../members/members.queries";
 import { insertNotifications } from "../notifications/notifications.queries";
 import { lockOrganization } from "../organization/organization.queries";
-import { findColleagues } from "../people/people.queries";
+import { findProfileOf } from "../people/people.queries";
 import { recordQuery } from "../records/records.queries";
 import { readJson } from "../records/records.service";
 import { lockDiary } from "../spaces/spaces.queries";
@@ -45,8 +45,7 @@ export function handOver(
     const leaver = await requireMember(queries, from);
     const colleague = await requireMember(queries, parseOrRefuse(id, colleagueId, "colleague"));
     if (!canTakeOver(colleague, leaver)) throw invalid({ colleague: "invalid" });
-    // Records can name only an administrator who has a profile.
-    const [author] = await findColleagues(queries, actor.userId ? [actor.userId] : []);
+    const author = await findProfileOf(queries, actor);
     const handover = { from, to: colleague.id, by: author?.id ?? null, now };
 
     const tallies: Tally[] = [];

@@ -9,7 +9,7 @@ import { receiveUpload } from "../../lib/upload";
 import { refusalFor } from "../../middleware/refusals";
 import { releaseFile, withNewFile } from "../files/loose-files";
 import type { Actor } from "../log/log.queries";
-import { findColleagues } from "../people/people.queries";
+import { findProfileOf } from "../people/people.queries";
 import { importKinds } from "./import-kinds";
 import {
   deleteDraft,
@@ -66,8 +66,7 @@ export function receiveDraft(
       .slice(-limits.shortText)
       .toWellFormed();
     await database.inOrganization(actor.orgId, async (queries) => {
-      const [self] =
-        kind === "deals" && actor.userId ? await findColleagues(queries, [actor.userId]) : [];
+      const self = kind === "deals" ? await findProfileOf(queries, actor) : undefined;
       const options = importOptions.parse({ owner: self?.active ? self.id : undefined });
       await insertImport(queries, { id, kind, file_name: file_name || kind, options });
       await keep(queries);

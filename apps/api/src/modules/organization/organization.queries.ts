@@ -32,3 +32,16 @@ export async function updateOrganization(
       categories = ${categories}, task_types = ${task_types}, staff_assign_tasks = ${staff_assign_tasks}
     where id = ${id}`);
 }
+
+export async function insertOrganization(
+  system: Queries,
+  organization: Organization,
+): Promise<void> {
+  await system.rows(sql`
+    insert into organizations
+    select * from json_populate_record(null::organizations, ${JSON.stringify(organization)})`);
+}
+
+export function findOrganizations(system: Queries): Promise<Organization[]> {
+  return system.rows(sql`select * from organizations order by name`);
+}

@@ -1,9 +1,12 @@
+import type { Database } from "@placecard/database";
 import {
   differences,
   invalid,
   type Organization,
   organizationSchema,
   parseOrRefuse,
+  startingCategories,
+  startingTaskTypes,
 } from "@placecard/domain";
 
 import type { Services } from "../../lib/services";
@@ -11,9 +14,24 @@ import { type Actor, writeLog } from "../log/log.queries";
 import {
   hasDeal,
   holdOffNewRecords,
+  insertOrganization,
   lockOrganization,
   updateOrganization,
 } from "./organization.queries";
+
+type NewOrganization = { name: string; time_zone: string; currency: string; region: string };
+
+export async function addOrganization(database: Database, input: NewOrganization): Promise<string> {
+  const organization = parseOrRefuse(organizationSchema, {
+    ...input,
+    id: crypto.randomUUID(),
+    categories: startingCategories,
+    task_types: startingTaskTypes,
+    staff_assign_tasks: false,
+  });
+  await insertOrganization(database.system, organization);
+  return organization.id;
+}
 
 function describeChange(changed: Partial<Organization>): string[] {
   const { name, time_zone, currency, region, categories, task_types, staff_assign_tasks } = changed;

@@ -8,6 +8,7 @@ import {
   profiles,
 } from "@placecard/domain";
 
+import type { Actor } from "../log/log.queries";
 import { equalities, recordJson, type Table } from "../records/table";
 
 export const profileTable: Table<Profile, ProfileFilters> = {
@@ -18,6 +19,14 @@ export const profileTable: Table<Profile, ProfileFilters> = {
 
 export function findColleagues(queries: Queries, ids: string[]): Promise<Colleague[]> {
   return queries.rows(sql`select id, role, active from profiles where id = any(${ids})`);
+}
+
+/** Records can name only an administrator who has a profile, which the command line never has. */
+export async function findProfileOf(
+  queries: Queries,
+  { userId }: Actor,
+): Promise<Colleague | undefined> {
+  return userId ? (await findColleagues(queries, [userId]))[0] : undefined;
 }
 
 export function findActiveIdentity(system: Queries, userId: string): Promise<Identity | undefined> {
@@ -31,15 +40,6 @@ export function findActiveIdentity(system: Queries, userId: string): Promise<Ide
 
 export function findOrganization(queries: Queries, id: string): Promise<Organization | undefined> {
   return queries.first(sql`select * from organizations where id = ${id}`);
-}
-
-export async function insertOrganization(
-  system: Queries,
-  organization: Organization,
-): Promise<void> {
-  await system.rows(sql`
-    insert into organizations
-    select * from json_populate_record(null::organizations, ${JSON.stringify(organization)})`);
 }
 
 type NewAccount = {

@@ -5,38 +5,17 @@ import {
   limits,
   newPassword,
   notFound,
-  organizationSchema,
   parseOrRefuse,
   Refusal,
   requiredText,
   roles,
-  startingCategories,
-  startingTaskTypes,
 } from "@placecard/domain";
 import { hashPassword } from "better-auth/crypto";
 import * as z from "zod";
 
+import { commandLine, writeLog } from "../log/log.queries";
 import { insertRecord } from "../records/records.queries";
-import {
-  findOrganization,
-  insertAccount,
-  insertOrganization,
-  profileTable,
-} from "./people.queries";
-
-export type NewOrganization = { name: string; time_zone: string; currency: string; region: string };
-
-export async function addOrganization(database: Database, input: NewOrganization): Promise<string> {
-  const organization = parseOrRefuse(organizationSchema, {
-    ...input,
-    id: crypto.randomUUID(),
-    categories: startingCategories,
-    task_types: startingTaskTypes,
-    staff_assign_tasks: false,
-  });
-  await insertOrganization(database.system, organization);
-  return organization.id;
-}
+import { findOrganization, insertAccount, profileTable } from "./people.queries";
 
 export const newcomer = z.object({
   organization: id,
@@ -46,6 +25,12 @@ export const newcomer = z.object({
   role: z.enum(roles).optional(),
   admin: z.boolean().default(false),
 });
+
+/** For the log. */
+export function describeNewcomer({ name, email, role, admin }: z.output<typeof newcomer>): string {
+  const access = [role, admin && "administrator"].filter(Boolean).join(" and ");
+  return `${name} (${email}) ${access ? `as ${access}` : "with no access"}`;
+}
 
 const newUser = newcomer.extend({ password: newPassword });
 
@@ -84,9 +69,15 @@ export async function addUser(database: Database, input: NewUser): Promise<strin
   const { password, ...person } = parseOrRefuse(newUser, input);
   const userId = crypto.randomUUID();
   const passwordHash = await hashPassword(password);
-  const created = await database.system.transaction((system) =>
-    createAccount(system, userId, person, passwordHash),
-  );
-  if (!created) throw new Refusal("already_exists", `${person.email} already has an account`);
+  await database.system.transaction(async (system) => {
+    if (!(await createAccount(system, userId, person, passwordHash)))
+      throw new Refusal("already_exists", `${person.email} already has an account`);
+    await writeLog(
+      system,
+      commandLine(person.organization),
+      "change",
+      `Added ${describeNewcomer(person)}`,
+    );
+  });
   return userId;
 }

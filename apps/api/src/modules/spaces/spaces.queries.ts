@@ -13,6 +13,10 @@ export async function findSpaces(queries: Queries): Promise<Space[]> {
   return rows.map(({ space }) => space);
 }
 
+export async function hasSpace(queries: Queries): Promise<boolean> {
+  return Boolean(await queries.first(sql`select from spaces limit 1`));
+}
+
 /**
  * One hotel's diary changes one transaction at a time, so that each sees the queue as it is and racing
  * confirmations cannot deadlock in the constraint. Take it before locking any booking or deal.

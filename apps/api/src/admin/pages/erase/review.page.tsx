@@ -10,11 +10,11 @@ import {
   Figures,
   Form,
   Group,
+  inWords,
   Notice,
   Page,
   Table,
 } from "../../ui";
-import { inWords } from "../import/wording";
 import { entryColumns, ERASE } from "./find.page";
 
 const mentionColumns: Column<RecordTrace>[] = [

@@ -15,14 +15,16 @@ import {
   Group,
   Notice,
   type Option,
+  optionsAsListed,
+  optionsInWords,
   Page,
   PostButton,
   SelectField,
 } from "../../ui";
+import { importAddress } from "./address";
 import { encodings, formValuesOf } from "./choices";
 import { ColumnFields } from "./column-fields";
 import { TrialView } from "./trial";
-import { importAddress, optionsOf } from "./wording";
 
 const dateOrders = [
   { value: "day-first", label: "Day first: 31/01" },
@@ -33,8 +35,6 @@ const decimalMarks = [
   { value: "point", label: "Point: 1,234.50" },
   { value: "comma", label: "Comma: 1.234,50" },
 ];
-
-const asTyped = (names: string[]): Option[] => names.map((value) => ({ value, label: value }));
 
 /** A question is asked only when the file raises it. */
 const ReadingFields: FC<{ draft: Import; preview: Preview }> = ({
@@ -104,13 +104,13 @@ export const DraftPage: FC<DraftProps> = ({ draft, preview, team, categories, re
               />
               {draft.kind === "leads" && (
                 <>
-                  <SelectField name="source" label="Source" options={optionsOf(leadSources)} />
+                  <SelectField name="source" label="Source" options={optionsInWords(leadSources)} />
                   <SelectField
                     name="category"
                     label="Category"
-                    options={asTyped([...new Set([...categories, draft.options.category])])}
+                    options={optionsAsListed(categories, draft.options.category)}
                   />
-                  <SelectField name="rating" label="Rating" options={optionsOf(leadRatings)} />
+                  <SelectField name="rating" label="Rating" options={optionsInWords(leadRatings)} />
                 </>
               )}
             </div>

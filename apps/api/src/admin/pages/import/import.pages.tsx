@@ -14,11 +14,11 @@ import { previewDraft } from "../../../modules/imports/preview";
 import type { ConsoleContext, ConsoleEnv } from "../../frame/context";
 import { type FormState, orShowAgain, pathId, submit } from "../../frame/forms";
 import { sendCsv } from "../../frame/send-csv";
+import { importAddress } from "./address";
 import { optionsFrom } from "./choices";
 import { DraftPage } from "./draft.page";
 import { ImportsPage } from "./imports.page";
 import { OutcomePage, UndoPage } from "./outcome.page";
-import { importAddress } from "./wording";
 
 const blankForm = (): FormState => ({ values: { kind: "leads" } });
 

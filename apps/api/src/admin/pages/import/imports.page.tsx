@@ -12,11 +12,13 @@ import {
   FileField,
   Form,
   Group,
+  inWords,
+  optionsInWords,
   Page,
   Table,
   Time,
 } from "../../ui";
-import { importAddress, inWords, optionsOf } from "./wording";
+import { importAddress } from "./address";
 
 const statusBadges: Record<Import["status"], () => Child> = {
   draft: () => <Badge tone="caution">Not imported yet</Badge>,
@@ -49,7 +51,7 @@ const columns: Column<Import>[] = [
 export const ImportsPage: FC<{ form: FormState; imports: Import[] }> = ({ form, imports }) => (
   <Page title="Import">
     <Form action="/admin/import" state={form} withFile>
-      <ChipsField name="kind" label="What to import" options={optionsOf(importKindNames)} />
+      <ChipsField name="kind" label="What to import" options={optionsInWords(importKindNames)} />
       <FileField
         name="file"
         label="File"

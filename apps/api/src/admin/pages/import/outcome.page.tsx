@@ -4,7 +4,7 @@ import { Download, Undo2 } from "lucide-static";
 import type { Import } from "../../../modules/imports/imports.queries";
 import { counted } from "../../../modules/imports/imports.service";
 import { Actions, Figures, Group, LinkButton, Notice, Page, PostButton } from "../../ui";
-import { importAddress } from "./wording";
+import { importAddress } from "./address";
 
 const Progress: FC<{ of: Import }> = ({ of: { created, duplicate, refused, total } }) => {
   const read = created + duplicate + refused;

@@ -5,8 +5,7 @@ import { counted } from "../../../modules/imports/imports.service";
 import type { ImportKindName } from "../../../modules/imports/options";
 import type { Trial } from "../../../modules/imports/preview";
 import { leftOutNote } from "../../../modules/imports/survey";
-import { type Column, Figures, Group, Notice, Table } from "../../ui";
-import { inWords } from "./wording";
+import { type Column, Figures, Group, inWords, Notice, Table } from "../../ui";
 
 const ROWS_SHOWN = 5;
 

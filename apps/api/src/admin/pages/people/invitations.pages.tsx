@@ -10,7 +10,7 @@ import {
   listInvitations,
   revokeInvitation,
 } from "../../../modules/invitations/invitations.service";
-import { newcomer } from "../../../modules/people/people.service";
+import { describeNewcomer, newcomer } from "../../../modules/people/people.service";
 import { done } from "../../frame/confirmation";
 import { type ConsoleContext, type ConsoleEnv, logChange } from "../../frame/context";
 import { type FormState, pathId, submit } from "../../frame/forms";
@@ -94,11 +94,11 @@ export function invitationPages(services: Services): Hono<ConsoleEnv> {
 
   async function issue(c: ConsoleContext, input: object): Promise<Response> {
     const person = parseOrRefuse(newcomer, { ...input, organization: c.var.organization.id });
-    const access = [person.role, person.admin && "administrator"].filter(Boolean).join(" and ");
-    if (!access) throw new Refusal("invalid", "Choose a role in the app, or tick Administrator");
+    if (!person.role && !person.admin)
+      throw new Refusal("invalid", "Choose a role in the app, or tick Administrator");
 
     const issued = await invite(services, person);
-    await logChange(c, `Invited ${issued.name} (${issued.email}) as ${access}`);
+    await logChange(c, `Invited ${describeNewcomer(person)}`);
     if (issued.link)
       return c.render(<LinkPage title="Invitation link" issued={issued} back={PEOPLE} />);
     return done(c, PEOPLE, `An invitation is on its way to ${issued.email}`);

@@ -1,0 +1,1 @@
+export const importAddress = (id: string): string => `/admin/import/${id}`;
