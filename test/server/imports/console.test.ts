@@ -64,6 +64,12 @@ test("a file is previewed, corrected and imported, and its refused rows are fixe
   expect(fixed.created).toMatchObject([{ first_name: "Bo", phone: "+918123456782", notes: null }]);
 });
 
+test("a file that cannot be previewed leaves a way on", async () => {
+  const { html } = await upload("Deal,Amount (USD),Rupees\nGala,100,8300", "deals");
+  expect(html).toMatch(/amounts are in USD.*Update preview/s);
+  expect((await upload("%PDF-1.7")).html).toMatch(/not a CSV.*Choose another file/s);
+});
+
 test("a file's encoding is asked for, and another server finishes the import", async () => {
   const { path, html } = await upload(Buffer.from("Firma\nCafé Müller", "latin1"), "accounts");
   expect(html).toContain('name="encoding"');

@@ -116,7 +116,7 @@ export const DraftPage: FC<DraftProps> = ({ draft, preview, team, categories, re
             </div>
           </Group>
         )}
-        {(trial || problem instanceof ChoiceNeeded) && (
+        {layout || problem instanceof ChoiceNeeded ? (
           <div class="form-foot">
             <Actions>
               <Button kind={trial ? "quiet" : "main"}>Update preview</Button>
@@ -127,6 +127,10 @@ export const DraftPage: FC<DraftProps> = ({ draft, preview, team, categories, re
               )}
             </Actions>
           </div>
+        ) : (
+          <Button kind="main" formaction={`${address}/discard`}>
+            Choose another file
+          </Button>
         )}
       </Form>
     </Page>
