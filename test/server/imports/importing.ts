@@ -26,7 +26,7 @@ export async function importingHotel(server: RealServer, settings = {}) {
 
   const importer =
     (stores: boolean) =>
-    async (kind: string, content: string | Buffer, chosen = {}) => {
+    async (kind: string, content: string | Buffer, chosen = {}, meanwhile = async () => {}) => {
       const options = importOptions.parse(chosen);
       const layout = await readLayout(importKinds[kind], await save(content), options);
       const plan = await planImport(importKinds[kind], layout, options);
@@ -39,7 +39,10 @@ export async function importingHotel(server: RealServer, settings = {}) {
         now: new Date().toISOString(),
       };
       const rows = [];
-      await (stores ? importAtOnce : tryImport)(database, run, (batch) => void rows.push(...batch));
+      await (stores ? importAtOnce : tryImport)(database, run, (batch) => {
+        rows.push(...batch);
+        return meanwhile();
+      });
       const those = (outcome) => rows.filter((row) => row.outcome === outcome);
       return {
         id: added.id,

@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 
+import { sql } from "@placecard/database";
 import { beforeAll, expect, test } from "vitest";
 
 import { realServerForSuite } from "../../support/backends";
@@ -123,4 +124,12 @@ test("a deal finds its lead beside an archived copy, but not beside a namesake",
   const [, ann] = (await hotel.importFile("leads", leads.join("\n"))).created;
   const { created } = await dealsIn("Deal,Contact name\nGala,Ann Lee\nForum,Bo Lee");
   expect(created.map(({ lead_id }) => lead_id)).toEqual([ann.id, null]);
+});
+
+test("a dry run holds no transaction for PostgreSQL to end while the file is read", async () => {
+  const held = sql`select from pg_stat_activity where datname = current_database() and state = 'idle in transaction' and query like 'fetch%'`;
+  expect.assertions(1);
+  await hotel.tryFile("deals", "Deal\nGala", { owner }, async () => {
+    expect(await server.services.database.system.rows(held)).toEqual([]);
+  });
 });
