@@ -10,14 +10,14 @@ const server = realServerForSuite();
 
 test("the console adds a space, keeps what was typed when it is refused, and hides it from other hotels", async () => {
   const { hotel, admin } = await openConsole(server);
-  const typed = { name: "Hall <A>", capacity: " 220 ", banquet: "180", setup_minutes: "45" };
+  const typed = { name: "Hall <A>", capacity: " 1,220 ", banquet: "180", setup_minutes: "45" };
   const refused = await admin.post("/spaces/new", { ...typed, theatre: "many" });
   expect(refused.html).toMatch(/value="Hall &lt;A&gt;".*Theatre is not a valid value/s);
 
   await admin.post("/spaces/new", typed);
   const stored = await (await hotel.hire("Mei")).list("/spaces");
   expect(stored).toMatchObject([
-    { capacity: 220, capacities: { banquet: 180 }, setup_minutes: 45 },
+    { capacity: 1220, capacities: { banquet: 180 }, setup_minutes: 45 },
   ]);
   expect((await admin.post("/spaces/new", typed)).html).toContain("already a space named");
 

@@ -8,7 +8,8 @@ export const contentStyles = `
 .bad { background: var(--bad-fill); color: var(--bad); }
 
 .card { padding: 16px 20px; border: 1px solid var(--rule); border-radius: var(--card-radius); background: var(--card); }
-.figures { display: grid; grid-template-columns: repeat(auto-fit, minmax(7.75rem, 1fr)); gap: 12px; }
+.figures { display: flex; flex-wrap: wrap; gap: 12px; }
+.figures .card { flex: auto; padding: 16px; }
 .figures dt { color: var(--quiet); font: var(--label-type); }
 .figures dd { font: var(--figure-type); font-variant-numeric: tabular-nums; }
 .copyable { display: block; border-radius: var(--field-radius); font: var(--body-type); user-select: all; }

@@ -3,6 +3,8 @@ export const formStyles = `
 .form:not(.wide) { max-width: 560px; }
 .field { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start; gap: 6px; min-width: 0; border: 0; }
 .fields { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(100%, 21rem), 1fr)); gap: 16px 32px; }
+.field-grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(12rem, 45%), 1fr)); gap: 16px 12px; }
+.form > section { margin-top: 12px; }
 .field > label, .field > legend { font: var(--label-type); }
 .field > legend { margin-bottom: 6px; }
 .refusal:focus { outline: none; }

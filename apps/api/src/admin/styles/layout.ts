@@ -4,8 +4,8 @@ export const layoutStyles = `
 .brand img { flex: none; }
 .skip:focus { position: fixed; z-index: 1; margin: 8px; padding: 12px 16px; background: var(--card); border-radius: var(--well-radius); }
 
-.rail nav { grid-area: 2 / 1 / 3 / 3; display: flex; flex-wrap: wrap; margin: 0 -16px; }
-.rail nav a { flex: 1 0 auto; display: flex; flex-direction: column; align-items: center; gap: 2px; min-height: 44px; padding: 4px; border-radius: var(--field-radius); color: var(--quiet); font: var(--tag-type); text-decoration: none; }
+.rail nav { grid-area: 2 / 1 / 3 / 3; display: grid; grid-template-columns: repeat(auto-fit, minmax(max(4.875rem, 25%), 1fr)); margin: 0 -16px; }
+.rail nav a { display: flex; flex-direction: column; align-items: center; gap: 2px; min-height: 44px; padding: 4px 0; white-space: nowrap; border-radius: var(--field-radius); color: var(--quiet); font: var(--tag-type); text-decoration: none; }
 .rail nav .icon { padding: 6px 14px; border-radius: var(--field-radius); }
 .rail nav a:hover { color: var(--ink); }
 .rail nav a:active { background: var(--well); }
@@ -35,7 +35,7 @@ main.public .form > .button.main { width: 100%; }
   .shell { display: grid; grid-template-columns: 15rem minmax(0, 1fr); }
   .side { background: var(--card); border-right: 1px solid var(--rule); }
   .rail { position: sticky; top: 0; display: flex; flex-direction: column; align-items: stretch; gap: 24px; height: 100dvh; overflow-y: auto; padding: 14px 16px 20px; border-bottom: 0; }
-  .rail nav { flex: 1; flex-flow: column; gap: 4px; margin: 0; }
+  .rail nav { display: flex; flex: 1; flex-flow: column; gap: 4px; margin: 0; }
   .rail nav a { flex: none; flex-direction: row; gap: 12px; padding: 8px 16px; font: var(--strong-type); }
   .rail nav .icon { padding: 0; }
   .rail nav a[aria-current] { background: var(--tint); }

@@ -19,8 +19,8 @@ import { findOrganization, insertAccount, profileTable } from "./people.queries"
 
 export const newcomer = z.object({
   organization: id,
-  email: accountEmail,
   name: requiredText(limits.name),
+  email: accountEmail,
   /** Without a role the account has no profile, and cannot use the app. */
   role: z.enum(roles).optional(),
   admin: z.boolean().default(false),

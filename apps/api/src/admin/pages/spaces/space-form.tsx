@@ -84,7 +84,7 @@ export const SpacePage: FC<Props> = ({ space, all, form }) => {
           />
         </div>
         <Group title="Capacity by layout" note="A booking for more guests gets a warning.">
-          <div class="fields">
+          <div class="field-grid">
             {layouts.map((layout) => (
               <TextField name={layout} label={layoutLabels[layout]} inputmode="numeric" />
             ))}

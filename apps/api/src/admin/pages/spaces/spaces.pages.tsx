@@ -27,7 +27,11 @@ function columnsAmong(all: Space[]): Column<Space>[] {
         </a>
       ),
     },
-    { heading: "Most guests", cell: (space) => seatsOf(space) ?? "Not set", end: true },
+    {
+      heading: "Most guests",
+      cell: (space) => seatsOf(space)?.toLocaleString("en") ?? "Not set",
+      end: true,
+    },
     { heading: "Set-up", cell: (space) => `${space.setup_minutes} min`, end: true },
     { heading: "Clear-down", cell: (space) => `${space.cleardown_minutes} min`, end: true },
   ];
