@@ -110,6 +110,19 @@ test("on a shared phone the next user gets none of the first one's data or unsen
   expect(await mei.list("/leads", { q: "Unsent" })).toMatchObject([{ created_by: mei.id }]);
 });
 
+test("an app that closes while it starts leaves no sender behind", async ({ phone, mei }) => {
+  phone.network.always("offline");
+  await phone.workspace.writes.create(leads, aLead());
+  await phone.workspace.sync();
+
+  const starting = phone.start();
+  phone.session.stop();
+  phone.network.always(undefined);
+  await starting;
+
+  expect([phone.workspace, await mei.list("/leads")]).toEqual([null, []]);
+});
+
 test("the client that ships sends nothing unencrypted", async () => {
   const reports = [];
   const client = connectOverHttps({

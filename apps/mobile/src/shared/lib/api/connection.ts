@@ -9,6 +9,7 @@ export type Connection = {
   report(reached: boolean): void;
   /** Asks the server now. */
   check(): void;
+  /** Rests between calls: a proxy that fails only some routes would have each refetch end in another reconnection. */
   onReconnect(listener: () => void): () => void;
   stop(): void;
 };
@@ -29,7 +30,6 @@ export function watchConnection(probe: () => Promise<unknown>): Connection {
     PROBE_EVERY_MS,
   );
 
-  /** A proxy that fails only some routes would have each refetch end in another reconnection. */
   function onReconnect(listener: () => void): () => void {
     let resting: ReturnType<typeof setTimeout> | undefined;
     let missed = false;

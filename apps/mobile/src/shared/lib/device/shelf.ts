@@ -16,13 +16,16 @@ export type Shelf<T> = {
   /** Gives the stored length. */
   put(name: string, value: T): Promise<number>;
   remove(names: string[]): Promise<void>;
-  names(): Promise<string[]>;
-  /** Every value, or the named ones. */
-  read(names?: string[]): Promise<Stored<T>[]>;
   /** Every value. One that is still as `earlier` has it is not parsed again, and stays the same object. */
-  readAgain(earlier: Stored<T>[]): Promise<Stored<T>[]>;
+  read(earlier?: Stored<T>[]): Promise<Stored<T>[]>;
   clear(): Promise<void>;
 };
+
+/** Android stores a larger value, and from then on fails every read that includes it. */
+const MOST_BYTES = 2_000_000;
+
+const isTooLarge = (text: string): boolean =>
+  text.length * 3 > MOST_BYTES && new TextEncoder().encode(text).length > MOST_BYTES;
 
 export function openShelf<T>(storage: KeyValueStorage, ...path: string[]): Shelf<T> {
   const prefix = ["placecard", ...path, ""].join("|");
@@ -35,9 +38,9 @@ export function openShelf<T>(storage: KeyValueStorage, ...path: string[]): Shelf
   async function remove(unwanted: string[]): Promise<void> {
     if (unwanted.length > 0) await storage.multiRemove(keysOf(unwanted));
   }
-  async function read(wanted?: string[], earlier: Stored<T>[] = []): Promise<Stored<T>[]> {
+  async function read(earlier: Stored<T>[] = []): Promise<Stored<T>[]> {
     const known = new Map(earlier.map((each) => [each.name, each]));
-    const keys = keysOf(wanted ?? (await names()));
+    const keys = keysOf(await names());
     const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
     return pairs.flatMap(([key, text]) => {
       if (!text) return [];
@@ -49,7 +52,6 @@ export function openShelf<T>(storage: KeyValueStorage, ...path: string[]): Shelf
 
   return {
     prefix,
-    names,
     remove,
     async get(name) {
       const text = await storage.getItem(prefix + name);
@@ -57,11 +59,26 @@ export function openShelf<T>(storage: KeyValueStorage, ...path: string[]): Shelf
     },
     async put(name, value) {
       const text = JSON.stringify(value);
+      if (isTooLarge(text)) throw new Error("The value is too large to store");
       await storage.setItem(prefix + name, text);
       return text.length;
     },
     read,
-    readAgain: (earlier) => read(undefined, earlier),
     clear: async () => remove(await names()),
+  };
+}
+
+/** The same storage, for what exists nowhere else: when it is full, `makeRoom` runs and the write is tried again. */
+export function makingRoom(
+  storage: KeyValueStorage,
+  makeRoom: () => Promise<void>,
+): KeyValueStorage {
+  return {
+    ...storage,
+    setItem: (key, value) =>
+      storage.setItem(key, value).catch(async () => {
+        await makeRoom();
+        await storage.setItem(key, value);
+      }),
   };
 }

@@ -25,9 +25,9 @@ import {
 import { type Connection, watchConnection } from "../api/connection";
 import { createTokenSource } from "../api/token-source";
 import type { Device } from "../device/device";
-import { openShelf } from "../device/shelf";
+import { makingRoom, openShelf } from "../device/shelf";
 import { trackOwedSignOut } from "./owed-sign-out";
-import { openWorkspace, type Workspace } from "./workspace";
+import { openWorkspace, PAGES_SHELF, type Workspace } from "./workspace";
 
 export type SessionState = {
   /** False until storage has been read. */
@@ -66,6 +66,7 @@ type Entry = {
 export function startSession({ connect, device, fixedAddress }: Options): SessionControl {
   const servers = openShelf<string>(device.storage, "server");
   const remembered = openShelf<Identity>(device.storage, "remembered");
+  const pages = openShelf(device.storage, PAGES_SHELF);
   const store = createStore<SessionState>(() => ({
     started: false,
     address: null,
@@ -73,6 +74,7 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
     expired: false,
   }));
   let current: Entry | null = null;
+  let stopped = false;
 
   const clientFor = (address: string, tokens?: TokenSource): ApiClient =>
     connect({ address, tokens, onReach: connection.report });
@@ -80,7 +82,10 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
     const { address } = store.getState();
     if (address) await call(clientFor(address), health);
   });
-  const owed = trackOwedSignOut(device, clientFor);
+  const owed = trackOwedSignOut(
+    { ...device, storage: makingRoom(device.storage, pages.clear) },
+    clientFor,
+  );
 
   async function enter(entry: Entry): Promise<void> {
     const { address } = entry;
@@ -104,7 +109,9 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
       connection,
       device,
     });
-    store.setState({ workspace, expired: false });
+    // Opening takes a while, in which the app may have closed, or another tab signed out.
+    if (stopped || current !== entry) workspace.close();
+    else store.setState({ workspace, expired: false });
   }
 
   async function isRemembered({ address, identity }: Entry): Promise<boolean> {
@@ -150,7 +157,7 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
     });
     await owed.writeOff();
     // Whoever was here before may have been cut off before their pages were removed.
-    await Promise.all([remembered.clear(), openShelf(device.storage, "page").clear()]);
+    await Promise.all([remembered.clear(), pages.clear()]);
     if (credentials.remember_me) {
       await device.vault.keep(refresh_token);
       await remembered.put(address, identity);
@@ -169,6 +176,7 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
   }
 
   const stops = [
+    () => (stopped = true),
     connection.stop,
     connection.onReconnect(() => void owed.pay()),
     device.siblings.onChange(remembered.prefix, () => void followSibling()),

@@ -8,13 +8,13 @@ import { createLanding } from "../data/landing";
 import { type Records, trackRecords } from "../data/records";
 import { keepPages } from "../data/saved-pages";
 import type { Device } from "../device/device";
-import { openShelf, type Shelf } from "../device/shelf";
+import { makingRoom, openShelf, type Shelf } from "../device/shelf";
 import { createDelivery, type Delivery } from "../sync/delivery";
 import { type Drafts, openDrafts } from "../sync/drafts";
 import type { OutboxEntry } from "../sync/entry";
 import { openOutbox, type Outbox } from "../sync/outbox";
 import { trackOwnVersions } from "../sync/own-versions";
-import { startSender } from "../sync/sender";
+import { type Sender, startSender } from "../sync/sender";
 import { createWrites, type Writes } from "../sync/writes";
 
 /** Everything that belongs to one signed-in user. The next user gets another, so nothing can cross. */
@@ -23,6 +23,7 @@ export type Workspace = {
   /** Without remember-me, pages stay in memory. */
   remembered: boolean;
   client: ApiClient;
+  /** Whatever is put in its storage takes the saved pages' room, if it must. */
   device: Device;
   queryClient: QueryClient;
   records: Records;
@@ -46,6 +47,8 @@ type Options = Pick<Workspace, "identity" | "remembered" | "client" | "device"> 
   connection: Connection;
 };
 
+export const PAGES_SHELF = "page";
+
 const FRESH_FOR_MS = 10_000;
 
 export async function openWorkspace({
@@ -56,9 +59,10 @@ export async function openWorkspace({
   connection,
   device,
 }: Options): Promise<Workspace> {
-  const { storage, siblings, cabinet, newId } = device;
-  const shelf = <T>(name: string): Shelf<T> =>
-    openShelf(storage, name, address, identity.getState().profile.id);
+  const { siblings, cabinet, newId } = device;
+  const storage = makingRoom(device.storage, forget);
+  const shelf = <T>(name: string, within = storage): Shelf<T> =>
+    openShelf(within, name, address, identity.getState().profile.id);
   const closing = new AbortController();
   const stopped = closing.signal;
 
@@ -68,19 +72,16 @@ export async function openWorkspace({
       queries: { networkMode: "always", retry: false, staleTime: FRESH_FOR_MS, gcTime: Infinity },
     },
   });
-  const pages = remembered ? await keepPages(queryClient, shelf("page")) : null;
+  const pages = remembered
+    ? await keepPages(queryClient, shelf(PAGES_SHELF, device.storage))
+    : null;
 
   async function forget(): Promise<void> {
     await Promise.all([pages?.clear(), cabinet.forgetDownloads()]);
   }
 
   const outboxShelf = shelf<OutboxEntry>("outbox");
-  const outbox = await openOutbox({
-    shelf: outboxShelf,
-    newId,
-    makeRoom: forget,
-    dropFile: cabinet.drop,
-  });
+  const outbox = await openOutbox({ shelf: outboxShelf, newId, dropFile: cabinet.drop });
   const records = trackRecords(queryClient, outbox);
   const drafts = await openDrafts(shelf("draft"), (id) =>
     recordKinds.some((kind) => records.lookup(kind, id)),
@@ -102,8 +103,7 @@ export async function openWorkspace({
     onRefused: landing.refused,
   });
 
-  // Files have a lane of their own, so that a slow photo never holds up a tick.
-  const senders = ["records", "files"].map((lane) =>
+  const startLane = (lane: "records" | "files"): Sender =>
     startSender({
       outbox,
       deliver,
@@ -112,8 +112,9 @@ export async function openWorkspace({
       exclusively: (work) => siblings.exclusively(outboxShelf.prefix + lane, work),
       // Without signal each fetch would only fail, and `catchUp` makes them all when it returns.
       onPause: () => connection.store.getState().offline || landing.settle(),
-    }),
-  );
+    });
+  // Files have a lane of their own, so that a slow photo never holds up a tick.
+  const lanes = { records: startLane("records"), files: startLane("files") };
 
   async function followSibling(): Promise<void> {
     const waiting = outbox.entries().length;
@@ -122,8 +123,7 @@ export async function openWorkspace({
   }
 
   async function catchUp(): Promise<void> {
-    const [recordsSent] = senders.map((sender) => sender.nudge());
-    await recordsSent;
+    await lanes.records.paused();
     await queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   }
 
@@ -133,18 +133,18 @@ export async function openWorkspace({
     () => pages?.stop(),
     () => queryClient.clear(),
     siblings.onChange(outboxShelf.prefix, () => void followSibling()),
-    connection.onReconnect(() => void catchUp()),
-    // Writes do not wait out the rest between reconnections: a sender paces itself.
+    // A sender paces itself, so it hears of every reconnection, and before the refetch that waits for it.
     connection.store.subscribe(
-      ({ offline }) => offline || senders.forEach(({ nudge }) => void nudge()),
+      ({ offline }) => offline || Object.values(lanes).forEach((lane) => lane.nudge()),
     ),
+    connection.onReconnect(() => void catchUp()),
   ];
 
   return {
     identity,
     remembered,
     client,
-    device,
+    device: { ...device, storage },
     queryClient,
     records,
     outbox,
@@ -153,7 +153,8 @@ export async function openWorkspace({
     drafts,
     writes: createWrites({ outbox, records, identity: identity.getState, newId }),
     async sync() {
-      for (const sender of senders) await sender.flush();
+      await lanes.records.flush();
+      await lanes.files.flush();
     },
     savePages: async () => pages?.flush(),
     close: () => stops.forEach((stop) => stop()),

@@ -102,7 +102,9 @@ export function createDelivery({
       if (!entry.fileType) unanswered.setState({ key: entry.key });
       const answer = await send(entry);
       // After a kill anywhere below, the entry is sent again and gets the same answer.
-      await ownVersions.note(entry, answer.touched);
+      await ownVersions.note(entry, answer.touched).catch(() => {
+        // The outbox has filled storage, and only its entries' leaving frees any.
+      });
       await onAccepted(entry, answer);
       for (const [guessed, real] of foundInstead(entry, answer))
         await outbox.repoint(guessed, real, entry.key);

@@ -19,6 +19,7 @@ export type Draft = {
 };
 
 export type Drafts = {
+  /** The latest first. */
   store: StoreApi<{ drafts: Draft[] }>;
   at(route: Draft["route"]): Draft | undefined;
   put(draft: Draft): Promise<void>;
@@ -39,7 +40,10 @@ export async function openDrafts(
   await shelf.remove(spent.map(({ name }) => name));
 
   const store = createStore(() => ({
-    drafts: stored.filter((each) => !spent.includes(each)).map(({ value }) => value),
+    drafts: stored
+      .filter((each) => !spent.includes(each))
+      .map(({ value }) => value)
+      .sort((a, b) => Date.parse(b.savedAt) - Date.parse(a.savedAt)),
   }));
   const at: Drafts["at"] = (route) =>
     store.getState().drafts.find((draft) => draftName(draft.route) === draftName(route));

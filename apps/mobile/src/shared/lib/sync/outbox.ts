@@ -21,12 +21,10 @@ export type Outbox = {
 type Options = {
   shelf: Shelf<OutboxEntry>;
   newId(): string;
-  /** Frees storage that only holds copies of the server's data. */
-  makeRoom(): Promise<void>;
   dropFile(id: string): Promise<void>;
 };
 
-export async function openOutbox({ shelf, newId, makeRoom, dropFile }: Options): Promise<Outbox> {
+export async function openOutbox({ shelf, newId, dropFile }: Options): Promise<Outbox> {
   const store = createStore(() => ({ entries: [] as OutboxEntry[] }));
   const entries = (): OutboxEntry[] => store.getState().entries;
   const without = (keys: string[]): OutboxEntry[] =>
@@ -41,9 +39,10 @@ export async function openOutbox({ shelf, newId, makeRoom, dropFile }: Options):
   }
 
   async function put(entry: OutboxEntry): Promise<void> {
-    await shelf.put(entry.key, entry).catch(async () => {
-      await makeRoom();
-      await shelf.put(entry.key, entry);
+    await shelf.put(entry.key, entry).catch(async (error: unknown) => {
+      // iOS keeps in memory what it failed to write, and a write called "not saved" would be sent.
+      if (!entries().some(({ key }) => key === entry.key)) await shelf.remove([entry.key]);
+      throw error;
     });
     const replaced = entry.replaces ?? [];
     await shelf.remove(replaced);
@@ -82,7 +81,7 @@ export async function openOutbox({ shelf, newId, makeRoom, dropFile }: Options):
       }),
     reload: () =>
       inTurn(async () => {
-        lastRead = await shelf.readAgain(lastRead);
+        lastRead = await shelf.read(lastRead);
         const stored = lastRead.map(({ value }) => value);
         // A kill can fall between storing an entry and removing those that it replaces.
         const replaced = stored.flatMap(({ replaces = [] }) => replaces);

@@ -8,10 +8,12 @@ const LONGEST_WAIT_MS = 60_000;
 const MOST_STRIKES = 2;
 
 export type Sender = {
-  /** Tries now, without waiting out a back-off. Resolves when nothing more can be sent for the moment. */
+  /** Resolves when nothing more can be sent for the moment. */
+  paused(): Promise<void>;
+  /** Tries now, without waiting out a back-off, and resolves like `paused`. */
   flush(): Promise<void>;
-  /** For when the signal returns: like `flush`, unless that has already failed to help. */
-  nudge(): Promise<void>;
+  /** For when the signal returns: tries now, unless that has already failed to help. */
+  nudge(): void;
 };
 
 type Options = {
@@ -83,11 +85,15 @@ export function startSender({
     if (!running && !backOff && next()) running = drain();
   }
 
-  async function flush(): Promise<void> {
+  async function paused(): Promise<void> {
+    while (running) await running;
+  }
+
+  function flush(): Promise<void> {
     clearTimeout(backOff);
     backOff = undefined;
     wake();
-    while (running) await running;
+    return paused();
   }
 
   outbox.store.subscribe(wake);
@@ -95,11 +101,12 @@ export function startSender({
   wake();
 
   return {
+    paused,
     flush,
-    async nudge() {
+    nudge() {
       if (!next()) return;
       nudged = true;
-      if (strikesOf(next()) < MOST_STRIKES) await flush();
+      if (strikesOf(next()) < MOST_STRIKES) void flush();
     },
   };
 }
