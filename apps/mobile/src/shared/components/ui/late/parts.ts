@@ -1,3 +1,2 @@
-// Their libraries are a sixth of the app's script, and no screen needs them to open.
-export { Calendar } from "./calendar";
+// Tamagui is large, and no screen needs it to open.
 export { presentToast, Toaster } from "./toaster";

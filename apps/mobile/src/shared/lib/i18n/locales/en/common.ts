@@ -35,6 +35,11 @@ export const dates = {
   time: "Time",
   hour: "Hour",
   minutes: "Minutes",
+  previousMonth: "Previous month",
+  nextMonth: "Next month",
+  previousYear: "Previous year",
+  nextYear: "Next year",
+  chooseMonth: "Choose a month",
   chooseDate: "Choose a date",
 };
 

@@ -35,6 +35,11 @@ export const dates: typeof en.dates = {
   time: "Hora",
   hour: "Hora",
   minutes: "Minutos",
+  previousMonth: "Mes anterior",
+  nextMonth: "Mes siguiente",
+  previousYear: "Año anterior",
+  nextYear: "Año siguiente",
+  chooseMonth: "Elige un mes",
   chooseDate: "Elige una fecha",
 };
 
