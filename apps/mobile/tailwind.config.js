@@ -28,5 +28,7 @@ module.exports = {
   plugins: [
     ({ addBase }) =>
       addBase({ ":root": cssVariables(palettes.light), ".dark:root": cssVariables(palettes.dark) }),
+    // NativeWind drops Tailwind's `font-variant-numeric`, and passes on what starts with `-rn-`.
+    ({ addUtilities }) => addUtilities({ ".tabular-nums": { "-rn-font-variant": "tabular-nums" } }),
   ],
 };

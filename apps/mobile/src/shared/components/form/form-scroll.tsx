@@ -45,6 +45,8 @@ export function FormScroll({ stops, children }: FormScrollProps): ReactNode {
       ref={scroller}
       bottomOffset={ABOVE_KEYBOARD}
       keyboardShouldPersistTaps="handled"
+      // iOS's number pads have no key that closes them.
+      keyboardDismissMode="interactive"
       contentContainerStyle={{ flexGrow: 1 }}
     >
       <View

@@ -9,7 +9,7 @@ export function Photo({ uri, label = "", whole }: PhotoProps): ReactNode {
   return (
     <Image
       source={uri}
-      alt={label}
+      accessible={label !== ""}
       accessibilityLabel={label}
       cachePolicy="none"
       contentFit={whole ? "contain" : "cover"}

@@ -4,6 +4,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { radii } from "@placecard/brand";
+import { useIsFocused } from "expo-router";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard, Modal, useWindowDimensions, View } from "react-native";
@@ -11,6 +12,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { dismissKeyboardOnDrag } from "@/shared/lib/device/keyboard";
 import { t } from "@/shared/lib/i18n/i18n";
 import { usePalette } from "@/shared/lib/theme/theme";
 
@@ -36,6 +38,8 @@ type SheetProps = SheetState & {
   onHidden?(): void;
   children: ReactNode;
 };
+
+type PanelProps = SheetProps & { onGone(): void };
 
 export function useSheet(): SheetState & { show(): void } {
   const [open, setOpen] = useState(false);
@@ -68,11 +72,11 @@ function Panel({
   tall,
   steady,
   children,
-}: SheetProps & { onGone(): void }): ReactNode {
+}: PanelProps): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const { card, rule } = usePalette();
   const insets = useSafeAreaInsets();
-  const margin = Math.max(0, (useWindowDimensions().width - WIDEST) / 2);
+  const margin = Math.max(insets.left, insets.right, (useWindowDimensions().width - WIDEST) / 2);
   const still = useReducedMotion();
 
   const leave = useEffectEvent(onGone);
@@ -125,7 +129,10 @@ function Panel({
           accessibilityRole={null}
           accessibilityLabel={null}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode={dismissKeyboardOnDrag}
+          >
             <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
               <View className="flex-row">
                 <View className="flex-1 pt-2.5">
@@ -148,18 +155,24 @@ function Handle(): ReactNode {
   return <View className="mb-1 mt-2 h-1 w-10 self-center rounded-full bg-rule" />;
 }
 
+function PanelInTurn(props: PanelProps): ReactNode {
+  const [within] = useState([]);
+  // It waits while its screen is covered, as by a tap on an alert: iOS would leave it over the new screen.
+  const wanted = useIsFocused() || !props.open;
+  return (
+    useSheetTurn(wanted) && (
+      <SheetLineContext value={within}>
+        <Panel {...props} />
+      </SheetLineContext>
+    )
+  );
+}
+
 /** Its content exists only while it is on screen, so a closed sheet costs nothing and opens fresh. */
 export function Sheet(props: SheetProps): ReactNode {
   const [onScreen, setOnScreen] = useState(props.open);
   if (props.open && !onScreen) setOnScreen(true);
   const hidden = useEffectEvent(() => props.onHidden?.());
   useEffect(() => (onScreen ? () => hidden() : undefined), [onScreen]);
-  const [within] = useState([]);
-  return (
-    useSheetTurn(onScreen) && (
-      <SheetLineContext value={within}>
-        <Panel {...props} onGone={() => setOnScreen(false)} />
-      </SheetLineContext>
-    )
-  );
+  return onScreen && <PanelInTurn {...props} onGone={() => setOnScreen(false)} />;
 }

@@ -1,5 +1,9 @@
-import { useNavigation } from "expo-router";
-import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
+import { useNavigation, useRoute } from "expo-router";
+import {
+  type NavigationAction,
+  StackActions,
+  usePreventRemove,
+} from "expo-router/react-navigation";
 import { useRef, useState } from "react";
 
 export type LeaveGuard = {
@@ -14,11 +18,24 @@ export type LeaveGuard = {
 /** Holds a screen against Cancel, a swipe and Android's back button while it has unsaved work. */
 export function useLeaveGuard(unsaved: boolean, onDiscard: () => void): LeaveGuard {
   const navigation = useNavigation();
+  const { key } = useRoute();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   const lifted = useRef(false);
 
+  function ask(action: NavigationAction): void {
+    // The side rail also leaves a form that other screens cover. Its question is asked in sight of it.
+    const routes = navigation.getState()?.routes ?? [];
+    const covers = routes.length - 1 - routes.findIndex((route) => route.key === key);
+    if (covers > 0) navigation.dispatch(StackActions.pop(covers));
+    setHeld(action);
+  }
+
+  function lift(): void {
+    lifted.current = true;
+  }
+
   usePreventRemove(unsaved, ({ data }) =>
-    lifted.current ? navigation.dispatch(data.action) : setHeld(data.action),
+    lifted.current ? navigation.dispatch(data.action) : ask(data.action),
   );
 
   return {
@@ -26,10 +43,9 @@ export function useLeaveGuard(unsaved: boolean, onDiscard: () => void): LeaveGua
     stay: () => setHeld(null),
     leave() {
       onDiscard();
+      lift();
       if (held) navigation.dispatch(held);
     },
-    lift() {
-      lifted.current = true;
-    },
+    lift,
   };
 }

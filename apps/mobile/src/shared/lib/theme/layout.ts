@@ -11,7 +11,9 @@ export const tabBar = { height: 72, margin: 16 } as const;
 
 /** From this width the tabs are a side rail, and a list has its detail beside it. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= TABLET_WIDTH;
+  // A phone on its side is this wide only with the margins of its notch.
+  const { left, right } = useSafeAreaInsets();
+  return useWindowDimensions().width - left - right >= TABLET_WIDTH;
 }
 
 /** From this width a detail beside its list has room for two columns. */
