@@ -13,6 +13,16 @@ const compiled = [
   "@tamagui",
 ];
 
+/** Their parts that are CommonJS already. Compiling is most of a first run. */
+const runAsTheyAre = [
+  "expo-router/build/",
+  "expo/virtual/streams",
+  "@react-native/babel-preset/",
+  "react-native/Libraries/Renderer/implementations/",
+  "react-native-(gesture-handler|screens|svg)/lib/commonjs/.*\\.js$",
+  "react-native-(reanimated|worklets)/plugin/",
+];
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -25,15 +35,14 @@ const project = (platform) => ({
     "\\.m?[jt]sx?$": [
       "babel-jest",
       {
-        configFile: "./apps/mobile/babel.config.js",
-        caller: { name: "metro", bundler: "metro", platform },
+        configFile: "./test/native/support/babel.config.cjs",
+        caller: { name: "metro", bundler: "metro", engine: "hermes", platform },
       },
     ],
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${compiled.join("|")})`,
-    "/node_modules/@react-native/babel-preset/",
-    "/node_modules/react-native-(reanimated|worklets)/plugin/",
+    `/node_modules/(${runAsTheyAre.join("|")})`,
   ],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/apps/mobile/src/$1",

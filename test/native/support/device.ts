@@ -2,6 +2,12 @@
 
 import "./hermes";
 
+// Babel writes the platform into what it compiles. expo-router is not compiled, and reads it here.
+Object.assign(process.env, { EXPO_OS: process.env.EXPO_OS });
+
+// React takes a stack for each element, and Jest makes stacks 100 calls deep.
+Error.stackTraceLimit = 10;
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

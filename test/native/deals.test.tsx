@@ -3,7 +3,7 @@ import { disk } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-import { find, installApp, signIn, tap } from "./support/app";
+import { find, installApp, signIn, tap, type, wait } from "./support/app";
 
 test("a change leads to its sheet, which is shared as a PDF, and Seen works without signal", async () => {
   const { standIn, hotel, mei, setSignal } = await installApp();
@@ -47,4 +47,51 @@ test("a change leads to its sheet, which is shared as a PDF, and Seen works with
   await waitFor(async () =>
     expect(await mei.list("/event-changes")).toMatchObject([{ seen_by: [mei.id] }]),
   );
+});
+
+test("a deal moves to its next stage from its card", async () => {
+  const { mei } = await installApp();
+  await mei.create("/deals", { name: "Summit" });
+  await signIn(mei, "More");
+  await tap(/^Deals/);
+  await tap("Move to Proposal: Summit");
+  await wait(1000);
+
+  expect(await mei.list("/deals")).toMatchObject([{ stage: "proposal", probability: 50 }]);
+});
+
+test("a free stretch becomes a booking that is only requested until there is signal", async () => {
+  const { hotel, mei, setSignal } = await installApp();
+  await hotel.addSpace({ name: "Hall" });
+  await mei.create("/deals", { name: "Gala" });
+  await signIn(mei, "More");
+  await tap("Diary");
+  await tap(/^Book Hall/);
+  await tap(/^Deal:/);
+  await tap(/Gala/, "radio");
+  await setSignal(false);
+  await tap("Confirmed", "radio");
+  await tap("Save");
+  expect(await screen.findByLabelText(/^Gala, Hall, Requested/)).toBeOnTheScreen();
+
+  await setSignal(true);
+  await waitFor(async () => expect(await mei.list("/bookings")).toHaveLength(1));
+  expect(await screen.findByLabelText(/^Gala, Hall, Confirmed/)).toBeOnTheScreen();
+});
+
+test("typed targets outlive the app, and their draft goes with the save", async () => {
+  const { hotel, mei, restart } = await installApp();
+  await signIn(await hotel.hire("Nadia Haddad", "manager"), "More");
+  await tap(/^Reports/);
+  await tap("Set targets");
+  await tap("Next month");
+  await type("Mei Chow", "60000");
+  await restart();
+  await tap("Continue");
+  expect(await screen.findByLabelText("Mei Chow")).toHaveDisplayValue("60000");
+  await tap("Save");
+  await wait(1000);
+
+  expect(await mei.list("/targets")).toMatchObject([{ amount: "60000.00" }]);
+  expect(screen.queryByRole("button", { name: "Continue" })).toBeNull();
 });
