@@ -1,9 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { disk, File } from "expo-file-system";
 import { router } from "expo-router";
 import { DeviceEventEmitter, Dimensions, Platform } from "react-native";
 
 import { Photo } from "@/shared/components/ui/photo";
+import { cabinet } from "@/shared/lib/device/cabinet";
 import { chooseLanguage } from "@/shared/lib/i18n/language";
 
 import { find, installApp, signIn, tap, type, wait } from "./support/app";
@@ -117,6 +119,19 @@ test("with storage full, a draft takes the saved pages' room and outlives the ap
   await restart();
   await tap("Continue");
   expect(await screen.findByDisplayValue("On cream paper")).toBeOnTheScreen();
+});
+
+test("a download that a full disk cut short is fetched again", async () => {
+  const download = () =>
+    cabinet.download({ key: "menu", name: "menu.pdf" }, async () => new ArrayBuffer(900));
+  jest.spyOn(File.prototype, "write").mockImplementationOnce(function () {
+    disk.set(this.uri, 100);
+    throw new Error("No space left on device");
+  });
+
+  await expect(download()).rejects.toThrow("No space");
+
+  expect(disk.get(await download())).toBe(900);
 });
 
 test("a screen reader stops at a photo that has a name, and no photo is cached", () => {

@@ -1,5 +1,5 @@
 import { leads } from "@placecard/domain";
-import { expect } from "vitest";
+import { expect, vi } from "vitest";
 
 import { Unreachable } from "@/shared/lib/api/api-client";
 import { connectOverHttps } from "@/shared/lib/api/axios-client";
@@ -84,6 +84,22 @@ test("a sign-out made offline holds across a restart, and then reaches the serve
 
   await expect.poll(() => [standIn.accounts.openSessions, phone.secret]).toEqual([open - 1, null]);
   expect(phone.network.requests.map(({ url }) => url)).not.toContain("/auth/refresh");
+});
+
+test("a sign-out that is cut short by a kill leaves no way back in", async ({ phone, mei }) => {
+  await mei.create("/leads", aLead());
+  await phone.open(leads);
+  await phone.workspace.savePages();
+  vi.spyOn(phone.device.storage, "getItem").mockReturnValueOnce(new Promise(() => {}));
+  void phone.session.signOut();
+  await expect.poll(() => phone.workspace).toBeNull();
+
+  await phone.start();
+  await expect.poll(() => phone.secret).toBeNull();
+  await phone.start();
+
+  expect(phone.workspace).toBeNull();
+  expect(storedText(phone)).not.toContain("Priya");
 });
 
 test("on a shared phone the next user gets none of the first one's data or unsent work", async ({

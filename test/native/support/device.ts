@@ -167,7 +167,7 @@ jest.mock("expo-file-system", () => {
     disk,
     File,
     Directory: File,
-    Paths: { document: "file:///documents", cache: "file:///cache" },
+    Paths: { document: { uri: "file:///documents" }, cache: { uri: "file:///cache" } },
   };
 });
 

@@ -12,6 +12,7 @@ export function Input(props: InputProps): ReactNode {
   const { ink, quiet, accent } = usePalette();
   // The sheet's own input lifts the sheet above the keyboard, but throws in a browser.
   const inSheet = useBottomSheetInternal(true) !== null && Platform.OS !== "web";
+  // The two differ only in the type of their ref.
   const Entry = (inSheet ? BottomSheetTextInput : TextInput) as typeof TextInput;
   return (
     <Entry

@@ -50,7 +50,13 @@ export const cabinet: Cabinet = {
     const file = new File(downloads(), key.replace(/\W/g, "_"), storableName(name));
     if (file.exists) return file.uri;
     const bytes = new Uint8Array(await fetchBytes());
-    withFolder(file).write(bytes);
+    try {
+      withFolder(file).write(bytes);
+    } catch (error) {
+      // A full disk leaves part of the file, which would pass for all of it.
+      cabinet.discard(file.uri);
+      throw error;
+    }
     return file.uri;
   },
   async forgetDownloads() {

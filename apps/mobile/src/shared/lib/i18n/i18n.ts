@@ -23,6 +23,7 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+// Keys are checked where `t` is called, so the cache between takes any string.
 const lookUp = i18n.t as typeof translate;
 
 /** Words that take no values. Every row asks for the same few, and i18next looks each up anew. */

@@ -128,10 +128,16 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
     await workspace?.forget();
   }
 
+  /** The app may have been killed as they left, before it had cleared up. */
+  async function forgetLastUser(): Promise<void> {
+    await Promise.all([remembered.clear(), pages.clear()]);
+  }
+
   async function restore(): Promise<void> {
     const address = fixedAddress ?? (await servers.get("address")) ?? null;
     store.setState({ address });
-    const identity = address && !(await owed.isOwedTo(address)) && (await remembered.get(address));
+    if (address && (await owed.isOwedTo(address))) await forgetLastUser();
+    const identity = address && (await remembered.get(address));
     if (identity)
       await enter({
         address,
@@ -156,8 +162,7 @@ export function startSession({ connect, device, fixedAddress }: Options): Sessio
       body: credentials,
     });
     await owed.writeOff();
-    // Whoever was here before may have been cut off before their pages were removed.
-    await Promise.all([remembered.clear(), pages.clear()]);
+    await forgetLastUser();
     if (credentials.remember_me) {
       await device.vault.keep(refresh_token);
       await remembered.put(address, identity);

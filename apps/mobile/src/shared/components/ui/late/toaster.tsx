@@ -33,6 +33,7 @@ export function presentToast(message: string, action?: Action): void {
   });
 }
 
+/** Tamagui allows more kinds of title and action than `presentToast` gives it, hence the casts. */
 function renderToast({ toast: item, index, handleClose }: ToastItemRenderProps): ReactNode {
   const { action } = item;
   // A line above an offer names its record, and a long name would fill the screen.
