@@ -13,7 +13,7 @@ import { haptics } from "@/shared/lib/device/haptics";
 import { resolverFor } from "@/shared/lib/forms/resolver";
 import { t } from "@/shared/lib/i18n/i18n";
 
-export type AttemptForm<Values extends FieldValues> = UseFormReturn<Values> & {
+export type AuthForm<Values extends FieldValues> = UseFormReturn<Values> & {
   /** The name of the last request, and why it failed if it did. */
   last: string | null;
   failure: unknown;
@@ -27,7 +27,10 @@ export type AttemptForm<Values extends FieldValues> = UseFormReturn<Values> & {
 
 function problemText(field: string, problem: Problem): string {
   if (field === "code") return t("auth.codeDigits", { digits: codeRules.digits });
-  if (problem === "too_short") return t("auth.passwordRule", { min: passwordLength.min });
+  if (problem === "required" && field === "email") return t("auth.enterEmail");
+  if (problem === "required" && field === "password") return t("auth.enterPassword");
+  if (problem === "required" || problem === "too_short")
+    return t("auth.passwordRule", { min: passwordLength.min });
   return t(`problem.${problem}`);
 }
 
@@ -36,7 +39,7 @@ export function useAuthForm<Values extends FieldValues>(
   schema: z.ZodType,
   defaultValues: DefaultValues<Values>,
   firstFailure: unknown = null,
-): AttemptForm<Values> {
+): AuthForm<Values> {
   const [failure, setFailure] = useState(firstFailure);
   const [last, setLast] = useState<string | null>(null);
   const [waiting, setWaiting] = useState(false);

@@ -1,58 +1,102 @@
 import { clsx } from "clsx";
-import type { ReactNode } from "react";
-import { Platform, ScrollView } from "react-native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { type ReactNode, useRef, useState } from "react";
+import { ScrollView, View } from "react-native";
 
 import { haptics } from "@/shared/lib/device/haptics";
+import { t } from "@/shared/lib/i18n/i18n";
+import { useWidth } from "@/shared/lib/theme/use-width";
 
+import { IconButton } from "./button";
 import type { ChoiceProps } from "./chips";
 import { Box } from "./elements";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-/** Switches between views of one screen. It scrolls sideways when the labels do not fit. */
-export function Segments<T extends string>({
+/** So many fit a small phone, and wrap with large text. */
+const MOST_FIXED = 3;
+
+function Tabs<T extends string>({
   label,
   choices,
   value,
   onChange,
-}: ChoiceProps<T>): ReactNode {
+  className,
+}: ChoiceProps<T> & { className: string }): ReactNode {
   return (
-    <Box className="overflow-hidden rounded-field bg-well">
+    <Box role="tablist" aria-label={label} className={clsx("flex-row", className)}>
+      {choices.map((choice) => {
+        const chosen = choice.value === value;
+        return (
+          <Touchable
+            key={choice.value}
+            role="tab"
+            aria-selected={chosen}
+            onPress={() => {
+              haptics.selection();
+              onChange(choice.value);
+            }}
+            className="min-h-11 grow rounded-field p-[3px] web:!-outline-offset-2"
+          >
+            <Box
+              className={clsx(
+                "grow items-center justify-center rounded-field border px-2",
+                chosen ? "border-rule bg-card" : "border-well bg-well",
+              )}
+            >
+              <Text variant="label" tone={chosen ? "accent" : "quiet"}>
+                {choice.label}
+              </Text>
+            </Box>
+          </Touchable>
+        );
+      })}
+    </Box>
+  );
+}
+
+/** The arrow tells that there are more, and scrolls for a mouse, which cannot swipe. */
+function ScrollingTabs<T extends string>(props: ChoiceProps<T>): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const [width, onLayout] = useWidth();
+  const [needed, setNeeded] = useState(0);
+  const [atEnd, setAtEnd] = useState(false);
+
+  return (
+    <View onLayout={onLayout} className="flex-row overflow-hidden rounded-field bg-well">
       <ScrollView
+        ref={scroller}
         horizontal
-        // A mouse cannot swipe.
-        showsHorizontalScrollIndicator={Platform.OS === "web"}
+        showsHorizontalScrollIndicator={false}
+        // A browser measures a covered screen as empty.
+        onContentSizeChange={(measured) => measured > 0 && setNeeded(measured)}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) =>
+          setAtEnd(contentOffset.x > (contentSize.width - layoutMeasurement.width) / 2)
+        }
+        scrollEventThrottle={100}
         contentContainerClassName="grow"
       >
-        <Box role="tablist" aria-label={label} className="grow flex-row">
-          {choices.map((choice) => {
-            const chosen = choice.value === value;
-            return (
-              <Touchable
-                key={choice.value}
-                role="tab"
-                aria-selected={chosen}
-                onPress={() => {
-                  haptics.selection();
-                  onChange(choice.value);
-                }}
-                className="min-h-11 grow rounded-field p-[3px] web:!-outline-offset-2"
-              >
-                <Box
-                  className={clsx(
-                    "grow items-center justify-center rounded-field border px-2",
-                    chosen ? "border-rule bg-card" : "border-well bg-well",
-                  )}
-                >
-                  <Text variant="label" tone={chosen ? "accent" : "quiet"}>
-                    {choice.label}
-                  </Text>
-                </Box>
-              </Touchable>
-            );
-          })}
-        </Box>
+        <Tabs {...props} className="grow" />
       </ScrollView>
-    </Box>
+      {Math.round(needed) > Math.round(width) && (
+        <Box className="justify-center border-l border-rule">
+          <IconButton
+            icon={atEnd ? ChevronLeft : ChevronRight}
+            label={t("shell.otherSegments")}
+            onPress={() => scroller.current?.scrollTo({ x: atEnd ? 0 : needed })}
+          />
+        </Box>
+      )}
+    </View>
+  );
+}
+
+/** Switches between views of one screen. */
+export function Segments<T extends string>(props: ChoiceProps<T>): ReactNode {
+  return props.choices.length > MOST_FIXED ? (
+    <ScrollingTabs {...props} />
+  ) : (
+    <Tabs {...props} className="flex-wrap rounded-field bg-well" />
   );
 }

@@ -2,6 +2,7 @@ export const shell = {
   appName: "Placecard",
   tabs: "Main",
   more: "More",
+  otherSegments: "Show the others",
   notFound: "There is no such page",
   goHome: "Go to the start",
   crashed: "Something went wrong. Your saved work is safe.",
@@ -10,6 +11,8 @@ export const shell = {
 export const auth = {
   email: "Email",
   password: "Password",
+  enterEmail: "Enter your email address",
+  enterPassword: "Enter your password",
   showPassword: "Show password",
   hidePassword: "Hide password",
   rememberMe: "Remember me",

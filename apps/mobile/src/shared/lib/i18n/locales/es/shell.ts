@@ -4,6 +4,7 @@ export const shell: typeof en.shell = {
   appName: "Placecard",
   tabs: "Principal",
   more: "Más",
+  otherSegments: "Mostrar el resto",
   notFound: "Esta página no existe",
   goHome: "Ir al inicio",
   crashed: "Algo ha fallado. Lo que guardaste está a salvo.",
@@ -12,6 +13,8 @@ export const shell: typeof en.shell = {
 export const auth: typeof en.auth = {
   email: "Correo",
   password: "Contraseña",
+  enterEmail: "Escribe tu correo",
+  enterPassword: "Escribe tu contraseña",
   showPassword: "Mostrar la contraseña",
   hidePassword: "Ocultar la contraseña",
   rememberMe: "Recordarme",
