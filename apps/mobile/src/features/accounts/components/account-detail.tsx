@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import Building from "lucide-react-native/icons/building";
 import type { ReactNode } from "react";
 
-import { ContactListRow } from "@/features/contacts/components/contact-list-row";
+import { ContactRow } from "@/features/contacts/components/contact-row";
 import { DealRow } from "@/features/deals/components/deal-row";
 import { NextFollowUp } from "@/features/follow-ups/components/next-follow-up";
 import { planAction } from "@/features/follow-ups/lib/plan-follow-up";
@@ -34,7 +34,7 @@ function AccountBody({ account }: { account: Account }): ReactNode {
       <RelatedList
         title={t("contact.many")}
         list={useList(contacts, own, { whole: true })}
-        row={ContactListRow}
+        row={ContactRow}
         empty={t("contact.none")}
         add={{
           label: t("contact.new"),

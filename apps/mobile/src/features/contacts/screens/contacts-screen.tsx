@@ -7,10 +7,10 @@ import { ListDetail } from "@/shared/components/shell/list-detail";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { ContactDetail } from "../components/contact-detail";
-import { ContactListRow } from "../components/contact-list-row";
+import { ContactRow } from "../components/contact-row";
 
 function ContactList(): ReactNode {
-  return <Directory of="contact" kind={contacts} row={ContactListRow} icon={BookUser} />;
+  return <Directory of="contact" kind={contacts} row={ContactRow} icon={BookUser} />;
 }
 
 export function ContactsScreen(): ReactNode {

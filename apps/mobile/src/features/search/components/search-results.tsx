@@ -4,7 +4,7 @@ import type { ComponentType, ReactNode } from "react";
 import { View } from "react-native";
 
 import { AccountRow } from "@/features/accounts/components/account-row";
-import { ContactListRow } from "@/features/contacts/components/contact-list-row";
+import { ContactRow } from "@/features/contacts/components/contact-row";
 import { DealRow } from "@/features/deals/components/deal-row";
 import { LeadRow } from "@/features/leads/components/lead-row";
 import { TaskRow } from "@/features/tasks/components/task-row";
@@ -19,7 +19,7 @@ import { useOffline } from "@/shared/lib/session/use-session";
 
 const groups = [
   ["lead", LeadRow],
-  ["contact", ContactListRow],
+  ["contact", ContactRow],
   ["account", AccountRow],
   ["deal", DealRow],
   ["task", TaskRow],

@@ -11,10 +11,7 @@ import { dotted } from "@/shared/lib/format/text";
 
 import { partyOf } from "../lib/contact-party";
 
-export const ContactListRow = memo(function ContactListRow({
-  record,
-  last,
-}: RowProps<Contact>): ReactNode {
+export const ContactRow = memo(function ContactRow({ record, last }: RowProps<Contact>): ReactNode {
   const { id, full_name: name, designation, account_name, phone } = record;
   return (
     <Row
