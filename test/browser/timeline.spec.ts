@@ -3,7 +3,8 @@ import { expect, test } from "./support/fixtures";
 
 test("a lead's history words its changes, and opens further back", async ({ app, hotel, mei }) => {
   const nadia = await hotel.hire("Nadia Haddad", "manager");
-  const lead = await nadia.create("/leads", aLead({ rating: "warm" }));
+  const notes = `${"A long mail. ".repeat(100)}Regards`;
+  const lead = await nadia.create("/leads", aLead({ rating: "warm", notes }));
   for (let n = 1; n <= 30; n++)
     await mei.create("/comments", { lead_id: lead.id, text: `Note ${n}`, saved_at: inHours(-n) });
   await nadia.edit("/leads", lead, { rating: "hot", assigned_to: mei.id });
@@ -17,6 +18,10 @@ test("a lead's history words its changes, and opens further back", async ({ app,
   await app.press("Show earlier");
   await expect(app.text("Note 30")).toBeVisible();
   await expect(app.text("Lead created")).toBeVisible();
+
+  await expect(app.text(notes)).toBeHidden();
+  await app.press("Read all");
+  await expect(app.text(notes)).toBeVisible();
 });
 
 test("a half-typed comment outlives a reload, and one saved offline is sent later", async ({

@@ -12,7 +12,9 @@ import { Text } from "@/shared/components/ui/text";
 import { useValueText } from "@/shared/lib/format/use-value-text";
 import { t } from "@/shared/lib/i18n/i18n";
 
-import { enquiryNames, leadSections } from "../lib/lead-sections";
+import { enquiryNames } from "../lib/enquiry";
+import { leadSections } from "../lib/lead-sections";
+import { LeadNotes } from "./lead-notes";
 
 export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
   const valueText = useValueText(leads);
@@ -22,7 +24,7 @@ export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
 
   return (
     <Box>
-      <FieldFacts kind={leads} record={lead} fields={enquiryNames} />
+      <FieldFacts kind={leads} record={lead} fields={[...enquiryNames]} />
       {leadSections.map(({ name, fields }) => {
         const [first, ...rest] = fields
           .filter((field) => lead[field])
@@ -41,7 +43,7 @@ export function LeadFacts({ lead }: { lead: Lead }): ReactNode {
         );
       })}
       <FieldFacts kind={leads} record={lead} fields={["lost_reason"]} />
-      {lead.notes && <Fact label={t("lead.fields.notes")}>{lead.notes}</Fact>}
+      {lead.notes && <LeadNotes notes={lead.notes} />}
       <Fact label={t("lead.fields.assigned_to")} onPress={sheet.show}>
         {lead.assigned_to ? (
           <ColleagueName id={lead.assigned_to} name={lead.assigned_to_name ?? ""} />

@@ -8,6 +8,7 @@ import {
 import { getStringAsync } from "expo-clipboard";
 import Check from "lucide-react-native/icons/check";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import Info from "lucide-react-native/icons/info";
 import { type ReactNode, useState } from "react";
 
 import type { RecordForm } from "@/shared/components/form/use-record-form";
@@ -28,12 +29,15 @@ import { useIdentity } from "@/shared/lib/session/use-session";
 /** These stand further on in the form, so their values are shown here for checking. */
 const OUT_OF_SIGHT = ["category", "event_date", "guests"] as const;
 
-function Outcome({ filled }: { filled: Partial<EnquiryReading> }): ReactNode {
+function FilledIn({ filled }: { filled: Partial<EnquiryReading> }): ReactNode {
   const valueText = useValueText(leads);
-  const label = t(Object.keys(filled).length > 0 ? "paste.filled" : "paste.nothingFound");
+  const verdict =
+    Object.keys(filled).length > 0
+      ? { icon: Check, label: t("paste.filled") }
+      : { icon: Info, label: t("paste.nothingFound") };
   return (
     <Box role="status" aria-live="polite" className="gap-1 rounded-field bg-well px-4 py-3">
-      <Remark strong icon={Check} tone="ink" label={label} />
+      <Remark strong tone="ink" {...verdict} />
       {OUT_OF_SIGHT.filter((name) => name in filled).map((name) => (
         <Text key={name} variant="note">
           {`${fieldLabel("lead", name)}: ${valueText(name, filled[name])}`}
@@ -74,6 +78,7 @@ export function PasteEnquiry({ form }: { form: RecordForm<LeadFields> }): ReactN
       ),
     );
     const phone = found.phone && { phone: valueText("phone", found.phone) };
+    // The nulls, which a lead's required fields cannot hold, were filtered out.
     form.change({ ...(found as Partial<LeadFields>), ...phone, notes });
     // A second tap on the same message leaves the first one's outcome.
     if (notes !== values.notes || !filled) setFilled(found);
@@ -92,7 +97,7 @@ export function PasteEnquiry({ form }: { form: RecordForm<LeadFields> }): ReactN
   return (
     <>
       <Button icon={ClipboardPaste} label={t("paste.title")} onPress={() => void paste()} />
-      {filled && <Outcome filled={filled} />}
+      {filled && <FilledIn filled={filled} />}
       <Sheet {...sheet} title={t("paste.title")} note={t("paste.how")}>
         <TextField
           multiline

@@ -1,17 +1,17 @@
 import type { LeadFields } from "@placecard/domain";
 
+import { enquiryNames } from "./enquiry";
+
 export type LeadSection = {
   name: "personal" | "company" | "classification" | "reference";
   fields: (keyof LeadFields)[];
 };
 
-/** On the first step, since whether the date is free is a caller's first question. */
-export const enquiryNames: (keyof LeadFields)[] = ["event_date", "guests", "guest_rooms"];
-
 /** The steps of the form, with the fields that each must get right. */
 export const leadSteps: LeadSection[] = [
   {
     name: "personal",
+    // Whether the date is free is a caller's first question.
     fields: ["first_name", "last_name", "phone", "email", "designation", ...enquiryNames],
   },
   { name: "company", fields: ["company_name", "company_address", "industry"] },

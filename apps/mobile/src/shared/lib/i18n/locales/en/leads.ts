@@ -7,11 +7,11 @@ export const lead = {
   edit: "Edit lead",
   saved: "Lead saved",
   empty: "No leads yet – add your first",
-  choose: "Choose a lead",
   invitation: "Choose a lead to see it here",
   search: "Search leads",
   searchHint: "Name, company or phone",
   notGiven: "Not given",
+  readAll: "Read all",
   sections: {
     personal: "Personal",
     company: "Company",

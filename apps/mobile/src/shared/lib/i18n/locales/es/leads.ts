@@ -8,11 +8,11 @@ export const lead: typeof en.lead = {
   edit: "Editar lead",
   saved: "Lead guardado",
   empty: "Aún no hay leads – añade el primero",
-  choose: "Elige un lead",
   invitation: "Elige un lead para verlo aquí",
   search: "Buscar leads",
   searchHint: "Nombre, empresa o teléfono",
   notGiven: "Sin datos",
+  readAll: "Leer todo",
   sections: {
     personal: "Persona",
     company: "Empresa",
