@@ -125,6 +125,8 @@ test("offline, a lead is named once its last step is done, until it is lost with
 
   await context.setOffline(false);
   await expect.poll(() => mei.list("/leads")).toMatchObject([{ lost_reason: "other_venue" }]);
+  const [doneEarly] = await mei.list("/follow-ups");
+  expect(Date.parse(doneEarly.next_at)).toBeLessThan(Date.now());
 });
 
 test("a manager reassigns several leads offline, and one colleague's tasks", async ({

@@ -108,6 +108,50 @@ test("after 15 s without a position, the user retries or saves without", async (
   await expect(app.row("Visit · Done")).toContainText("No check-in location");
 });
 
+test("a call made from a half-typed follow-up keeps both notes", async ({ app, mei }) => {
+  await mei.create("/follow-ups", { lead_id: lead.id, next_at: inHours(1), notes: "Numbers?" });
+  await app.signIn(mei, { tab: "Follow-ups" });
+  await app.holdCalls();
+  await app.row("Priya").click();
+  await app.fill({ Notes: "Numbers? Parking?" });
+  await app.press("Call Priya");
+  await app.chip("Not interested").click();
+  await app.fill({ Note: "Booked elsewhere" });
+  await app.sheet.getByRole("button", { name: "Save" }).click();
+  await expect(app.sheet).toBeHidden();
+  await expect(app.chip("Done")).toBeChecked();
+  await app.press("Save");
+
+  await expect
+    .poll(() => mei.list("/follow-ups"))
+    .toMatchObject([{ outcome: "not_interested", notes: "Numbers? Parking?\nBooked elsewhere" }]);
+});
+
+test("a deal shows the call due on its lead, and a call from the deal takes its place", async ({
+  app,
+  mei,
+}) => {
+  await mei.create("/follow-ups", { lead_id: lead.id, next_at: inHours(1), notes: "Numbers?" });
+  const deal = await mei.create(`/leads/${lead.id}/convert`, { name: "Summit", guests: 180 });
+  await app.signIn(mei, { tab: "More" });
+  await app.holdCalls();
+  await app.openFromMore("Deals");
+  await app.row("Summit").click();
+  await expect(app.text("180")).toBeVisible();
+  await expect(app.row("Next follow-up")).toContainText("Numbers?");
+  await app.press("Call");
+  await app.chip("Spoke").click();
+  await app.press("Save");
+
+  await expect
+    .poll(() => mei.list("/follow-ups"))
+    .toMatchObject([
+      { deal_id: deal.id, status: "pending" },
+      { lead_id: lead.id, status: "cancelled" },
+      { deal_id: deal.id, outcome: "spoke" },
+    ]);
+});
+
 test.describe("in Lisbon, before the clocks go forward", () => {
   test.use({ timezoneId: "Europe/Lisbon" });
 

@@ -1,13 +1,13 @@
-import type { FollowUp } from "@placecard/domain";
+import { type FollowUp, parentOf } from "@placecard/domain";
 import { memo, type ReactNode, useDeferredValue } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { FollowUpControl } from "@/features/follow-ups/components/follow-up-control";
+import { ParentMark } from "@/features/follow-ups/components/parent-mark";
 import { timingOf } from "@/features/follow-ups/lib/follow-up-looks";
 import { TaskRow } from "@/features/tasks/components/task-row";
 import type { RowProps } from "@/shared/components/records/list-screen";
 import { SyncBadge } from "@/shared/components/records/sync-badge";
-import { Avatar } from "@/shared/components/ui/avatar";
 import { Box } from "@/shared/components/ui/elements";
 import { Row, ROW_HEIGHT } from "@/shared/components/ui/row";
 import { Stress, Text } from "@/shared/components/ui/text";
@@ -26,15 +26,16 @@ const DueFollowUp = memo(function DueFollowUp({
   last,
 }: RowProps<FollowUp>): ReactNode {
   const { id, parent_name: name, parent_detail, is_visit } = followUp;
+  const about = dotted(is_visit && t("follow_up.visit"), parent_detail);
   return (
     <Row
-      start={<Avatar name={name} />}
+      start={<ParentMark entity={parentOf(followUp).entity} name={name} />}
       title={name}
       flag={<SyncBadge id={id} />}
       note={
         <>
           <Stress {...timingOf(followUp, useToday())} />
-          {` · ${dotted(is_visit && t("follow_up.visit"), parent_detail)}`}
+          {about ? ` · ${about}` : null}
         </>
       }
       control={<FollowUpControl followUp={followUp} />}

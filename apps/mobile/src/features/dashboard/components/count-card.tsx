@@ -1,4 +1,5 @@
 import type { Period, TaskCounts } from "@placecard/domain";
+import { clsx } from "clsx";
 import type { ReactNode } from "react";
 
 import { Bar } from "@/shared/components/ui/bar";
@@ -6,6 +7,7 @@ import { Card } from "@/shared/components/ui/card";
 import { Box } from "@/shared/components/ui/elements";
 import { Stress, Text } from "@/shared/components/ui/text";
 import { t } from "@/shared/lib/i18n/i18n";
+import { isSmallPhone } from "@/shared/lib/theme/layout";
 
 type CountCardProps = { period: Period; counts: TaskCounts; onPress(): void };
 
@@ -26,7 +28,9 @@ export function CountCard({ period, counts, onPress }: CountCardProps): ReactNod
         </Text>
       </Box>
       <Bar share={total && closed / total} fill="bg-good" />
-      <Box className="flex-row flex-wrap justify-between gap-x-2 pt-2">
+      <Box
+        className={clsx("pt-2", !isSmallPhone() && "flex-row flex-wrap justify-between gap-x-2")}
+      >
         <Text variant="note" tone="quiet">
           <Stress label={String(closed)} tone="good" /> {t("dashboard.closed")}
         </Text>

@@ -6,14 +6,13 @@ import {
   withNewlyUnplanned,
 } from "@placecard/domain";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import Handshake from "lucide-react-native/icons/handshake";
 import { type ReactNode, useMemo, useState } from "react";
 
-import { stageOf } from "@/features/deals/lib/deal-looks";
+import { clientOf, stageOf } from "@/features/deals/lib/deal-looks";
+import { ParentMark } from "@/features/follow-ups/components/parent-mark";
 import { planFollowUp } from "@/features/follow-ups/lib/plan-follow-up";
 import { leadNote, statusOf } from "@/features/leads/lib/lead-looks";
 import { SyncBadge } from "@/shared/components/records/sync-badge";
-import { Avatar, IconWell } from "@/shared/components/ui/avatar";
 import { IconButton, TextButton } from "@/shared/components/ui/button";
 import { Box } from "@/shared/components/ui/elements";
 import { Row } from "@/shared/components/ui/row";
@@ -32,7 +31,7 @@ type Line = Parent & { name: string; note: string };
 function UnplannedRow({ name, note, last, ...parent }: Line & { last: boolean }): ReactNode {
   return (
     <Row
-      start={parent.entity === "lead" ? <Avatar name={name} /> : <IconWell icon={Handshake} />}
+      start={<ParentMark entity={parent.entity} name={name} />}
       title={name}
       flag={<SyncBadge id={parent.id} />}
       note={note}
@@ -76,7 +75,7 @@ export function NoNextStep({ fetched }: { fetched: Unplanned }): ReactNode {
       entity: "deal",
       id: deal.id,
       name: deal.name,
-      note: dotted(stageOf(deal).label, deal.account_name ?? deal.lead_name),
+      note: dotted(stageOf(deal).label, clientOf(deal)),
     })),
   ];
   if (lines.length === 0) return null;

@@ -2,8 +2,9 @@ import { accounts, type Deal, leads } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { NextFollowUp } from "@/features/follow-ups/components/next-follow-up";
+import { NextAmong } from "@/features/follow-ups/components/next-follow-up";
 import { planAction } from "@/features/follow-ups/lib/plan-follow-up";
+import { usePlannedFor } from "@/features/follow-ups/lib/planned";
 import { QuickActions, reachActions } from "@/shared/components/records/quick-actions";
 import { useRecord } from "@/shared/lib/data/use-record";
 
@@ -14,6 +15,7 @@ export function DealActions({ deal }: { deal: Deal }): ReactNode {
   const parent = { entity: "deal", id: deal.id } as const;
   const phone = useRecord(leads, deal.lead_id).record?.phone;
   const account = useRecord(accounts, deal.lead_id ? null : deal.account_id).record;
+  const planned = usePlannedFor(parent);
   const nextStage = useNextStage(deal);
   return (
     <View className="pb-4">
@@ -27,7 +29,7 @@ export function DealActions({ deal }: { deal: Deal }): ReactNode {
           ...(nextStage ? [nextStage] : []),
         ]}
       />
-      <NextFollowUp parent={parent} />
+      <NextAmong planned={planned} />
     </View>
   );
 }

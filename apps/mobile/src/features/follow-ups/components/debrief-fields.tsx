@@ -1,4 +1,4 @@
-import { type FieldProblems, followUps, outcomes, parentLink } from "@placecard/domain";
+import { type FieldProblems, outcomes } from "@placecard/domain";
 import Calendar from "lucide-react-native/icons/calendar";
 import PhoneCall from "lucide-react-native/icons/phone-call";
 import PhoneForwarded from "lucide-react-native/icons/phone-forwarded";
@@ -10,7 +10,6 @@ import { Chips, ChipsField } from "@/shared/components/ui/chips";
 import { Field } from "@/shared/components/ui/field";
 import { Text } from "@/shared/components/ui/text";
 import { TextField } from "@/shared/components/ui/text-field";
-import { useList } from "@/shared/lib/data/use-list";
 import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { choicesOf, problemText } from "@/shared/lib/i18n/record-words";
@@ -18,6 +17,7 @@ import { useIdentity } from "@/shared/lib/session/use-session";
 
 import { type Debrief, nextChoice, planOf } from "../lib/debrief";
 import { quickChoices, timingOf } from "../lib/follow-up-looks";
+import { usePlannedFor } from "../lib/planned";
 import { MomentBoxes } from "./moment-boxes";
 
 const icons = {
@@ -35,8 +35,7 @@ type DebriefFieldsProps = {
 
 export function DebriefFields({ debrief, problems = {}, onChange }: DebriefFieldsProps): ReactNode {
   const today = useToday();
-  const link = parentLink(debrief.parent);
-  const plan = planOf(debrief, useList(followUps, link).items, useIdentity().profile.id);
+  const plan = planOf(debrief, usePlannedFor(debrief.parent), useIdentity().profile.id);
   const next = nextChoice(debrief, plan);
   const errorOf = (field: string): string | undefined =>
     problems[field] && problemText("follow_up", field, problems[field]);

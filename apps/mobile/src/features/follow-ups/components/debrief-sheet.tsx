@@ -108,12 +108,8 @@ export function DebriefSheet({
     >
       {discarding ? (
         <View className="gap-2">
-          <Button
-            look="main"
-            label={t("follow_up.debrief.keep")}
-            onPress={() => setDiscarding(false)}
-          />
-          <Button look="danger" label={t("follow_up.debrief.discard")} onPress={end} />
+          <Button look="main" label={t("form.keepEditing")} onPress={() => setDiscarding(false)} />
+          <Button look="danger" label={t("common.discard")} onPress={end} />
         </View>
       ) : (
         <>

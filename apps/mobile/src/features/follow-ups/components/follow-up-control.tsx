@@ -1,14 +1,15 @@
 import { type FollowUp, parentOf } from "@placecard/domain";
 import MapPinCheck from "lucide-react-native/icons/map-pin-check";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { CallButton } from "@/shared/components/records/quick-actions";
 import { IconButton } from "@/shared/components/ui/button";
+import { Box } from "@/shared/components/ui/elements";
 import { PillButton } from "@/shared/components/ui/pill-button";
 import { type Party, reachOut } from "@/shared/lib/device/reaching";
 import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
+import { isSmallPhone } from "@/shared/lib/theme/layout";
 
 import { isDueVisit } from "../lib/follow-up-looks";
 
@@ -30,14 +31,17 @@ export function CheckInButton({ followUp, compact }: Props & { compact?: boolean
   };
   if (!compact) return <PillButton {...action} caption={t("follow_up.checkIn.now")} />;
   return (
-    <View className="rounded-full bg-well">
+    <Box className="rounded-full bg-well">
       <IconButton {...action} icon={MapPinCheck} />
-    </View>
+    </Box>
   );
 }
 
 /** Does the follow-up straight from its row. */
 export function FollowUpControl({ followUp }: Props): ReactNode {
-  const Control = isDueVisit(followUp, useToday()) ? CheckInButton : CallParentButton;
-  return <Control followUp={followUp} />;
+  return isDueVisit(followUp, useToday()) ? (
+    <CheckInButton followUp={followUp} compact={isSmallPhone()} />
+  ) : (
+    <CallParentButton followUp={followUp} />
+  );
 }

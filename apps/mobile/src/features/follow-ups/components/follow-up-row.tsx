@@ -1,10 +1,9 @@
-import type { FollowUp } from "@placecard/domain";
+import { type FollowUp, parentOf } from "@placecard/domain";
 import { memo, type ReactNode } from "react";
 
 import { followUpIcon } from "@/shared/components/records/follow-up-marks";
 import type { RowProps } from "@/shared/components/records/list-screen";
 import { SyncBadge } from "@/shared/components/records/sync-badge";
-import { Avatar } from "@/shared/components/ui/avatar";
 import { Badge, Remark } from "@/shared/components/ui/badge";
 import { Row } from "@/shared/components/ui/row";
 import { dotted } from "@/shared/lib/format/text";
@@ -14,6 +13,7 @@ import { openRecord } from "@/shared/lib/navigation/record-routes";
 
 import { isDueVisit, statusOf, timingOf } from "../lib/follow-up-looks";
 import { CheckInButton } from "./follow-up-control";
+import { ParentMark } from "./parent-mark";
 
 export const FollowUpRow = memo(function FollowUpRow({
   record: followUp,
@@ -24,7 +24,7 @@ export const FollowUpRow = memo(function FollowUpRow({
   const unlocated = followUp.checkin_at !== null && followUp.checkin_lat === null;
   return (
     <Row
-      start={<Avatar name={followUp.parent_name} />}
+      start={<ParentMark entity={parentOf(followUp).entity} name={followUp.parent_name} />}
       title={followUp.parent_name}
       flag={<SyncBadge id={followUp.id} />}
       note={dotted(unlocated && t("follow_up.checkIn.noLocation"), followUp.parent_detail)}

@@ -1,9 +1,9 @@
-import { followUps, isToDo, type Parent, parentLink } from "@placecard/domain";
+import { type FollowUp, followUps, isToDo, type Parent, parentLink } from "@placecard/domain";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { IconWell } from "@/shared/components/ui/avatar";
+import { Box } from "@/shared/components/ui/elements";
 import { Row } from "@/shared/components/ui/row";
 import { Text } from "@/shared/components/ui/text";
 import { useList } from "@/shared/lib/data/use-list";
@@ -14,14 +14,15 @@ import { openRecord } from "@/shared/lib/navigation/record-routes";
 import { isDueVisit, timingOf } from "../lib/follow-up-looks";
 import { CheckInButton } from "./follow-up-control";
 
-export function NextFollowUp({ parent }: { parent: Parent }): ReactNode {
+/** The first of these that is still to do. */
+export function NextAmong({ planned }: { planned: FollowUp[] }): ReactNode {
   const today = useToday();
-  const followUp = useList(followUps, parentLink(parent)).items.find(isToDo);
+  const followUp = planned.find(isToDo);
   if (!followUp) return null;
   const { label, tone } = timingOf(followUp, today);
   const dueVisit = isDueVisit(followUp, today);
   return (
-    <View className="border-b border-rule">
+    <Box className="border-b border-rule">
       <Row
         start={<IconWell icon={CalendarClock} tone={tone} />}
         title={
@@ -39,6 +40,10 @@ export function NextFollowUp({ parent }: { parent: Parent }): ReactNode {
         last
         onPress={() => openRecord("follow_up", followUp.id)}
       />
-    </View>
+    </Box>
   );
+}
+
+export function NextFollowUp({ parent }: { parent: Parent }): ReactNode {
+  return <NextAmong planned={useList(followUps, parentLink(parent)).items} />;
 }

@@ -5,6 +5,7 @@ import {
   isToDo,
   type Outcome,
   parentLink,
+  parentOf,
   type Values,
 } from "@placecard/domain";
 
@@ -12,7 +13,8 @@ import type { Reach } from "@/shared/lib/device/reaching";
 import { dayBounds } from "@/shared/lib/format/dates";
 import type { Workspace } from "@/shared/lib/session/workspace";
 
-import { createFollowUp, followUpsOf } from "./plan-follow-up";
+import { createFollowUp } from "./plan-follow-up";
+import { plannedFor } from "./planned";
 import { type QuickTime, quickTimes } from "./quick-times";
 import { type CheckInValues, notCheckedIn } from "./use-check-in";
 
@@ -49,6 +51,8 @@ type Plan = {
   due?: FollowUp;
   /** Or else an earlier visit that was left open for this one. It keeps its own check-in. */
   visited?: FollowUp;
+  /** One that was due on the deal's lead. The talk is recorded on the deal, and takes its place. */
+  replaced?: FollowUp;
   /** The soonest other one that lies ahead. */
   ahead?: FollowUp;
 };
@@ -60,11 +64,20 @@ export function planOf(debrief: Debrief, planned: FollowUp[], userId: string): P
     ({ is_visit, checkin_at }) => checkin_at || is_visit === (debrief.way === "visit"),
   );
   const { before } = dayBounds(new Date(debrief.startedAt));
-  const due =
-    alike.find(({ id }) => id === debrief.followUpId) ??
-    alike.find(({ assigned_to, next_at }) => assigned_to === userId && next_at < before);
-  const ahead = open.find((each) => each !== due && each.next_at > debrief.startedAt);
-  return due?.checkin_at ? { visited: due, ahead } : { due, ahead };
+  const mine = alike.filter(
+    ({ assigned_to, next_at }) => assigned_to === userId && next_at < before,
+  );
+  const isOwn = (each: FollowUp): boolean => parentOf(each).id === debrief.parent.id;
+  const due = alike.find(({ id }) => id === debrief.followUpId) ?? mine.find(isOwn);
+  const replaced = mine.find((each) => !isOwn(each) && !each.checkin_at);
+  const ahead = open.find(
+    (each) => each !== due && each !== replaced && each.next_at > debrief.startedAt,
+  );
+  return { ...(due?.checkin_at ? { visited: due } : { due }), replaced, ahead };
+}
+
+export function joinNotes(...notes: (string | null | undefined)[]): string {
+  return notes.filter(Boolean).join("\n");
 }
 
 export function nextChoice(
@@ -82,7 +95,7 @@ export async function saveDebrief(
   const { writes, records } = workspace;
   const { parent, ids, outcome, startedAt } = debrief;
   const context = writes.context();
-  const planned = followUpsOf(records, parent);
+  const planned = plannedFor(records, parent);
   const plan = planOf(debrief, planned, context.profile.id);
   const choice = nextChoice(debrief, plan);
   const next = choice !== "none" && {
@@ -95,7 +108,7 @@ export async function saveDebrief(
     outcome,
     next_at: startedAt,
     assigned_to: context.profile.id,
-    notes: [plan.due?.notes, debrief.note.trim()].filter(Boolean).join("\n"),
+    notes: joinNotes(plan.due?.notes, debrief.note.trim()),
     ...(debrief.way === "visit" && { is_visit: true, ...debrief.checkIn }),
   };
 
@@ -117,6 +130,7 @@ export async function saveDebrief(
       status: "done",
       next_at: plan.visited.checkin_at,
     });
+  if (plan.replaced) await writes.edit(followUps, plan.replaced, { status: "cancelled" });
   return next
     ? (records.lookup(followUps, ids.next) ?? createFollowUp(workspace, next, debrief.name))
     : undefined;

@@ -39,13 +39,13 @@ type Timing = {
   tone: StatusTone;
 };
 
-type Timed = Pick<FollowUp, "status" | "next_at">;
+type Timed = Pick<FollowUp, "status" | "next_at"> & { archived?: boolean };
 
 const daysLate = ({ next_at }: Timed, today: Date): number =>
   differenceInCalendarDays(today, new Date(next_at));
 
 export function timingGroup(followUp: Timed, today: Date): Timing["group"] {
-  if (!isToDo(followUp)) return "finished";
+  if (!isToDo(followUp) || followUp.archived) return "finished";
   const late = daysLate(followUp, today);
   if (late > 0) return "overdue";
   return late === 0 ? "today" : "upcoming";
@@ -64,7 +64,6 @@ export function isDueVisit(followUp: FollowUp, today: Date): boolean {
   return (
     followUp.is_visit &&
     !followUp.checkin_at &&
-    !followUp.archived &&
     ["today", "overdue"].includes(timingGroup(followUp, today))
   );
 }

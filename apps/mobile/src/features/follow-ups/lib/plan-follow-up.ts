@@ -2,9 +2,7 @@ import {
   type FollowUp,
   followUpKind,
   followUps,
-  inOrder,
   type Parent,
-  parentOf,
   parentsIn,
   type Values,
 } from "@placecard/domain";
@@ -12,9 +10,10 @@ import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 
 import type { QuickAction } from "@/shared/components/records/quick-actions";
-import type { Records } from "@/shared/lib/data/records";
 import { t } from "@/shared/lib/i18n/i18n";
 import type { Workspace } from "@/shared/lib/session/workspace";
+
+import { followUpsOf } from "./planned";
 
 export function planFollowUp(parent?: Parent): void {
   router.navigate({
@@ -32,21 +31,13 @@ export function planAction(parent: Parent): QuickAction {
   };
 }
 
-/** The parent's follow-ups that are on the device, in list order. */
-export function followUpsOf(records: Records, parent: Parent): FollowUp[] {
-  const own = records
-    .all(followUps)
-    .filter((each) => !each.archived && parentOf(each).id === parent.id);
-  return inOrder(followUps, own);
-}
-
 /** For a parent that is not on the device, the labels come from another of its follow-ups, or else from `name`. */
 export function createFollowUp(
   { writes, records }: Workspace,
   values: Values,
   name = "",
 ): Promise<FollowUp> {
-  const [other] = parentsIn(values).flatMap((parent) => followUpsOf(records, parent));
+  const [other] = parentsIn(values).flatMap(({ id }) => followUpsOf(records, id));
   return writes.create(followUps, values, {
     kind: followUpKind(other !== undefined),
     parent_name: other?.parent_name ?? name,

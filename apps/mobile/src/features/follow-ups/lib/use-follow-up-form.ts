@@ -6,19 +6,34 @@ import {
   parentOf,
 } from "@placecard/domain";
 import { useLocalSearchParams } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 
 import { type RecordForm, useRecordForm } from "@/shared/components/form/use-record-form";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useWorkspace } from "@/shared/lib/session/use-session";
 
+import { joinNotes } from "./debrief";
 import { createFollowUp, planFollowUp } from "./plan-follow-up";
 import type { CheckInHolder } from "./use-check-in";
+
+/** A form that has been typed in stops following its record, and would save over the note of a call made meanwhile. */
+function takeInCall(form: RecordForm<FollowUpFields>, called: FollowUp): void {
+  // `seen` is of the form's own kind.
+  const opened = form.seen as FollowUp;
+  if (!called.outcome || opened.outcome) return;
+  const typed = form.getValues();
+  const { status, outcome, next_at } = called;
+  if (!typed.outcome) form.change({ status, outcome, next_at });
+  const [before, after] = [opened.notes ?? "", called.notes ?? ""];
+  const note = after.slice(after.startsWith(before) ? before.length : 0).trim();
+  if (note && !typed.notes?.includes(note)) form.change({ notes: joinNotes(typed.notes, note) });
+}
 
 export function useFollowUpForm(record: FollowUp | undefined): RecordForm<FollowUpFields> {
   const workspace = useWorkspace();
   const { lead, account, deal } = useLocalSearchParams<Partial<Record<Parent["entity"], string>>>();
 
-  return useRecordForm({
+  const form = useRecordForm({
     kind: followUps,
     title: t(record ? "follow_up.one" : "follow_up.new"),
     record,
@@ -30,6 +45,10 @@ export function useFollowUpForm(record: FollowUp | undefined): RecordForm<Follow
         ? { label: t("follow_up.planNext"), onPress: () => planFollowUp(parentOf(saved)) }
         : undefined,
   });
+
+  const catchUp = useEffectEvent(() => record && takeInCall(form, record));
+  useEffect(() => void catchUp(), [record?.outcome]);
+  return form;
 }
 
 export function checkingInOn(form: RecordForm<FollowUpFields>): CheckInHolder {

@@ -1,4 +1,4 @@
-import { type FollowUp, followUps, followUpStatuses, outcomes, parentOf } from "@placecard/domain";
+import { type FollowUp, followUps, outcomes, parentOf } from "@placecard/domain";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
@@ -11,7 +11,6 @@ import { FormText } from "@/shared/components/form/form-text";
 import { ArchiveButton } from "@/shared/components/records/archive-button";
 import { CheckInRemark } from "@/shared/components/records/follow-up-marks";
 import { Timeline } from "@/shared/components/timeline/timeline";
-import { Avatar } from "@/shared/components/ui/avatar";
 import { Button } from "@/shared/components/ui/button";
 import { Field } from "@/shared/components/ui/field";
 import { Row } from "@/shared/components/ui/row";
@@ -21,6 +20,8 @@ import { openRecord } from "@/shared/lib/navigation/record-routes";
 import { CallParentButton } from "../components/follow-up-control";
 import { NextTimeField } from "../components/next-time-field";
 import { ParentField } from "../components/parent-field";
+import { ParentMark } from "../components/parent-mark";
+import { StatusField } from "../components/status-field";
 import { VisitFields } from "../components/visit-fields";
 import { useCheckIn } from "../lib/use-check-in";
 import { checkingInOn, useFollowUpForm } from "../lib/use-follow-up-form";
@@ -32,7 +33,7 @@ function ParentRow({ followUp }: { followUp: FollowUp }): ReactNode {
   return (
     <View className="-mt-3 border-b border-rule">
       <Row
-        start={<Avatar name={name} />}
+        start={<ParentMark entity={parent.entity} name={name} />}
         title={name}
         note={parent_detail}
         control={<CallParentButton followUp={followUp} />}
@@ -69,7 +70,7 @@ function FollowUpForm({ record }: { record?: FollowUp }): ReactNode {
       ) : (
         <VisitFields form={form} checkIn={checkIn} />
       )}
-      <FormChips form={form} name="status" values={followUpStatuses} />
+      <StatusField form={form} />
       {status === "done" && <FormChips form={form} name="outcome" values={outcomes} columns={2} />}
       <NextTimeField form={form} />
       <FormAssignee form={form} name="assigned_to" />

@@ -4,6 +4,7 @@ import {
   type FollowUpSegment,
   followUpSegments,
   followUpSummary,
+  parentOf,
 } from "@placecard/domain";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import { type ReactNode, useCallback, useState } from "react";
@@ -23,6 +24,8 @@ import { timingGroup } from "../lib/follow-up-looks";
 import { planFollowUp } from "../lib/plan-follow-up";
 
 const segmentNames: FollowUpSegment[] = ["fresh", "repeat", "today"];
+
+const shapeOf = (followUp: FollowUp): string => parentOf(followUp).entity;
 
 export function FollowUpsScreen(): ReactNode {
   const { profile } = useIdentity();
@@ -46,7 +49,8 @@ export function FollowUpsScreen(): ReactNode {
       title={t("follow_up.many")}
       list={useList(followUps, filters[segment])}
       row={FollowUpRow}
-      groupOf={groupOf}
+      groupOf={segment === "archived" ? undefined : groupOf}
+      shapeOf={shapeOf}
       empty={{ icon: CalendarClock, message: t(`follow_up.empty.${segment}`) }}
       create={{ label: t("follow_up.new"), onPress: () => planFollowUp() }}
     >

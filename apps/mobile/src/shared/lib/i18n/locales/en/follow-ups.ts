@@ -43,8 +43,6 @@ export const follow_up = {
     saved: { call: "Call saved", whatsApp: "Message saved", visit: "Visit saved" },
     nextAt: "Next: {{when}}",
     discardTitle: { note: "Discard your note?", checkIn: "Discard your check-in?" },
-    keep: "Keep editing",
-    discard: "Discard",
   },
   checkIn: {
     label: "Check in",

@@ -45,8 +45,6 @@ export const follow_up: typeof en.follow_up = {
     saved: { call: "Llamada guardada", whatsApp: "Mensaje guardado", visit: "Visita guardada" },
     nextAt: "Próxima: {{when}}",
     discardTitle: { note: "¿Descartar tu nota?", checkIn: "¿Descartar tu llegada?" },
-    keep: "Seguir editando",
-    discard: "Descartar",
   },
   checkIn: {
     label: "Registrar llegada",
