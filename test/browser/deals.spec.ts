@@ -25,6 +25,17 @@ test("check 9: a deal's expected value joins the totals, and leaves them when it
     .toMatchObject([{ probability: 100, expected_value: "20000.00" }]);
   if (!(await pipeline.isVisible())) await app.press("Go back");
   await expect(pipeline).toContainText(/0 open deals.0\.00/);
+
+  await app.press("Show the others");
+  await expect(app.tab("Lost 0")).toBeInViewport({ ratio: 0.9 });
+  await app.tab("Won 1").click();
+  await expect(app.row("Summit")).toContainText(/Won.*Today/);
+  await app.row("Summit").click();
+  await app.press("Archive", "Filters");
+  await app.toggle("Archived only").click();
+  await app.press("Done");
+  await expect(app.row("Summit")).toBeVisible();
+  await expect(pipeline).toBeHidden();
 });
 
 test.describe("on a German device", () => {

@@ -7,7 +7,7 @@ import { useRecordForm } from "@/shared/components/form/use-record-form";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useWorkspace } from "@/shared/lib/session/use-session";
 
-import { DealFormFields } from "../components/deal-fields";
+import { DealFormFields } from "../components/deal-form-fields";
 import { convert } from "../lib/convert";
 
 function ConvertForm({ lead }: { lead: Lead }): ReactNode {

@@ -7,7 +7,7 @@ import { FormScreen } from "@/shared/components/form/form-screen";
 import { useRecordForm } from "@/shared/components/form/use-record-form";
 import { t } from "@/shared/lib/i18n/i18n";
 
-import { DealFormFields } from "../components/deal-fields";
+import { DealFormFields } from "../components/deal-form-fields";
 
 function DealForm({ record }: { record?: Deal }): ReactNode {
   const params = useLocalSearchParams<{ account?: string; stage?: string }>();

@@ -29,14 +29,15 @@ import { PipelineCard } from "../components/pipeline-card";
 function DealList(): ReactNode {
   const [stage, setStage] = useState<DealStage>("prospect");
   const filtering = useFiltering<DealFilters>();
-  const { q, ...chosen } = filtering.filters;
-  const { answer: summary, loading } = useView(dealSummary, chosen);
+  const { q, archived, owner_id } = filtering.filters;
+  const { answer: summary, loading } = useView(dealSummary, { owner_id });
+  // A search and the archive look in every stage, and neither is the pipeline.
+  const byStage = !q && !archived;
 
   return (
     <ListScreen
       title={t("deal.many")}
-      // A search looks in every stage.
-      list={useList(deals, q ? filtering.filters : { ...chosen, stage })}
+      list={useList(deals, byStage ? { owner_id, stage } : filtering.filters)}
       row={DealCard}
       skeleton="card"
       empty={{ icon: Handshake, message: t("deal.empty") }}
@@ -46,7 +47,7 @@ function DealList(): ReactNode {
         onPress: () => router.navigate({ pathname: "/deals/new", params: { stage } }),
       }}
       header={
-        !q && (
+        byStage && (
           <View className="gap-3 pb-3 pt-1">
             {summary ? (
               <PipelineCard summary={summary} />

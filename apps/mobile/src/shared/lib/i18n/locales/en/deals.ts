@@ -20,6 +20,8 @@ export const deal = {
   openCount_one: "{{count}} open deal",
   openCount_other: "{{count}} open deals",
   expected: "{{percent}}% · {{amount}} expected",
+  percent: "{{percent}}%",
+  details: "Details",
   noDate: "No close date",
   fields: {
     name: "Name",

@@ -21,6 +21,8 @@ export const deal: typeof en.deal = {
   openCount_one: "{{count}} negocio abierto",
   openCount_other: "{{count}} negocios abiertos",
   expected: "{{percent}} % · {{amount}} previstos",
+  percent: "{{percent}} %",
+  details: "Detalles",
   noDate: "Sin fecha de cierre",
   fields: {
     name: "Nombre",

@@ -14,6 +14,7 @@ import { AccountField } from "@/features/accounts/components/account-field";
 import { DateWarning, LosingWarning } from "@/features/diary/components/deal-bookings";
 import { EnquiryFields } from "@/features/diary/components/enquiry-fields";
 import { WithSpaces } from "@/features/diary/components/with-spaces";
+import { enquiryNames, useShowsEnquiry } from "@/features/leads/lib/enquiry";
 import { FieldPair } from "@/shared/components/form/field-pair";
 import { FormAssignee } from "@/shared/components/form/form-assignee";
 import { FormChips } from "@/shared/components/form/form-chips";
@@ -54,9 +55,21 @@ function ExpectedValue({ form }: Props): ReactNode {
   );
 }
 
+function DealEnquiry({ form }: Props): ReactNode {
+  const asked = useWatch({ control: form.control, name: enquiryNames });
+  const [day] = asked;
+  return (
+    useShowsEnquiry(asked) && (
+      <EnquiryFields form={form}>
+        <WithSpaces>{form.seen && <DateWarning dealId={form.seen.id} day={day} />}</WithSpaces>
+      </EnquiryFields>
+    )
+  );
+}
+
 /** `company` is the account that the deal gets when none is chosen. */
 export function DealFormFields({ form, company }: Props & { company?: string | null }): ReactNode {
-  const [stage, day] = useWatch({ control: form.control, name: ["stage", "event_date"] });
+  const stage = useWatch({ control: form.control, name: "stage" });
   const { categories } = useIdentity().organization;
 
   function chooseStage(next: DealStage): void {
@@ -79,12 +92,8 @@ export function DealFormFields({ form, company }: Props & { company?: string | n
       <ExpectedValue form={form} />
       <FormDay form={form} name="expected_close" optional />
       <FormAssignee form={form} name="owner_id" />
-      <WithSpaces>
-        <FormChips form={form} name="category" values={categories} columns={3} />
-        <EnquiryFields form={form}>
-          {form.seen && <DateWarning dealId={form.seen.id} day={day} />}
-        </EnquiryFields>
-      </WithSpaces>
+      <FormChips form={form} name="category" values={categories} columns={3} />
+      <DealEnquiry form={form} />
     </>
   );
 }
