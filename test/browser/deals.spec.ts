@@ -30,6 +30,10 @@ test("check 9: a deal's expected value joins the totals, and leaves them when it
   await expect(app.tab("Lost 0")).toBeInViewport({ ratio: 0.9 });
   await app.tab("Won 1").click();
   await expect(app.row("Summit")).toContainText(/Won.*Today/);
+  await app.search.fill("sum");
+  await expect(pipeline).toBeHidden();
+  await app.search.clear();
+  await expect(app.tab("Won 1")).toBeInViewport({ ratio: 0.9 });
   await app.row("Summit").click();
   await app.press("Archive", "Filters");
   await app.toggle("Archived only").click();

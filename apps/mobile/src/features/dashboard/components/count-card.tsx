@@ -21,7 +21,7 @@ export function CountCard({ period, counts, onPress }: CountCardProps): ReactNod
       className="flex-1 p-4"
     >
       <Text variant="label">{title}</Text>
-      <Box className="flex-row flex-wrap items-baseline gap-x-1.5 pb-2">
+      <Box className="grow flex-row flex-wrap items-baseline gap-x-1.5 pb-2">
         <Text variant="figure">{open}</Text>
         <Text variant="note" tone="quiet">
           {t("dashboard.open")}

@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 
 import { haptics } from "@/shared/lib/device/haptics";
@@ -14,7 +14,7 @@ import { Box } from "./elements";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-/** So many fit a small phone, and wrap with large text. */
+/** So many mostly fit a small phone, and wrap where they do not. */
 const MOST_FIXED = 3;
 
 function Tabs<T extends string>({
@@ -63,6 +63,12 @@ function ScrollingTabs<T extends string>(props: ChoiceProps<T>): ReactNode {
   const [needed, setNeeded] = useState(0);
   const [atEnd, setAtEnd] = useState(false);
 
+  // The labels are alike enough in width to tell where the chosen one stands.
+  const { choices, value } = props;
+  const share = (choices.findIndex((choice) => choice.value === value) + 0.5) / choices.length;
+  const centred = Math.max(0, needed * share - width / 2);
+  useEffect(() => scroller.current?.scrollTo({ x: centred, animated: false }), [centred]);
+
   return (
     <View onLayout={onLayout} className="flex-row overflow-hidden rounded-field bg-well">
       <ScrollView
@@ -84,7 +90,7 @@ function ScrollingTabs<T extends string>(props: ChoiceProps<T>): ReactNode {
           <IconButton
             icon={atEnd ? ChevronLeft : ChevronRight}
             label={t("shell.otherSegments")}
-            onPress={() => scroller.current?.scrollTo({ x: atEnd ? 0 : needed })}
+            onPress={() => scroller.current?.scrollTo({ x: atEnd ? 0 : needed, animated: false })}
           />
         </Box>
       )}
