@@ -8,7 +8,7 @@ export const deal = {
   saved: "Deal saved",
   convert: "Convert to deal",
   moveTo: "Move to {{stage}}",
-  moved: "{{name}} moved to {{stage}}",
+  moved: "{{name}}\nMoved to {{stage}}",
   convertShort: "Convert",
   converted: "Lead converted to a deal",
   empty: "No deals at this stage – add one",

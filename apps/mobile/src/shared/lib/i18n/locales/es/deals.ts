@@ -9,7 +9,7 @@ export const deal: typeof en.deal = {
   saved: "Negocio guardado",
   convert: "Crear negocio",
   moveTo: "Pasar a {{stage}}",
-  moved: "{{name}} pasa a {{stage}}",
+  moved: "{{name}}\nPasa a {{stage}}",
   convertShort: "Convertir",
   converted: "Lead convertido en negocio",
   empty: "No hay negocios en esta fase – añade uno",
