@@ -1,5 +1,4 @@
 import { type Attachment, extensionOf } from "@placecard/domain";
-import { router } from "expo-router";
 import FileText from "lucide-react-native/icons/file-text";
 import ImageIcon from "lucide-react-native/icons/image";
 import type { ReactNode } from "react";
@@ -7,7 +6,6 @@ import { View } from "react-native";
 
 import { Bar } from "@/shared/components/ui/bar";
 import { Icon } from "@/shared/components/ui/icon";
-import { Photo } from "@/shared/components/ui/photo";
 import { Text, type Tone } from "@/shared/components/ui/text";
 import { Touchable } from "@/shared/components/ui/touchable";
 import { useFile } from "@/shared/lib/data/use-file";
@@ -16,6 +14,8 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { useUnsentWrite, useUploadShare } from "@/shared/lib/sync/use-outbox";
 
 import { thumbnailOf } from "../lib/attached";
+import { openAttachment } from "../lib/open-attachment";
+import { AttachedPicture } from "./attached-picture";
 
 export function AttachmentTile({ attachment }: { attachment: Attachment }): ReactNode {
   const { id, file_name, mime_type, size_bytes } = attachment;
@@ -33,16 +33,13 @@ export function AttachmentTile({ attachment }: { attachment: Attachment }): Reac
   const [note, tone] = state();
 
   return (
-    <Touchable
-      onPress={() => router.navigate(`/tasks/attachment/${id}`)}
-      className="w-[81px] rounded-well"
-    >
+    <Touchable onPress={() => openAttachment(id)} className="w-[81px] rounded-well">
       <View className="mb-1 h-[81px] items-center justify-center gap-1 overflow-hidden rounded-well border border-rule bg-well">
         <Icon glyph={mime_type.startsWith("image/") ? ImageIcon : FileText} />
         <Text aria-hidden variant="tag" allowFontScaling={false}>
           {extensionOf(file_name).toUpperCase()}
         </Text>
-        {uri && <Photo uri={uri} />}
+        {uri && <AttachedPicture attachment={attachment} uri={uri} />}
         {share !== null && (
           <View className="absolute inset-x-2 bottom-2">
             <Bar share={share} fill="bg-accent" />

@@ -11,9 +11,17 @@ import Animated, {
 const MOST_ZOOM = 5;
 const TAP_ZOOM = 2.5;
 
+/** A picture may be dragged until its edge meets the frame's, so it cannot be lost off the screen. */
+function withinFrame(offset: number, side: number, scale: number): number {
+  "worklet";
+  const slack = (side * (scale - 1)) / 2;
+  return clamp(offset, -slack, slack);
+}
+
 /** Pinch or tap twice to zoom, and drag to look around. */
 export function Zoomable({ children }: { children: ReactNode }): ReactNode {
   const [scale, x, y] = [useSharedValue(1), useSharedValue(0), useSharedValue(0)];
+  const frame = useSharedValue({ width: 0, height: 0 });
 
   const gestures = Gesture.Simultaneous(
     Gesture.Pinch().onChange(({ scaleChange }) =>
@@ -21,27 +29,30 @@ export function Zoomable({ children }: { children: ReactNode }): ReactNode {
     ),
     Gesture.Tap()
       .numberOfTaps(2)
-      .onEnd(() => scale.set(withTiming(scale.get() > 1 ? 1 : TAP_ZOOM))),
+      .onEnd(() => {
+        scale.set(withTiming(scale.get() > 1 ? 1 : TAP_ZOOM));
+        x.set(withTiming(0));
+        y.set(withTiming(0));
+      }),
     Gesture.Pan().onChange(({ changeX, changeY }) => {
-      x.set(scale.get() > 1 ? x.get() + changeX : 0);
-      y.set(scale.get() > 1 ? y.get() + changeY : 0);
+      x.set(withinFrame(x.get() + changeX, frame.get().width, scale.get()));
+      y.set(withinFrame(y.get() + changeY, frame.get().height, scale.get()));
     }),
   );
-  const placed = useAnimatedStyle(() => {
-    // Zooming out brings the picture back to the middle.
-    const pull = Math.min(1, scale.get() - 1);
-    return {
-      transform: [
-        { translateX: x.get() * pull },
-        { translateY: y.get() * pull },
-        { scale: scale.get() },
-      ],
-    };
-  });
+  const placed = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withinFrame(x.get(), frame.get().width, scale.get()) },
+      { translateY: withinFrame(y.get(), frame.get().height, scale.get()) },
+      { scale: scale.get() },
+    ],
+  }));
 
   return (
     <GestureDetector gesture={gestures}>
-      <Animated.View style={StyleSheet.absoluteFill}>
+      <Animated.View
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent: { layout } }) => frame.set(layout)}
+      >
         <Animated.View style={[StyleSheet.absoluteFill, { pointerEvents: "none" }, placed]}>
           {children}
         </Animated.View>

@@ -16,7 +16,8 @@ import type { Workspace } from "@/shared/lib/session/workspace";
 import { entryFor } from "@/shared/lib/sync/record-entries";
 
 import { attachedTo } from "./attached";
-import { type PickedFile, scaledDown } from "./pick-files";
+import type { PickedFile } from "./pick-files";
+import { scaledDown } from "./scaled-down";
 
 async function attachOne(
   { writes, records, outbox, device: { cabinet } }: Workspace,

@@ -1,7 +1,6 @@
-import { attachmentLimits, attachmentTypes, extensionOf } from "@placecard/domain";
+import { extensionOf } from "@placecard/domain";
 import { format } from "date-fns/format";
 import { getDocumentAsync } from "expo-document-picker";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
   getPendingResultAsync,
   type ImagePickerResult,
@@ -10,12 +9,12 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 
+import { QUALITY, renamed } from "./scaled-down";
+
 export const sources = ["camera", "gallery", "files"] as const;
 export type Source = (typeof sources)[number];
 
 export type PickedFile = { name: string; uri: string };
-
-const QUALITY = 0.85;
 
 function photosOf({ assets }: ImagePickerResult, named: boolean): PickedFile[] {
   return (assets ?? []).map(({ uri, fileName }) => {
@@ -25,10 +24,6 @@ function photosOf({ assets }: ImagePickerResult, named: boolean): PickedFile[] {
     // A phone can hand over a JPEG under the name of the HEIC that it was made from.
     return { uri, name: uri.startsWith("file:") ? renamed(name, extensionOf(uri)) : name };
   });
-}
-
-function renamed(name: string, extension: string): string {
-  return `${name.replace(/\.[^.]*$/, "")}.${extension}`;
 }
 
 async function takePhoto(): Promise<PickedFile[] | "denied"> {
@@ -67,33 +62,4 @@ export async function pickFiles(source: Source, most: number): Promise<PickedFil
 export async function photosTakenMeanwhile(): Promise<PickedFile[]> {
   const result = await getPendingResultAsync();
   return result && "assets" in result ? photosOf(result, false) : [];
-}
-
-/** A photo as a JPEG no larger than is useful. Anything else, and what the device cannot decode, stays as it is. */
-export async function scaledDown(file: PickedFile, bytes: number): Promise<PickedFile> {
-  const type = attachmentTypes.get(extensionOf(file.name));
-  if (!type?.startsWith("image/")) return file;
-  // A decoded photo takes tens of megabytes that the garbage collector does not know of.
-  const held: { release(): void }[] = [];
-  const holding = <T extends (typeof held)[number]>(object: T): T => (held.push(object), object);
-  try {
-    const context = holding(ImageManipulator.manipulate(file.uri));
-    const { width, height } = holding(await context.renderAsync());
-    const side = attachmentLimits.photoSide;
-    const oversized = Math.max(width, height) > side;
-    if (!oversized && bytes <= attachmentLimits.bytes && type !== "image/heic") return file;
-    const image = holding(
-      await (
-        oversized ? context.resize(width > height ? { width: side } : { height: side }) : context
-      ).renderAsync(),
-    );
-    return {
-      name: renamed(file.name, "jpg"),
-      uri: (await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY })).uri,
-    };
-  } catch {
-    return file;
-  } finally {
-    held.forEach((object) => object.release());
-  }
 }

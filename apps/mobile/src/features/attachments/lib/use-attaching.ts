@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { Platform } from "react-native";
 
 import { type SheetState, useSheet } from "@/shared/components/ui/sheet";
-import { showToast } from "@/shared/components/ui/toasts";
+import { showFailure, showToast } from "@/shared/components/ui/toasts";
 import { DISMISSAL_MS } from "@/shared/components/ui/use-sheet-turn";
 import { openShelf } from "@/shared/lib/device/shelf";
 import { thisDevice } from "@/shared/lib/device/this-device";
@@ -70,6 +70,6 @@ export function useInterruptedPhoto(): void {
       await attachFiles(workspace, taskId, photos);
       openRecord("task", taskId);
     }
-    void recover();
+    recover().catch(showFailure);
   }, [workspace]);
 }

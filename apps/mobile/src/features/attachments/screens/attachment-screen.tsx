@@ -15,7 +15,6 @@ import { Footer } from "@/shared/components/shell/footer";
 import { Screen } from "@/shared/components/shell/screen";
 import { Button, IconButton } from "@/shared/components/ui/button";
 import { Notice } from "@/shared/components/ui/notice";
-import { Photo } from "@/shared/components/ui/photo";
 import { Spinner } from "@/shared/components/ui/spinner";
 import { Text } from "@/shared/components/ui/text";
 import { showFailure } from "@/shared/components/ui/toasts";
@@ -30,6 +29,7 @@ import { goBack } from "@/shared/lib/navigation/go-back";
 import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
 import { useUnsentWrite } from "@/shared/lib/sync/use-outbox";
 
+import { AttachedPicture } from "../components/attached-picture";
 import { Zoomable } from "../components/zoomable";
 import { contentOf, thumbnailOf, useAttachedTo } from "../lib/attached";
 
@@ -44,7 +44,7 @@ function Preview({ attachment }: Props): ReactNode {
     return full.failed ? <Notice icon={CloudOff} message={t("sync.notOnDevice")} /> : <Spinner />;
   return (
     <Zoomable>
-      <Photo whole uri={uri} label={attachment.file_name} />
+      <AttachedPicture whole attachment={attachment} uri={uri} label={attachment.file_name} />
     </Zoomable>
   );
 }

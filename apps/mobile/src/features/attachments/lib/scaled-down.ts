@@ -1,0 +1,42 @@
+import { attachmentLimits, attachmentTypes, extensionOf } from "@placecard/domain";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+
+import type { PickedFile } from "./pick-files";
+
+export const QUALITY = 0.85;
+
+export function renamed(name: string, extension: string): string {
+  return `${name.replace(/\.[^.]*$/, "")}.${extension}`;
+}
+
+/** A photo as a JPEG no larger than is useful. Anything else, and what the device cannot decode, stays as it is. */
+export async function scaledDown(file: PickedFile, bytes: number): Promise<PickedFile> {
+  const type = attachmentTypes.get(extensionOf(file.name));
+  if (!type?.startsWith("image/")) return file;
+  const fits = bytes <= attachmentLimits.bytes;
+  // A PNG is often a plan or a logo on a clear ground, which a JPEG would turn black.
+  if (fits && type === "image/png") return file;
+  // A decoded photo takes tens of megabytes that the garbage collector does not know of.
+  const held: { release(): void }[] = [];
+  const holding = <T extends (typeof held)[number]>(object: T): T => (held.push(object), object);
+  try {
+    const context = holding(ImageManipulator.manipulate(file.uri));
+    const { width, height } = holding(await context.renderAsync());
+    const side = attachmentLimits.photoSide;
+    const oversized = Math.max(width, height) > side;
+    if (!oversized && fits && type !== "image/heic") return file;
+    const image = holding(
+      await (
+        oversized ? context.resize(width > height ? { width: side } : { height: side }) : context
+      ).renderAsync(),
+    );
+    return {
+      name: renamed(file.name, "jpg"),
+      uri: (await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY })).uri,
+    };
+  } catch {
+    return file;
+  } finally {
+    held.forEach((object) => object.release());
+  }
+}
