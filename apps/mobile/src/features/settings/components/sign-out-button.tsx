@@ -37,6 +37,7 @@ export function SignOutButton(): ReactNode {
       />
       <Sheet
         {...sheet}
+        onHidden={() => setAttempt("none")}
         title={t("sync.unsentCount", { count: unsent.length })}
         note={t("sync.keepNote")}
       >

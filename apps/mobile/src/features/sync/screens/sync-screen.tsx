@@ -17,6 +17,7 @@ import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useWorkspace } from "@/shared/lib/session/use-session";
 import { type Draft, draftName } from "@/shared/lib/sync/drafts";
+import { withDependents } from "@/shared/lib/sync/entry";
 import { useDrafts, useOutboxEntries } from "@/shared/lib/sync/use-outbox";
 
 import { RefusedRow, WaitingRow } from "../components/entry-row";
@@ -54,13 +55,16 @@ export function SyncScreen(): ReactNode {
   const entries = useOutboxEntries();
   const drafts = useDrafts();
   const [syncing, setSyncing] = useState(false);
-  const waiting = entries.filter(({ refusal }) => !refusal);
+  const refused = entries.filter(({ refusal }) => refusal);
+  const stuck = new Set(refused.flatMap((entry) => withDependents(entries, entry)));
+  const waiting = entries.filter((entry) => !stuck.has(entry));
 
   const groups = [
+    { title: t("sync.groups.refused"), Line: RefusedRow, own: refused },
     {
-      title: t("sync.groups.refused"),
-      Line: RefusedRow,
-      own: entries.filter(({ refusal }) => refusal),
+      title: t("sync.groups.held"),
+      Line: WaitingRow,
+      own: [...stuck].filter(({ refusal }) => !refusal),
     },
     {
       title: t("sync.groups.files"),

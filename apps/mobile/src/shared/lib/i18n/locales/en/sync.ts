@@ -14,6 +14,7 @@ export const sync = {
     refused: "Refused by the server",
     files: "Uploads",
     waiting: "Waiting",
+    held: "Held up by a refused change",
     drafts: "Drafts",
   },
   actions: {
@@ -43,6 +44,7 @@ export const sync = {
   refusedTitle: "The server did not accept this",
   review: "Review",
   fix: "Fix",
+  discardFileTitle: "Discard this file before it is sent?",
   discardChanges_one: "Discard my change",
   discardChanges_other: "Discard my {{count}} changes",
   conflict: "Changed by someone else – reload?",

@@ -16,6 +16,7 @@ export const sync: typeof en.sync = {
     refused: "Rechazados por el servidor",
     files: "Archivos",
     waiting: "En espera",
+    held: "Retenidos por un cambio rechazado",
     drafts: "Borradores",
   },
   actions: {
@@ -45,6 +46,7 @@ export const sync: typeof en.sync = {
   refusedTitle: "El servidor no lo ha aceptado",
   review: "Revisar",
   fix: "Corregir",
+  discardFileTitle: "¿Descartar este archivo sin enviarlo?",
   discardChanges_one: "Descartar mi cambio",
   discardChanges_other: "Descartar mis {{count}} cambios",
   conflict: "Otra persona lo ha cambiado – ¿recargar?",
