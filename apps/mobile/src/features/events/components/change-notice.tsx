@@ -19,10 +19,13 @@ import { t } from "@/shared/lib/i18n/i18n";
 import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
 import { hasLargeText } from "@/shared/lib/theme/layout";
 
-import { changeText } from "../lib/change-text";
-import { confirmSeen, useNames } from "../lib/seeing";
+import { changeTexts } from "../lib/change-text";
+import { confirmSeen } from "../lib/confirm-seen";
+import { useNames } from "../lib/use-names";
 
 const MOST_FACES = 3;
+/** Past this many characters a line takes the whole width, and Seen goes below it. */
+const LONGEST_BESIDE = 40;
 
 /** Around unseen changes: from edge to edge, or rounded where the page does not reach the edges. */
 export const changeBand = "-mx-5 gap-px overflow-hidden lg:mx-0 lg:mt-4 lg:rounded-field";
@@ -37,25 +40,33 @@ type ChangeNoticeProps = {
 export function ChangeNotice({ change, onOpen }: ChangeNoticeProps): ReactNode {
   const [workspace, { profile }] = [useWorkspace(), useIdentity()];
   const [clock, today] = [useHotelClock(), useToday()];
-  const { lines, unseen_by, event_date } = change;
+  const { unseen_by, event_date } = change;
+  const texts = changeTexts(change, clock);
   const waiting = unseen_by.length > 0;
 
   const layout = clsx(
     "min-h-11 shrink grow flex-row items-center gap-3 rounded-small",
-    hasLargeText() ? "basis-full" : "basis-44",
+    hasLargeText() || texts.some(({ length }) => length > LONGEST_BESIDE)
+      ? "basis-full"
+      : "basis-44",
   );
   const words = (
     <>
       <Icon glyph={waiting ? TriangleAlert : CheckCheck} tone={waiting ? "caution" : "good"} />
       <View className="flex-1">
-        {lines.map((line) => (
-          <Text key={line.what} variant="strong" tone={waiting ? "caution" : "ink"}>
-            {changeText(line, clock)}
+        {texts.map((text, index) => (
+          <Text
+            key={index}
+            className={texts.length > 1 ? "pb-1.5" : undefined}
+            variant="strong"
+            tone={waiting ? "caution" : "ink"}
+          >
+            {text}
           </Text>
         ))}
         {onOpen && (
-          <Text variant="note">
-            {dotted(change.deal_name, event_date && clock.dateText(event_date))}
+          <Text variant="note" numberOfLines={2}>
+            {dotted(event_date && clock.dateText(event_date), change.deal_name)}
           </Text>
         )}
         <Text variant="note" tone="quiet">

@@ -14,8 +14,8 @@ import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { openEventSheet } from "../lib/open-sheet";
-import { useNames } from "../lib/seeing";
 import { headlineOf } from "../lib/sheet-words";
+import { useNames } from "../lib/use-names";
 
 function SheetRow({ deal }: { deal: Deal }): ReactNode {
   const { items } = useList(eventChanges, { deal_id: deal.id }, { whole: true });

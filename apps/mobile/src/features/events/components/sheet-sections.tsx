@@ -6,7 +6,7 @@ import { Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { DateWarning } from "@/features/diary/components/deal-bookings";
-import { Tick } from "@/features/tasks/components/task-row";
+import { Tick } from "@/features/tasks/components/tick";
 import { dueOf } from "@/features/tasks/lib/task-looks";
 import { ColleagueName } from "@/shared/components/records/colleague";
 import { LinkFact } from "@/shared/components/records/field-facts";
@@ -129,9 +129,14 @@ export function Notes({ deal }: { deal: Deal }): ReactNode {
         />
       </SectionTitle>
       {noteNames.map((name) => (
-        <Fact key={name} label={fieldLabel("deal", name)}>
-          {deal[name] ?? <Text tone="quiet">{t("event.noNote")}</Text>}
-        </Fact>
+        <View key={name} className="border-b border-rule py-2.5">
+          <Text variant="note" tone="quiet">
+            {fieldLabel("deal", name)}
+          </Text>
+          <Text selectable tone={deal[name] ? "ink" : "quiet"}>
+            {deal[name] ?? t("event.noNote")}
+          </Text>
+        </View>
       ))}
     </>
   );
@@ -147,6 +152,7 @@ export function Contacts({ sheet: { deal, contacts } }: { sheet: EventSheet }): 
           start={<Avatar name={contact.full_name} />}
           title={contact.full_name}
           note={reachOf(contact)}
+          wraps
           control={
             <CallButton
               name={contact.full_name}

@@ -8,7 +8,7 @@ import { hotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 import { choiceLabel, fieldLabel } from "@/shared/lib/i18n/record-words";
 
-import { changeText } from "./change-text";
+import { changeTexts } from "./change-text";
 import { headlineOf, reachOf, slotsOf } from "./sheet-words";
 import type { EventSheet } from "./use-event-sheet";
 
@@ -84,10 +84,10 @@ export function sheetHtml(sheet: EventSheet, hotel: Organization): string {
     ),
     section(
       t("event.changes"),
-      changes.map(({ created_at, lines, actor_name }) => [
-        momentText(created_at),
-        lines.map((line) => changeText(line, clock)).join("\n"),
-        actor_name,
+      changes.map((change) => [
+        momentText(change.created_at),
+        changeTexts(change, clock).join("\n"),
+        change.actor_name,
       ]),
     ),
   ];

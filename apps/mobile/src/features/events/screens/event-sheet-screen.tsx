@@ -60,8 +60,8 @@ function SheetOf({ deal }: { deal: Deal }): ReactNode {
   const { sheet, whole, loading, retry } = useEventSheet(deal);
   const refresher = useRefresher();
   // Changes run from the newest. Those above an unseen one stay with it, or it would read as the latest.
-  const open = sheet.changes.findLastIndex(({ unseen_by }) => unseen_by.length > 0) + 1;
-  const settled = sheet.changes.slice(open);
+  const unsettled = sheet.changes.findLastIndex(({ unseen_by }) => unseen_by.length > 0) + 1;
+  const settled = sheet.changes.slice(unsettled);
   return (
     <Screen title={t("event.sheet")} actions={whole && <PrintButtons sheet={sheet} />}>
       <RefusalStrip id={deal.id} />
@@ -75,10 +75,10 @@ function SheetOf({ deal }: { deal: Deal }): ReactNode {
       )}
       <Page refreshControl={refresher.control}>
         <Headline sheet={sheet} />
-        {open > 0 && (
+        {unsettled > 0 && (
           <View className={`${changeBand} mt-4`}>
             <Changes
-              changes={sheet.changes.slice(0, open)}
+              changes={sheet.changes.slice(0, unsettled)}
               className="gap-1 bg-caution-fill px-5 py-3"
             />
           </View>

@@ -37,6 +37,7 @@ export const event_change = {
   and: "{{others}} and {{last}}",
   none: "none",
   line: "{{what}} {{before}} → {{after}}",
+  respaced: "{{what}}: only the spacing changed",
   ofPart: "{{part}}: {{line}}",
   added: "Added: {{part}}, {{times}}",
   cancelled: "Cancelled: {{part}}, {{times}}",

@@ -40,6 +40,7 @@ export const event_change: typeof en.event_change = {
   and: "{{others}} y {{last}}",
   none: "nada",
   line: "{{what}} {{before}} → {{after}}",
+  respaced: "{{what}}: solo cambia el espaciado",
   ofPart: "{{part}}: {{line}}",
   added: "Se añade: {{part}}, {{times}}",
   cancelled: "Se cancela: {{part}}, {{times}}",
