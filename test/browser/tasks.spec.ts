@@ -39,6 +39,21 @@ test("check 7: closing today's task moves it from open to closed on the dashboar
   await expect.poll(() => mei.read("/dashboard")).toMatchObject({ today: { open: 0, closed: 1 } });
 });
 
+test("the tasks behind my card give way to a colleague's when I filter by them", async ({
+  app,
+  hotel,
+  mei,
+}) => {
+  await mei.create("/tasks", { title: "Order linen" });
+  await (await hotel.hire("Olga")).create("/tasks", { title: "Order flowers" });
+  await app.signIn(mei, { tab: "Dashboard" });
+  await app.tab("Mine").click();
+  await app.press("Today: 1 open, 0 closed, 1 total", "Filters");
+  await app.choose("Assignees", "Olga");
+  await app.press("Done");
+  await expect(app.row("Order")).toHaveText([/flowers/]);
+});
+
 test("check 8: a 12 MB PDF is refused, and a camera photo uploads with its thumbnail @both", async ({
   app,
   mei,
@@ -69,6 +84,34 @@ test("check 8: a 12 MB PDF is refused, and a camera photo uploads with its thumb
   await app.press("Remove");
   await expect(app.text("1 of 10")).toBeVisible();
   await expect.poll(() => mei.list("/attachments")).toHaveLength(1);
+});
+
+test("without signal a plan is attached as it is, and the sync screen tells unsent changes apart", async ({
+  app,
+  mei,
+  page,
+  context,
+}) => {
+  const task = await mei.create("/tasks", { title: "Floor plan" });
+  await app.signIn(mei, { tab: "Tasks" });
+  await app.row("Floor plan").click();
+  await context.setOffline(true);
+  const plan = await picture(3000, 100).ensureAlpha(0).png().toBuffer();
+  await app.attach("Files", { "hall.png": plan });
+  await page.getByRole("combobox", { name: "Status" }).selectOption("In progress");
+  await app.press("Edit");
+  await app.fill({ Description: "38 tables" });
+  await app.press("Save", "3 waiting");
+  await expect(app.row("(hall|Floor plan)")).toHaveText([/Floor plan$/, /Status$/, /Description$/]);
+
+  await mei.edit("/tasks", task, { description: "30 tables" });
+  await context.setOffline(false);
+  await app.press("Not now");
+  await expect(app.heading("Held up by a refused change")).toBeVisible();
+  await expect(app.button("Sync now")).toBeHidden();
+  expect(await mei.list("/attachments")).toMatchObject([
+    { file_name: "hall.png", size_bytes: plan.length },
+  ]);
 });
 
 test("check 11: an assignment reaches the colleague's open app, and opens the task @both", async ({

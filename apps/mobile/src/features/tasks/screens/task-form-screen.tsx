@@ -1,4 +1,4 @@
-import { type Task, taskPriorities, tasks, taskStatuses } from "@placecard/domain";
+import { deals, type Task, taskPriorities, tasks, taskStatuses } from "@placecard/domain";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -11,6 +11,8 @@ import { FormRoute } from "@/shared/components/form/form-route";
 import { FormScreen } from "@/shared/components/form/form-screen";
 import { FormText } from "@/shared/components/form/form-text";
 import { useRecordForm } from "@/shared/components/form/use-record-form";
+import { Fact } from "@/shared/components/ui/fact";
+import { useSavedRecord } from "@/shared/lib/data/use-record";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useIdentity } from "@/shared/lib/session/use-session";
 
@@ -24,8 +26,10 @@ function TaskForm({ record }: { record?: Task }): ReactNode {
     initial: { type: task_types.at(-1), deal_id: deal },
     savedMessage: t("task.saved"),
   });
+  const event = useSavedRecord(deals, deal ?? null);
   return (
     <FormScreen form={form}>
+      {event && <Fact label={t("task.fields.deal_id")}>{event.name}</Fact>}
       <FormText form={form} name="title" as="sentence" />
       <FormChips form={form} name="type" values={task_types} columns={3} />
       <FieldPair>

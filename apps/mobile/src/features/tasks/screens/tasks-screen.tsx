@@ -40,11 +40,12 @@ function TaskList(): ReactNode {
   const startAfresh = useEffectEvent(() => due && filtering.showAll?.());
   useEffect(() => void startAfresh(), [due, whose]);
   const chosen = filtering.filters;
+  const mine = whose === "mine" && !chosen.assigned_to;
   const filters: TaskFilters = due
     ? {
         ...chosen,
         ...periodFilters(due, today),
-        assigned_to: whose === "mine" ? profile.id : chosen.assigned_to,
+        assigned_to: mine ? profile.id : chosen.assigned_to,
       }
     : { ...chosen, open: chosen.status || chosen.q || chosen.archived ? undefined : true };
   const leavePeriod = (): void => router.setParams({ due: "", whose: "" });
@@ -96,7 +97,7 @@ function TaskList(): ReactNode {
           <Strip
             icon={CalendarCheck}
             tone="ink"
-            message={t(`task.${whose === "mine" ? "showingMine" : "showing"}.${due}`)}
+            message={t(`task.${mine ? "showingMine" : "showing"}.${due}`)}
             action={{ label: t("list.reset"), onPress: leavePeriod }}
           />
         </View>
