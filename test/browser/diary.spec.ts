@@ -124,6 +124,46 @@ test("a deal knows its own option, warns when its date leaves it, and passes nob
   await expect(app.row("Hall")).toHaveText(/Confirmed.*Hall holds 200 at most/);
 });
 
+test("a booking of several days shows its days, and moving it earlier brings its decision along", async ({
+  app,
+  hotel,
+  mei,
+}) => {
+  const day = (date: number) => `${the14th(1).slice(0, 8)}${date}`;
+  const option = await hold(
+    mei,
+    "Audit",
+    await hotel.addSpace({ name: "Hall" }),
+    "option",
+    day(20),
+  );
+  await mei.edit("/bookings", option, {
+    ends_at: `${day(22)}T12:00:00+05:30`,
+    decision_date: day(18),
+  });
+  await app.signIn(mei, { tab: "More" });
+  await app.press("Diary", "Next month");
+  await app.chip(/day 21 /).click();
+  await app.press(/^Audit, Hall, 1st option, \w+ 20 .* 08:00 – \w+ 22 .* 12:00$/);
+  await app.pickDay("Starts", 14);
+  await app.press("Save");
+  await expect
+    .poll(async () => (await mei.read(`/bookings/${option.id}`)).decision_date < day(14))
+    .toBe(true);
+});
+
+test("winning ticks no option whose queue is not known", async ({ app, hotel, mei, page }) => {
+  const { deal_id } = await hold(mei, "Gala", await hotel.addSpace({ name: "Hall" }), "option");
+  await mei.edit("/deals", await mei.read(`/deals/${deal_id}`), { stage: "negotiation" });
+  await page.route(/api\/diary/, () => {});
+  await app.signIn(mei, { tab: "More" });
+  await app.press(/^Deals/);
+  await app.search.fill("Gala");
+  await app.press(/^Gala/, "Move to Won");
+  await expect(app.sheet).toContainText("Looking in the diary…");
+  await expect(app.sheet.getByRole("checkbox")).not.toBeChecked();
+});
+
 test("without spaces there is no diary, but a lost deal still asks why", async ({
   app,
   mei,

@@ -1,4 +1,4 @@
-import { type Booking, decisionDue, type Diary, spanOf } from "@placecard/domain";
+import { type Booking, decisionDue, type Diary, type HotelDay, spanOf } from "@placecard/domain";
 import Clock from "lucide-react-native/icons/clock";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
@@ -7,7 +7,6 @@ import { SyncBadge } from "@/shared/components/records/sync-badge";
 import { Badge, Remark } from "@/shared/components/ui/badge";
 import { Text } from "@/shared/components/ui/text";
 import { Touchable } from "@/shared/components/ui/touchable";
-import { calendarDayText } from "@/shared/lib/format/dates";
 import { dotted } from "@/shared/lib/format/text";
 import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
@@ -16,6 +15,7 @@ import { openRecord } from "@/shared/lib/navigation/record-routes";
 import { useUnsentWrite } from "@/shared/lib/sync/use-outbox";
 
 import { lookOf } from "../lib/booking-looks";
+import { timesOn } from "../lib/day-layout";
 import { CapacityWarning } from "./capacity-warning";
 
 type BookingRowProps = {
@@ -23,6 +23,8 @@ type BookingRowProps = {
   diary: Diary | undefined;
   /** It is listed under its deal, which it need not name. */
   onDeal?: boolean;
+  /** The same for the day that it is listed under. */
+  onDay?: HotelDay;
   last: boolean;
 };
 
@@ -30,9 +32,12 @@ export const BookingRow = memo(function BookingRow({
   booking,
   diary,
   onDeal,
+  onDay,
   last,
 }: BookingRowProps): ReactNode {
-  const { spanText, today } = useHotelClock();
+  const clock = useHotelClock();
+  const span = spanOf(booking);
+  const times = onDay ? timesOn(onDay, span, clock) : clock.spanText(span);
   const unsent = useUnsentWrite(booking.id);
   const due = decisionDue(booking);
   return (
@@ -50,13 +55,13 @@ export const BookingRow = memo(function BookingRow({
         </View>
       </View>
       <Text variant="note" tone="quiet">
-        {dotted(!onDeal && booking.space_name, spanText(spanOf(booking)))}
+        {onDeal ? times : dotted(booking.space_name, times, booking.name)}
       </Text>
       {due && (
         <Remark
           icon={Clock}
-          tone={due <= today ? "bad" : "quiet"}
-          label={t("booking.decideBy", { day: calendarDayText(due, today) })}
+          tone={due <= clock.today ? "bad" : "quiet"}
+          label={t("booking.decideBy", { day: clock.dateText(due) })}
         />
       )}
       {booking.status !== "released" && <CapacityWarning {...booking} />}

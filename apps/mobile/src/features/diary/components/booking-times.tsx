@@ -82,8 +82,12 @@ export function BookingTimes({ form }: Props): ReactNode {
   const set = (from: Date, to: Date | number): void =>
     form.change({ starts_at: instantOf(from), ends_at: instantOf(to) });
 
-  const moveToDay = (moved: Date): void =>
+  function moveToDay(moved: Date): void {
     set(moved, addDays(end, daysBetween(dayOf(start), dayOf(moved))));
+    // Nobody is reminded of a decision that is due after its event. Without a date it gets the usual one.
+    if ((form.getValues("decision_date") ?? "") > dayOf(moved))
+      form.change({ decision_date: null });
+  }
 
   const startAt = (moved: Date): void =>
     set(moved, moved < end ? end : moved.getTime() + end.getTime() - start.getTime());

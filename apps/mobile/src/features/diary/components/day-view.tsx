@@ -6,12 +6,13 @@ import {
   standingOf,
   startOfDayIn,
 } from "@placecard/domain";
-import { clsx } from "clsx";
+import DoorOpen from "lucide-react-native/icons/door-open";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/shared/components/ui/button";
+import { Notice } from "@/shared/components/ui/notice";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Text } from "@/shared/components/ui/text";
 import { dateText } from "@/shared/lib/format/dates";
@@ -19,10 +20,11 @@ import { dotted } from "@/shared/lib/format/text";
 import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 
-import { shareOf, ticksOf } from "../lib/day-layout";
+import { ticksOf } from "../lib/day-layout";
 import { startBooking } from "../lib/start-booking";
 import { BookingRow } from "./booking-row";
 import { SpaceBar } from "./space-bar";
+import { TimeScale } from "./time-scale";
 
 /** One day, with each space as a time bar, and below them the bookings in full. */
 export function DayView({ day, diary }: { day: string; diary: Diary }): ReactNode {
@@ -38,6 +40,7 @@ export function DayView({ day, diary }: { day: string; diary: Diary }): ReactNod
     return count > 0 && t(`diary.${standing}Count`, { count });
   });
 
+  if (diary.spaces.length === 0) return <Notice icon={DoorOpen} message={t("diary.noSpaces")} />;
   return (
     <View>
       <SectionTitle
@@ -45,24 +48,7 @@ export function DayView({ day, diary }: { day: string; diary: Diary }): ReactNod
         note={dotted(...counts)}
         className="pb-2 pt-3.5"
       />
-      <View aria-hidden className="h-5">
-        {ticks.map((tick) => (
-          <View
-            key={tick}
-            style={{ left: `${shareOf({ from: tick, to: tick }, bar).left * 100}%` }}
-            className={clsx(
-              "absolute w-16 gap-0.5",
-              tick === bar.to && "-ml-16 items-end",
-              tick !== bar.to && tick !== bar.from && "-ml-8 items-center",
-            )}
-          >
-            <Text variant="tag" tone="quiet" maxFontSizeMultiplier={1.15}>
-              {clock.hourText(tick, tick === bar.to)}
-            </Text>
-            <View className="h-1 w-px bg-field-edge" />
-          </View>
-        ))}
-      </View>
+      <TimeScale ticks={ticks} bar={bar} />
       {[...diary.spaces]
         .sort((a, b) => a.part_ids.length - b.part_ids.length)
         .map((space) => (
@@ -75,6 +61,7 @@ export function DayView({ day, diary }: { day: string; diary: Diary }): ReactNod
         <BookingRow
           key={booking.id}
           booking={booking}
+          onDay={bounds}
           diary={diary}
           last={index === shown.length - 1}
         />

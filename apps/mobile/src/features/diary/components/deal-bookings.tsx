@@ -1,4 +1,4 @@
-import { bookings, type Deal, isLive, missesItsBookings } from "@placecard/domain";
+import { type Deal, isLive, missesItsBookings } from "@placecard/domain";
 import Plus from "lucide-react-native/icons/plus";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
@@ -8,18 +8,17 @@ import { Remark } from "@/shared/components/ui/badge";
 import { Button } from "@/shared/components/ui/button";
 import { SectionTitle } from "@/shared/components/ui/section-title";
 import { Text } from "@/shared/components/ui/text";
-import { useList } from "@/shared/lib/data/use-list";
 import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { startBooking } from "../lib/start-booking";
-import { useQueueOf } from "../lib/use-diary";
+import { useBookingsOf, useQueueOf } from "../lib/use-diary";
 import { BookingRow } from "./booking-row";
 
 export function DealBookings({ deal }: { deal: Deal }): ReactNode {
-  const list = useList(bookings, { deal_id: deal.id }, { whole: true });
+  const list = useBookingsOf(deal.id);
   const shown = [...list.items].sort((a, b) => Number(isLive(b)) - Number(isLive(a)));
-  const diary = useQueueOf(shown);
+  const { diary } = useQueueOf(shown);
   return (
     <>
       <SectionTitle title={t("booking.many")} className="pb-1 pt-4">
@@ -53,7 +52,7 @@ export function DealBookings({ deal }: { deal: Deal }): ReactNode {
 
 /** Says that a deal's bookings are all on other days than its event. */
 export function DateWarning({ dealId, day }: { dealId: string; day: string | null }): ReactNode {
-  const live = useList(bookings, { deal_id: dealId }, { whole: true }).items.filter(isLive);
+  const live = useBookingsOf(dealId).items.filter(isLive);
   const { zone } = useHotelClock();
   return (
     missesItsBookings({ day, live, timeZone: zone }) && (
@@ -64,7 +63,7 @@ export function DateWarning({ dealId, day }: { dealId: string; day: string | nul
 
 /** Says what losing a deal gives up. */
 export function LosingWarning({ dealId }: { dealId: string }): ReactNode {
-  const count = useList(bookings, { deal_id: dealId }, { whole: true }).items.filter(isLive).length;
+  const count = useBookingsOf(dealId).items.filter(isLive).length;
   return (
     count > 0 && (
       <Remark strong icon={TriangleAlert} tone="caution" label={t("booking.losing", { count })} />

@@ -9,6 +9,7 @@ import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { availabilityOf } from "../lib/availability";
+import { timesOn } from "../lib/day-layout";
 import { useDiary } from "../lib/use-diary";
 import { DiaryAge } from "./diary-age";
 
@@ -16,10 +17,12 @@ import { DiaryAge } from "./diary-age";
 type SpaceLineProps = { space: Space; day: HotelDay; diary: Diary; askerId?: string };
 
 function SpaceLine({ space, day, diary, askerId }: SpaceLineProps): ReactNode {
-  const { timesText } = useHotelClock();
+  const clock = useHotelClock();
   const { look, own, stretches } = availabilityOf(space, day, diary, askerId);
   const seats = seatsOf(space);
-  const times = (own.length > 0 ? own : stretches).map(timesText).join(", ");
+  const times = (own.length > 0 ? own : stretches)
+    .map((span) => timesOn(day, span, clock))
+    .join(", ");
   return (
     <View role="listitem">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">

@@ -117,7 +117,7 @@ type MonthGridProps = { day: string; diary: Diary | undefined; onChoose(day: str
 export function MonthGrid({ day: chosen, diary, onChoose }: MonthGridProps): ReactNode {
   const { zone, today } = useHotelClock();
   const calendar = useSheet();
-  const first = `${chosen.slice(0, 8)}01`;
+  const { first } = monthOf(chosen);
   const cells = useMemo(() => cellsOf(first, diary, zone), [first, diary, zone]);
   const start = startOfDayIn(first);
   const title = format(start, "MMMM yyyy");

@@ -23,7 +23,7 @@ export const OptionsToDecide = memo(function OptionsToDecide(): ReactNode {
     },
     { whole: true },
   );
-  const diary = useQueueOf(items);
+  const { diary } = useQueueOf(items);
   return (
     <>
       {items.length > 0 && <SectionTitle title={t("booking.toDecide")} />}

@@ -68,6 +68,7 @@ export function PlaceVerdict({ form }: { form: RecordForm<BookingFields> }): Rea
     name: ["deal_id", "space_id", "starts_at", "ends_at", "status"],
   });
   const values = { deal_id: deal_id ?? NO_ID, space_id, starts_at, ends_at, status };
+  // A form's type names its fields, and not its kind of record.
   const previous = form.seen as Booking | null;
   const context = writes.context();
   const complete =

@@ -24,13 +24,14 @@ import { openRecord } from "@/shared/lib/navigation/record-routes";
 import { useWidth } from "@/shared/lib/theme/use-width";
 
 import { lookOf } from "../lib/booking-looks";
-import { inLanes, shareOf } from "../lib/day-layout";
+import { inLanes, shareOf, timesOn } from "../lib/day-layout";
 import { startBooking } from "../lib/start-booking";
 
 const LANE_HEIGHT = 44;
 const LANE_GAP = 4;
 /** A block narrower than this would cut its times short, so it leaves them to the scale and the list. */
-const SHARE_FOR_TIMES = 0.45;
+const NARROWEST_WITH_TIMES = 160;
+const NARROWEST_WITH_WORD = 34;
 /** WCAG's smallest target, and the gap between blocks. */
 const NARROWEST_TARGET = 24 + 2;
 
@@ -48,35 +49,34 @@ function across(span: Span, bar: Span): ViewStyle {
 
 type SpaceBarProps = { space: Space; day: HotelDay; bar: Span; diary: Diary };
 
-type BlockProps = SpaceBarProps & { sliver: boolean };
+type BlockProps = SpaceBarProps & { width: number };
 
 /** A sliver is only drawn, since no finger could hit it. The list below opens and adds bookings too. */
-function Block({ sliver, ...block }: PressProps & { sliver: boolean }): ReactNode {
-  return sliver ? <Box className={block.className} /> : <Touchable {...block} />;
+function Block({ width, ...block }: PressProps & { width: number }): ReactNode {
+  return width < NARROWEST_TARGET ? <Box className={block.className} /> : <Touchable {...block} />;
 }
 
 function BookingBlock({
-  sliver,
+  width,
   booking,
   space,
-  bar,
+  day,
   diary,
 }: BlockProps & { booking: Booking }): ReactNode {
   const look = lookOf(booking, diary);
-  const times = useHotelClock().timesText(spanOf(booking));
-  const roomy = shareOf(spanOf(booking), bar).width >= SHARE_FOR_TIMES;
+  const times = timesOn(day, spanOf(booking), useHotelClock());
   // A combination's bar only says which of its parts is in use. The part's own bar says for whom.
   const elsewhere = space.part_ids.length > 0 && booking.space_id !== space.id;
   const hold = elsewhere ? "elsewhere" : look.hold;
   const tone = ({ firm: "page", elsewhere: "quiet", first: null, loose: null } as const)[hold];
   return (
     <Block
-      sliver={sliver}
+      width={width}
       aria-label={[booking.deal_name, booking.space_name, look.label, times].join(", ")}
       onPress={() => openRecord("booking", booking.id)}
       className={clsx(
         "flex-1 justify-center overflow-hidden rounded-small border",
-        !sliver && "px-1.5",
+        width >= NARROWEST_TARGET && "px-1.5",
         holdLooks[hold],
       )}
     >
@@ -84,25 +84,19 @@ function BookingBlock({
         {elsewhere ? booking.space_name : booking.deal_name}
       </Text>
       <Text variant="tag" tone={tone ?? look.tone} numberOfLines={1}>
-        {dotted(look.label, roomy && times)}
+        {dotted(look.label, width >= NARROWEST_WITH_TIMES && times)}
       </Text>
     </Block>
   );
 }
 
-function FreeBlock({
-  sliver,
-  stretch,
-  space,
-  day,
-  bar,
-}: BlockProps & { stretch: Span }): ReactNode {
+function FreeBlock({ width, stretch, space, day, bar }: BlockProps & { stretch: Span }): ReactNode {
   const times = useHotelClock().timesText(stretch);
-  const { width } = shareOf(stretch, bar);
+  const allDay = stretch.from === bar.from && stretch.to === bar.to;
   const from = stretch.to > day.opens ? Math.max(stretch.from, day.opens) : stretch.from;
   return (
     <Block
-      sliver={sliver}
+      width={width}
       aria-label={t("diary.book", { space: space.name, times })}
       onPress={() =>
         startBooking({
@@ -114,7 +108,7 @@ function FreeBlock({
       className="flex-1 items-center justify-center rounded-small bg-well"
     >
       <Text variant="tag" tone="quiet" numberOfLines={1}>
-        {width > 0.09 && t(width === 1 ? "diary.freeAllDay" : "diary.occupancy.free")}
+        {width >= NARROWEST_WITH_WORD && t(allDay ? "diary.freeAllDay" : "diary.occupancy.free")}
       </Text>
     </Block>
   );
@@ -127,7 +121,7 @@ export function SpaceBar(props: SpaceBarProps): ReactNode {
   const placed = inLanes(bookingsIn(space, bar, diary));
   const topOf = (lane: number): number => lane * (height + LANE_GAP);
   const [room, measure] = useWidth();
-  const isSliver = (span: Span): boolean => shareOf(span, bar).width * room < NARROWEST_TARGET;
+  const widthOf = (span: Span): number => shareOf(span, bar).width * room;
   const seats = seatsOf(space);
   const parts = diary.spaces.filter(({ id }) => space.part_ids.includes(id));
 
@@ -151,7 +145,7 @@ export function SpaceBar(props: SpaceBarProps): ReactNode {
       >
         {freeStretches(space, bar, diary).map((stretch) => (
           <View key={stretch.from} className="absolute h-full px-px" style={across(stretch, bar)}>
-            <FreeBlock {...props} stretch={stretch} sliver={isSliver(stretch)} />
+            <FreeBlock {...props} stretch={stretch} width={widthOf(stretch)} />
           </View>
         ))}
         {placed.map(({ booking, lane }) => (
@@ -160,7 +154,7 @@ export function SpaceBar(props: SpaceBarProps): ReactNode {
             className="absolute px-px"
             style={{ ...across(spanOf(booking), bar), top: topOf(lane), height }}
           >
-            <BookingBlock {...props} booking={booking} sliver={isSliver(spanOf(booking))} />
+            <BookingBlock {...props} booking={booking} width={widthOf(spanOf(booking))} />
           </View>
         ))}
       </View>

@@ -12,7 +12,6 @@ import { ErrorText } from "@/shared/components/ui/field";
 import { Sheet } from "@/shared/components/ui/sheet";
 import { showFailure } from "@/shared/components/ui/toasts";
 import { Toggle } from "@/shared/components/ui/toggle";
-import { useList } from "@/shared/lib/data/use-list";
 import { dotted } from "@/shared/lib/format/text";
 import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { failureText } from "@/shared/lib/i18n/failure-text";
@@ -21,7 +20,8 @@ import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
 import type { OutboxEntry } from "@/shared/lib/sync/entry";
 
 import { namesOf } from "../lib/booking-looks";
-import { useQueueOf } from "../lib/use-diary";
+import { useBookingsOf, useQueueOf } from "../lib/use-diary";
+import { DiaryAge } from "./diary-age";
 
 function wins({ subject, effects: [own] }: OutboxEntry): boolean {
   return subject.entity === "deal" && Boolean(own?.before) && own?.patch.stage === "won";
@@ -37,11 +37,12 @@ function OptionsSheet({
   const { writes } = useWorkspace();
   const identity = useIdentity();
   const { spanText } = useHotelClock();
-  const { items, loading } = useList(bookings, { deal_id: deal.id }, { whole: true });
+  const { items, loading } = useBookingsOf(deal.id);
   const [answered, setAnswered] = useState<Booking[] | null>(null);
   // The rows stay as they were while the sheet leaves.
   const options = answered ?? items.filter(({ status }) => status === "option");
-  const diary = useQueueOf(options);
+  const queue = useQueueOf(options);
+  const { diary } = queue;
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const [releasing, setReleasing] = useState(false);
 
@@ -50,9 +51,10 @@ function OptionsSheet({
 
   const rows = options.map((option) => {
     const obstacle = diary && obstacleTo(option, option, diary, identity);
-    // A manager may pass an earlier option, but only by choosing to.
     const ahead = diary ? namesOf(optionsAhead(option, diary)) : "";
-    return { option, obstacle, ahead, chosen: ticks[option.id] ?? (!obstacle && !ahead) };
+    // A manager may pass an earlier option, but only by choosing to. Without the diary there may be one.
+    const clear = diary !== undefined && !obstacle && !ahead;
+    return { option, obstacle, ahead, chosen: ticks[option.id] ?? clear };
   });
   const count = rows.filter(({ chosen }) => chosen).length;
   const close = (): void => setAnswered(options);
@@ -98,6 +100,7 @@ function OptionsSheet({
           </View>
         ))}
       </View>
+      {!diary && <DiaryAge read={queue} />}
       {count < rows.length && (
         <Toggle label={t("booking.won.releaseOthers")} value={releasing} onChange={setReleasing} />
       )}

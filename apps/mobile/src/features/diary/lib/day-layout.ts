@@ -8,16 +8,26 @@ import {
   spansOverlap,
 } from "@placecard/domain";
 
-const TICK_HOURS = 4;
+import type { HotelClock } from "@/shared/lib/format/use-hotel-clock";
+
+/** The hours that a scale marks before midnight. More than these would run into each other on a phone. */
+const USUAL_HOURS = [OPENING_HOUR, 12, 16, 20];
+const EARLY_HOURS = [6, 12, 18];
+const ALL_HOURS = [0, ...EARLY_HOURS];
 
 /** The instants that a day's scale marks. It starts before opening only for a booking that is there. */
 export function ticksOf(day: string, bounds: HotelDay, shown: Booking[], zone: string): number[] {
   const earliest = Math.min(...shown.map((booking) => spanOf(booking).from));
-  let first = OPENING_HOUR;
-  while (first > 0 && atHourIn(day, first, zone) > earliest) first -= TICK_HOURS;
-  const ticks = [];
-  for (let hour = first; hour < 24; hour += TICK_HOURS) ticks.push(atHourIn(day, hour, zone));
-  return [...ticks, bounds.to];
+  const hours =
+    [USUAL_HOURS, EARLY_HOURS].find(([first = 0]) => atHourIn(day, first, zone) <= earliest) ??
+    ALL_HOURS;
+  return [...hours.map((hour) => atHourIn(day, hour, zone)), bounds.to];
+}
+
+/** A span's times, with its days where the times alone would pass for a few hours of this day. */
+export function timesOn(day: HotelDay, span: Span, clock: HotelClock): string {
+  const ofThisDay = span.from >= day.from && span.to - span.from < day.to - day.from;
+  return ofThisDay ? clock.timesText(span) : clock.spanText(span);
 }
 
 /** Where a span lies along a bar, as shares of its width from 0 to 1. */

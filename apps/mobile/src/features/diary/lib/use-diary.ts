@@ -18,12 +18,16 @@ import { useStore } from "zustand";
 
 import { viewQuery } from "@/shared/lib/data/queries";
 import { type ReadState, useReadState } from "@/shared/lib/data/read-state";
-import { useList } from "@/shared/lib/data/use-list";
+import { type List, useList } from "@/shared/lib/data/use-list";
 import { useStable } from "@/shared/lib/data/use-stable";
 import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
 
 export function useSpaces(): Space[] {
   return useList(spaces, {}, { whole: true }).items;
+}
+
+export function useBookingsOf(dealId: string): List<Booking> {
+  return useList(bookings, { deal_id: dealId }, { whole: true });
 }
 
 export type DiaryRead = ReadState & {
@@ -99,6 +103,6 @@ export function useDiaryAround(places: Omit<Place, "space_id">[]): DiaryRead {
 }
 
 /** What it takes to tell the ranks of the options among these bookings. */
-export function useQueueOf(shown: Booking[]): Diary | undefined {
-  return useDiaryAround(shown.filter((each) => isLive(each) && each.status === "option")).diary;
+export function useQueueOf(shown: Booking[]): DiaryRead {
+  return useDiaryAround(shown.filter((each) => isLive(each) && each.status === "option"));
 }

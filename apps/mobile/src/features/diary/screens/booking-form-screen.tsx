@@ -29,7 +29,6 @@ import { LinkFact } from "@/shared/components/records/field-facts";
 import { Remark } from "@/shared/components/ui/badge";
 import { ChipsField } from "@/shared/components/ui/chips";
 import { useSavedRecord } from "@/shared/lib/data/use-record";
-import { calendarDayText } from "@/shared/lib/format/dates";
 import { dotted } from "@/shared/lib/format/text";
 import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
@@ -90,7 +89,7 @@ function SpaceField({ form }: Props): ReactNode {
 function StatusFields({ form }: Props): ReactNode {
   const [status, startsAt] = useWatch({ control: form.control, name: ["status", "starts_at"] });
   const usual = usualDecisionDate(startsAt, useWorkspace().writes.context());
-  const { today } = useHotelClock();
+  const { dateText } = useHotelClock();
   const offline = useOffline();
   const offered = bookingStatuses.filter((each) => form.seen || each !== "released");
   return (
@@ -100,7 +99,7 @@ function StatusFields({ form }: Props): ReactNode {
         <Remark icon={RefreshCw} label={t("booking.requestedNote")} />
       )}
       {status === "option" && (
-        <FormDay form={form} name="decision_date" placeholder={calendarDayText(usual, today)} />
+        <FormDay form={form} name="decision_date" placeholder={dateText(usual)} />
       )}
     </>
   );
@@ -116,7 +115,6 @@ function SeatingFields({ form }: Props): ReactNode {
     <>
       <ChipsField
         {...layout}
-        columns={3}
         choices={choicesOf("booking", "layout", layouts)}
         onChange={(chosen) => layout.onChange(chosen === layout.value ? null : chosen)}
       />

@@ -45,6 +45,7 @@ export const diary = {
   fetched: "Updated: {{when}}",
   spacesOn: "Spaces · {{day}}",
   noneFits: "No space holds {{count}} guests",
+  noSpaces: "No spaces yet – ask your administrator to add them",
   checking: "Looking in the diary…",
   unknown: "This date's diary is not on this device, so what is free is not known",
 };

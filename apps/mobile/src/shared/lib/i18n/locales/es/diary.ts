@@ -46,6 +46,7 @@ export const diary: typeof en.diary = {
   fetched: "Actualizado: {{when}}",
   spacesOn: "Espacios · {{day}}",
   noneFits: "Ningún espacio admite {{count}} asistentes",
+  noSpaces: "Aún no hay espacios – pide a tu administrador que los añada",
   checking: "Mirando los salones…",
   unknown:
     "Las reservas de esta fecha no están en este dispositivo, así que no se sabe qué hay libre",
