@@ -16,11 +16,18 @@ test("a manager reads a report, opens a figure, and sets a target without signal
   await mei.create("/follow-ups", { lead_id: lead.id, status: "done", next_at: saved_at });
   await mei.create("/deals", { name: "Gala", stage: "won", amount: 30000, saved_at });
   await nadia.create("/deals", { name: "Summit", stage: "won", amount: 15000, saved_at });
+  await mei.create("/deals", {
+    name: "Tea",
+    stage: "won",
+    amount: 20,
+    saved_at: "2025-01-12T06:00:00Z",
+  });
   await mei.create("/deals", { name: "Ball", stage: "lost", lost_reason: "price", saved_at });
 
   await app.signIn(nadia);
   await app.openFromMore("Reports");
   await expect(app.button("March 2025: ₹45,000")).toBeVisible();
+  await expect(app.button("January 2025: ₹20")).toHaveText("<0.1Jan");
   await expect(app.row("Price: 1 deal")).toBeVisible();
   await app.press("Won, Mei Chow: ₹30,000");
   await expect(app.row("(Gala|Summit|Ball)")).toHaveText([/Gala/]);
@@ -34,6 +41,7 @@ test("a manager reads a report, opens a figure, and sets a target without signal
   await app.press("Save");
   await expect(app.text("Enter an amount, such as 40000")).toBeVisible();
   await app.fill({ "Mei Chow": "60,000" });
+  await expect(app.text("Team target").locator("..")).toContainText("₹60,000.00");
   await app.press("Save");
   const progress = app.button("Mei Chow: ₹30,000 · of ₹60,000 · 50%");
   await expect(progress).toBeVisible();

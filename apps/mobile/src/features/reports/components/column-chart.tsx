@@ -31,7 +31,9 @@ type ColumnChartProps = {
 };
 
 function shortText(value: number): string {
-  return String(Number(value.toFixed(value < 10 ? 1 : 0))).replace(".", decimalMark);
+  const rounded = Number(value.toFixed(value < 10 ? 1 : 0));
+  // A small month beside a large one must not read as an empty one.
+  return (value > 0 && rounded === 0 ? "<0.1" : String(rounded)).replace(".", decimalMark);
 }
 
 /** Money by month. Each column is a button that a screen reader reads as its month and exact amount. */

@@ -17,6 +17,7 @@ export const units = ["week", "month", "range"] as const;
 export type Unit = (typeof units)[number];
 
 function weekOf(day: string): ReportPeriod {
+  // The system numbers seven weekdays, which its type does not say.
   const weekStartsOn = firstWeekday as Day;
   const from = dayOf(startOfWeek(startOfDayIn(day), { weekStartsOn }));
   return { from, to: plusDays(from, 6) };

@@ -32,6 +32,7 @@ export function useTargets(): ReadState & { targets?: SalesTarget[] } {
   const { answer, fetched, ...state } = useView(salesTargets, undefined);
   const unsent = useOutboxEntries()
     .filter(({ action }) => action === "targets")
+    // Only `queueTargets` makes these entries.
     .map(({ request }) => request.body as TargetSetting);
   return fetched && answer
     ? { ...state, targets: unsent.reduce(targetsAfter, answer.items) }

@@ -22,7 +22,8 @@ export function shareOf(part: string | number, whole: string | number): number {
 
 /** A target that is nearly met must not read as met. */
 export function percentText(share: number): string {
-  return `${Math.min(Math.round(share * 100), share < 1 ? 99 : Infinity)}%`;
+  const percent = Math.min(Math.round(share * 100), share < 1 ? 99 : Infinity);
+  return t("reports.percent", { percent });
 }
 
 export function waitText(seconds: number): string {

@@ -20,10 +20,16 @@ export type TargetsForm = FormFlow & {
   change(person: string, amount: string): void;
 };
 
+/** Text that the field did not understand stays in the form as it was typed. */
+export function isUnderstood({ amount }: { amount: string }): boolean {
+  return money.safeParse(amount).data === amount;
+}
+
 /** What is typed stays while the manager moves between months, so that one Save can plan a year. */
 export function useTargetsForm(targets: SalesTarget[], firstMonth: string): TargetsForm {
   const workspace = useWorkspace();
   const draft = useDraft();
+  // The draft is what `keep` stored below.
   const [typed, setTyped] = useState((draft.restored?.values.typed ?? []) as SalesTarget[]);
   const [month, setMonth] = useState(typed.at(-1)?.month ?? firstMonth);
   const [refused, setRefused] = useState<SalesTarget[]>([]);
@@ -62,8 +68,7 @@ export function useTargetsForm(targets: SalesTarget[], firstMonth: string): Targ
   }
 
   async function save(): Promise<void> {
-    // Text that the field did not understand reaches here as it was typed.
-    const wrong = typed.filter(({ amount }) => money.safeParse(amount).data !== amount);
+    const wrong = typed.filter((target) => !isUnderstood(target));
     setRefused(wrong);
     if (wrong[0]) {
       haptics.refusal();

@@ -17,7 +17,9 @@ import { FormScreen } from "@/shared/components/form/form-screen";
 import { FallbackScreen } from "@/shared/components/records/read-fallback";
 import { Button, IconButton } from "@/shared/components/ui/button";
 import { SectionTitle } from "@/shared/components/ui/section-title";
+import { Text } from "@/shared/components/ui/text";
 import { useTeam } from "@/shared/lib/data/use-team";
+import { useMoneyText } from "@/shared/lib/format/numbers";
 import { useHotelToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 import { useIdentity } from "@/shared/lib/session/use-session";
@@ -25,11 +27,13 @@ import { useIdentity } from "@/shared/lib/session/use-session";
 import { Aside } from "../components/parts";
 import { monthText } from "../lib/periods";
 import { useTargets } from "../lib/targets";
-import { useTargetsForm } from "../lib/use-targets-form";
+import { amountOf } from "../lib/totals";
+import { isUnderstood, useTargetsForm } from "../lib/use-targets-form";
 
 function TargetFields({ targets }: { targets: SalesTarget[] }): ReactNode {
   const asked = yearMonth.safeParse(useLocalSearchParams().month).data;
   const today = useHotelToday();
+  const moneyText = useMoneyText();
   const form = useTargetsForm(targets, asked ?? yearMonthOf(today));
   const { month, amountFor } = form;
   const previous = monthAfter(month, -1);
@@ -41,6 +45,7 @@ function TargetFields({ targets }: { targets: SalesTarget[] }): ReactNode {
   const fillable = people.filter(
     ({ id }) => amountFor(id) === NO_TARGET && amountFor(id, previous) !== NO_TARGET,
   );
+  const total = amountOf(people.map(({ id }) => ({ amount: amountFor(id) })).filter(isUnderstood));
 
   return (
     <FormScreen form={form}>
@@ -70,6 +75,10 @@ function TargetFields({ targets }: { targets: SalesTarget[] }): ReactNode {
           onChange={(amount) => form.change(id, amount)}
         />
       ))}
+      <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-rule pt-3">
+        <Text variant="strong">{t("reports.teamTarget")}</Text>
+        <Text variant="strong">{moneyText(total)}</Text>
+      </View>
       {fillable.length > 0 && (
         <Button
           label={t("reports.copyTargets", { month: monthText(previous, "MMMM") })}
