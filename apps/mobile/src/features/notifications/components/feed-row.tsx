@@ -39,13 +39,18 @@ export const FeedRow = memo(function FeedRow({
 }: RowProps<Notification>): ReactNode {
   const workspace = useWorkspace();
   const today = useToday();
-  const { title, body, tone } = wordsOf(entry, today, useHotelToday());
+  const { title, news, tone, about } = wordsOf(entry, today, useHotelToday());
   const made = new Date(entry.created_at);
   return (
     <Row
       start={<IconWell icon={icons[entry.kind]} tone={tone === "quiet" ? "ink" : tone} />}
       title={<Text variant={entry.read ? "body" : "strong"}>{title}</Text>}
-      note={<Stress label={body} tone={tone} />}
+      note={
+        <>
+          <Stress label={news} tone={tone} />
+          {about && ` · ${about}`}
+        </>
+      }
       end={
         <>
           <View className="h-[18px] justify-center">

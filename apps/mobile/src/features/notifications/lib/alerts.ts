@@ -95,6 +95,7 @@ export const alerts: Alerts = {
       if (!response) return;
       // Otherwise the next sign-in would open it again.
       Notifications.clearLastNotificationResponse();
+      // The system hands back the target that the alert was made with.
       listener(response.notification.request.content.data as AlertTarget);
     }
     hear(Notifications.getLastNotificationResponse());

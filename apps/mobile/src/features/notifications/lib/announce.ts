@@ -2,6 +2,7 @@ import { dayIn, type Notification, type Preferences, wantsAlert } from "@placeca
 
 import { showToast } from "@/shared/components/ui/toasts";
 import { openShelf } from "@/shared/lib/device/shelf";
+import { dotted } from "@/shared/lib/format/text";
 import { t } from "@/shared/lib/i18n/i18n";
 import type { Workspace } from "@/shared/lib/session/workspace";
 
@@ -67,7 +68,8 @@ export function announce(
     workspace,
     wanted.map((entry) => {
       const { id, user_id, entity, entity_id } = entry;
-      return { ...wordsOf(entry, now, hotelToday), target: { id, user_id, entity, entity_id } };
+      const { title, news, about } = wordsOf(entry, now, hotelToday);
+      return { title, body: dotted(news, about), target: { id, user_id, entity, entity_id } };
     }),
   );
 }

@@ -22,8 +22,8 @@ export async function followFeed(
         news.items.filter(({ created_at }) => created_at > floor),
         since === undefined,
       );
-      if (news.items.length === FEED_NEWS_SIZE)
-        floor = [floor, news.items.at(-1)?.created_at ?? ""].sort()[1] ?? "";
+      const oldest = news.items[FEED_NEWS_SIZE - 1]?.created_at;
+      if (oldest && oldest > floor) floor = oldest;
       since = news.stamp;
     } else {
       // Only after an answer that came early: without signal, or from a server that is stopping.
