@@ -2,13 +2,12 @@ import { type Attachment, attachments, profiles } from "@placecard/domain";
 import { router, useLocalSearchParams } from "expo-router";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import FileText from "lucide-react-native/icons/file-text";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
-import { FallbackScreen } from "@/shared/components/records/read-fallback";
+import { FallbackScreen, ReadFallback } from "@/shared/components/records/read-fallback";
 import { RefusalStrip } from "@/shared/components/records/refusal-strip";
 import { useQuickEdit } from "@/shared/components/records/use-quick-edit";
 import { Footer } from "@/shared/components/shell/footer";
@@ -35,13 +34,17 @@ import { contentOf, thumbnailOf, useAttachedTo } from "../lib/attached";
 
 type Props = { attachment: Attachment };
 
-function Preview({ attachment }: Props): ReactNode {
+function Preview({ attachment, retry }: Props & { retry(): void }): ReactNode {
   const thumbnail = useFile(thumbnailOf(attachment));
   const full = useFile(attachment.has_thumbnail ? contentOf(attachment) : null);
   const uri = full.uri ?? thumbnail.uri;
   if (!attachment.has_thumbnail) return <Notice icon={FileText} message={attachment.file_name} />;
   if (!uri)
-    return full.failed ? <Notice icon={CloudOff} message={t("sync.notOnDevice")} /> : <Spinner />;
+    return full.failed ? (
+      <ReadFallback state={{ loading: false, error: null, retry }} />
+    ) : (
+      <Spinner />
+    );
   return (
     <Zoomable>
       <AttachedPicture whole attachment={attachment} uri={uri} label={attachment.file_name} />
@@ -125,12 +128,13 @@ function Actions({ attachment }: Props): ReactNode {
 export function AttachmentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { record, ...state } = useRecord(attachments, id);
+  const [tries, setTries] = useState(0);
   if (!record) return <FallbackScreen title={t("attachment.one")} state={state} />;
   return (
     <Screen title={record.file_name}>
       <RefusalStrip id={id} />
       <View className="flex-1 justify-center overflow-hidden">
-        <Preview key={id} attachment={record} />
+        <Preview key={`${id} ${tries}`} attachment={record} retry={() => setTries(tries + 1)} />
       </View>
       <Caption attachment={record} />
       <Actions attachment={record} />
