@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { Card } from "@/shared/components/ui/card";
 import { Text } from "@/shared/components/ui/text";
@@ -58,14 +58,14 @@ export function ColumnChart({
   return (
     <Card label={title} className="gap-2 p-5">
       <CardTitle title={title} note={t(`reports.scales.${scale}`, { currency })} />
-      {/* Six columns that a thumb can hit need some of the card's padding on a small phone. */}
-      <ScrollView horizontal className="-mx-3.5" contentContainerClassName="grow">
+      {/* Six to a row. For a thumb to hit them on a small phone, they need some of the card's padding. */}
+      <View className="-mx-3.5 flex-row flex-wrap gap-y-3">
         {columns.map(({ month, amount, tone }) => (
           <Touchable
             key={month}
             aria-label={`${monthText(month)}: ${moneyText(amount)}`}
             onPress={() => onOpen(month)}
-            className="min-h-11 min-w-11 grow items-center justify-end gap-1 rounded-small web:!-outline-offset-2"
+            className="min-h-11 min-w-[16.66%] items-center justify-end gap-1 rounded-small web:!-outline-offset-2"
           >
             <Text variant="tag" tone={tone}>
               {shortText(Number(amount) / divisor)}
@@ -82,7 +82,7 @@ export function ColumnChart({
             </Text>
           </Touchable>
         ))}
-      </ScrollView>
+      </View>
       {children}
     </Card>
   );
