@@ -82,7 +82,7 @@ export const booking = {
     confirm_zero: "Confirm none",
     confirm_one: "Confirm {{count}} booking",
     confirm_other: "Confirm {{count}} bookings",
-    releaseOthers: "Release the others",
+    releaseOthers: "Release those not ticked",
   },
   fields: {
     deal_id: "Deal",

@@ -85,7 +85,7 @@ export const booking: typeof en.booking = {
     confirm_zero: "No confirmar ninguna",
     confirm_one: "Confirmar {{count}} reserva",
     confirm_other: "Confirmar {{count}} reservas",
-    releaseOthers: "Liberar las demás",
+    releaseOthers: "Liberar las no marcadas",
   },
   fields: {
     deal_id: "Negocio",
