@@ -28,7 +28,7 @@ import type { SkeletonShape } from "../ui/skeleton";
 import { Spinner } from "../ui/spinner";
 import { Text } from "../ui/text";
 import { Committed } from "./committed";
-import { LiftCovers } from "./lift-covers";
+import { ListScroller } from "./list-scroller";
 import { ReadFallback } from "./read-fallback";
 import { useDrawingPace } from "./use-drawing-pace";
 
@@ -169,7 +169,6 @@ export function ListScreen<R extends BaseRecord>({
         </Box>
       )}
       <Committed>
-        <LiftCovers />
         <FlashList
           ref={scroller}
           data={lines}
@@ -180,6 +179,7 @@ export function ListScreen<R extends BaseRecord>({
           onEndReached={list.loadMore}
           onEndReachedThreshold={1}
           {...pace}
+          renderScrollComponent={ListScroller}
           refreshControl={refresher.control}
           keyboardShouldPersistTaps="handled"
           ListHeaderComponent={<Box className="w-full max-w-page self-center px-5">{header}</Box>}

@@ -1,10 +1,11 @@
 import { type ReactNode, useLayoutEffect, useRef } from "react";
+import { ScrollView, type ScrollViewProps } from "react-native";
 
 /**
- * Stands before a list that measures its rows. Each measure within a screen that the browser skips
+ * FlashList measures its rows each time it draws this. A measure within a screen that the browser skips
  * is a hundred times slower, so the screen is not skipped while React commits. No frame shows it.
  */
-export function LiftCovers(): ReactNode {
+export function ListScroller(props: ScrollViewProps): ReactNode {
   const marker = useRef<HTMLElement>(null);
   useLayoutEffect(() => {
     for (let around = marker.current; around; around = around.parentElement) {
@@ -14,5 +15,10 @@ export function LiftCovers(): ReactNode {
       queueMicrotask(() => style.removeProperty("content-visibility"));
     }
   });
-  return <span ref={marker} hidden />;
+  return (
+    <>
+      <span ref={marker} hidden />
+      <ScrollView {...props} />
+    </>
+  );
 }
