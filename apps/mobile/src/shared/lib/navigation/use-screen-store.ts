@@ -20,38 +20,33 @@ export function useScreenStore<State, Slice>(
   select: (state: State) => Slice,
 ): Slice {
   const navigation = useNavigation();
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  // Not `useEffectEvent`, which within `memo` keeps its first values.
+  const isBehind = useRef(() => false);
+
   const subscribe = useCallback(
     (listener: () => void) => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      function catchUp(): void {
+        timer = undefined;
+        if (isBehind.current()) startTransition(redraw);
+      }
       const stops = [
         navigation.addListener("focus", listener),
-        store.subscribe(() => navigation.isFocused() && listener()),
+        store.subscribe(() => {
+          if (navigation.isFocused()) listener();
+          else timer ??= setTimeout(catchUp, CATCH_UP_MS);
+        }),
+        () => clearTimeout(timer),
       ];
       return () => stops.forEach((stop) => stop());
     },
     [store, navigation],
   );
+
   const slice = useSyncExternalStore(subscribe, () => select(store.getState()));
-
-  const [, redraw] = useReducer((count: number) => count + 1, 0);
-  // Not `useEffectEvent`, which within `memo` keeps its first values.
-  const drawn = useRef({ select, slice });
   useEffect(() => {
-    drawn.current = { select, slice };
+    isBehind.current = () => select(store.getState()) !== slice;
   });
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = store.subscribe(() => {
-      if (navigation.isFocused()) return;
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        if (drawn.current.select(store.getState()) !== drawn.current.slice) startTransition(redraw);
-      }, CATCH_UP_MS);
-    });
-    return () => {
-      unsubscribe();
-      clearTimeout(timer);
-    };
-  }, [store, navigation]);
-
   return slice;
 }
