@@ -63,3 +63,6 @@ export const typeScale = {
 } as const;
 
 export const radii = { small: 10, well: 16, field: 22, card: 28 } as const;
+
+/** A list's row at the usual text size, in dp. */
+export const ROW_HEIGHT = 68;
