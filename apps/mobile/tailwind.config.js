@@ -1,6 +1,6 @@
 const path = require("node:path");
 
-const { cssVariables, palettes, radii, typeScale } = require("@placecard/brand");
+const { cssVariables, palettes, radii, ROW_HEIGHT, typeScale } = require("@placecard/brand");
 
 const mapValues = (table, change) =>
   Object.fromEntries(Object.entries(table).map(([name, value]) => [name, change(value, name)]));
@@ -22,6 +22,7 @@ module.exports = {
       fontFamily: Object.fromEntries(
         [400, 600, 800].map((weight) => [weight, [`Inter${weight}`, "system-ui", "sans-serif"]]),
       ),
+      spacing: { row: `${ROW_HEIGHT}px` },
       maxWidth: { form: "560px", page: "760px" },
     },
   },

@@ -4,11 +4,11 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { Fragment, type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
 import { alerts } from "@/features/notifications/lib/alerts";
 import { wantBackgroundTask } from "@/features/notifications/lib/background-task";
+import { KeyboardProvider } from "@/shared/components/ui/keyboard";
 import { ToastHost } from "@/shared/components/ui/toasts";
 import { loadLanguage, useSpokenLanguage } from "@/shared/lib/i18n/language";
 import type { SessionControl } from "@/shared/lib/session/session";

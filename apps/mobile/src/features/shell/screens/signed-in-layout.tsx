@@ -2,13 +2,13 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { WithSpaces } from "@/features/diary/components/with-spaces";
 import { WonPrompt } from "@/features/diary/components/won-prompt";
 import { DebriefPrompt } from "@/features/follow-ups/components/debrief-prompt";
+import { useReducedMotion } from "@/shared/components/ui/motion";
 import { useSessionControl, WorkspaceContext } from "@/shared/lib/session/use-session";
 import { useIsWide } from "@/shared/lib/theme/layout";
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 
 import { useBottomClearance } from "@/shared/lib/theme/layout";
 
 import { Box } from "../ui/elements";
+import { KeyboardStickyView } from "../ui/keyboard";
 
 /** Pins a screen's main buttons at its foot, above the keyboard. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {

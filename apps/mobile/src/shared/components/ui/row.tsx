@@ -51,7 +51,7 @@ export function Row({
   checked,
   onPress,
 }: RowProps): ReactNode {
-  const layout = "min-h-[68px] flex-1 flex-row items-center gap-3 rounded-field px-3 py-2";
+  const layout = "min-h-row flex-1 flex-row items-center gap-3 rounded-field px-3 py-2";
   const large = hasLargeText();
   const lines = large || wraps ? 2 : 1;
   const cramped = large || ((control || chevron) && end && isSmallPhone());
