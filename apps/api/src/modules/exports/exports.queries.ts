@@ -2,12 +2,7 @@ import { type Queries, raw, sql } from "@placecard/database";
 import type { BaseRecord, ListedKind } from "@placecard/domain";
 
 import { tables } from "../records/catalog";
-import { recordJson, type Table } from "../records/table";
-
-/** A kind's stored columns, without labels. Every table is named after its kind's path. */
-export function plainTable<R extends BaseRecord>(kind: ListedKind<R>): Table<R> {
-  return { kind, name: kind.path.slice(1).replaceAll("-", "_"), where: () => [] };
-}
+import { recordJson } from "../records/table";
 
 /** Every id, oldest first, as comma-separated pages: a fraction of the memory of one string each. */
 export async function findIdPages(queries: Queries, kind: ListedKind): Promise<string[]> {
