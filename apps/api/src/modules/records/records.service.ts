@@ -1,4 +1,4 @@
-import type { Queries, Sql, UserDatabase } from "@placecard/database";
+import { type Queries, type Sql, sql, type UserDatabase } from "@placecard/database";
 import {
   alreadyExists,
   type BaseFilters,
@@ -12,6 +12,7 @@ import {
   newAssignees,
   notFound,
   type Paging,
+  type Region,
   requireAssignable,
   requireBase,
   searchWords,
@@ -47,16 +48,22 @@ export async function readForCaller(
   return readJson(database, statement(await database.caller()));
 }
 
-/** Like `readJson`, for a statement that searches. Only a number waits to learn the phone region. */
-export function readSearched(
+/**
+ * Like `readJson`, for a statement that searches. Part of a number reads the same in every phone region,
+ * so the region comes with the answer, and only a number that it spells otherwise is sought again.
+ */
+export async function readSearched(
   database: UserDatabase,
   q: string | undefined = "",
   statement: (words: string[]) => Sql,
 ): Promise<string> {
-  if (!mayBePhone(q)) return readJson(database, statement(wordsOf(q)));
-  return readForCaller(database, ({ organization }) =>
-    statement(searchWords(q, organization.region)),
+  const typed = wordsOf(q);
+  if (!mayBePhone(q)) return readJson(database, statement(typed));
+  const found = await database.first<{ json: string; region: Region }>(
+    sql`select json, (select region from organizations) from (${statement(typed)}) found`,
   );
+  const words = found ? searchWords(q, found.region) : typed;
+  return found && words.join() === typed.join() ? found.json : readJson(database, statement(words));
 }
 
 export function readPage(
