@@ -99,13 +99,16 @@ export async function fetchTheDay({ client, queryClient, identity }: Workspace):
   const todo = await fetchList(tasks, { assigned_to: me, open: true });
   await fetchParents(leads, { assigned_to: me, open: true });
   await fetchParents(deals, { owner_id: me, open: true });
-  await fetchParents(accounts, {});
-  await fetchList(contacts, {});
+  // Not under the screens' own filters, or opening one would fetch every page again.
+  await fetchParents(accounts, { archived: false });
+  await fetchList(contacts, { archived: false });
 
   // What the other screens open on.
   await fetchList(leads, {}, 1);
   await fetchList(followUps, { kind: "fresh" }, 1);
   await fetchList(tasks, { open: true }, 1);
+  await fetchList(accounts, {}, 1);
+  await fetchList(contacts, {}, 1);
   await fetchList(notifications, {}, 1);
   for (const stage of dealStages) await fetchList(deals, { stage }, 1);
   // Tomorrow's dashboard is counted from these, if the day starts without signal.
