@@ -1,16 +1,20 @@
 import { loadDemo } from "../../dev/demo/hotel";
 import { startProductionServer } from "./production-server";
-import { startRealServer } from "./real-server";
+import { scratchDatabase, servicesOn } from "./real-server";
 
 /** The production build on the demo hotel, in a database of its own. It needs `npm run build` first. */
 export async function startDemoServer(settings = {}) {
-  const hotel = await startRealServer();
+  const { url, drop } = await scratchDatabase();
+  const services = await servicesOn(url);
+  const close = () =>
+    Promise.all([services.signals.close(), services.database.close()]).finally(drop);
   try {
-    await loadDemo(hotel.services);
-    const { origin, stop } = await startProductionServer(hotel.database.url, settings);
-    return { origin, services: hotel.services, stop: () => stop().finally(hotel.stop) };
+    // Before any server runs, whose 08:00 job would claim the day while the hotel has no tasks yet.
+    await loadDemo(services);
+    const { origin, stop } = await startProductionServer(url, settings);
+    return { origin, services, stop: () => stop().finally(close) };
   } catch (error) {
-    await hotel.stop();
+    await close();
     throw error;
   }
 }

@@ -45,24 +45,28 @@ export function administer(database: Database) {
   };
 }
 
+export function servicesOn(databaseUrl: string, settings = {}, log: string[] = []) {
+  return openServices(
+    {
+      databaseUrl,
+      publicUrl: "https://crm.example.com",
+      host: "127.0.0.1",
+      port: 0,
+      authSecret: AUTH_SECRET,
+      trustProxy: true,
+      filesDir: filesOf(databaseUrl),
+      ...settings,
+    },
+    createLogger("info", { write: (line) => log.push(line) }),
+  );
+}
+
 /** The server, in this process, on an existing database. */
 export async function serveDatabase(databaseUrl: string, settings = {}) {
   const log: string[] = [];
   let now: Date | null = null;
   const services = {
-    ...(await openServices(
-      {
-        databaseUrl,
-        publicUrl: "https://crm.example.com",
-        host: "127.0.0.1",
-        port: 0,
-        authSecret: AUTH_SECRET,
-        trustProxy: true,
-        filesDir: filesOf(databaseUrl),
-        ...settings,
-      },
-      createLogger("info", { write: (line) => log.push(line) }),
-    )),
+    ...(await servicesOn(databaseUrl, settings, log)),
     clock: () => now ?? new Date(),
   };
   const app = createApp(services);
