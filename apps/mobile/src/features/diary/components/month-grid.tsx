@@ -12,24 +12,21 @@ import {
 import { clsx } from "clsx";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { format } from "date-fns/format";
-import { setDay } from "date-fns/setDay";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, type ReactNode, useMemo } from "react";
-import { View } from "react-native";
 
 import { IconButton } from "@/shared/components/ui/button";
 import { CalendarSheet } from "@/shared/components/ui/calendar-sheet";
+import { Box } from "@/shared/components/ui/elements";
 import { Icon } from "@/shared/components/ui/icon";
+import { MonthDays, SEVENTH } from "@/shared/components/ui/month-days";
 import { useSheet } from "@/shared/components/ui/sheet";
 import { Text } from "@/shared/components/ui/text";
 import { Touchable } from "@/shared/components/ui/touchable";
-import { firstWeekday } from "@/shared/lib/format/dates";
 import { useHotelClock } from "@/shared/lib/format/use-hotel-clock";
 import { t } from "@/shared/lib/i18n/i18n";
-
-const SEVENTH = { width: "14.285%" } as const;
 
 const markLooks: Record<Occupancy, string> = {
   confirmed: "h-[7px] w-[7px] bg-good",
@@ -39,9 +36,9 @@ const markLooks: Record<Occupancy, string> = {
 
 function Mark({ occupancy }: { occupancy: Occupancy }): ReactNode {
   return (
-    <View className="h-2 w-2 items-center justify-center">
-      <View className={clsx("rounded-full", markLooks[occupancy])} />
-    </View>
+    <Box className="h-2 w-2 items-center justify-center">
+      <Box className={clsx("rounded-full", markLooks[occupancy])} />
+    </Box>
   );
 }
 
@@ -84,11 +81,11 @@ const DayCell = memo(function DayCell({
       >
         {Number(day.slice(8))}
       </Text>
-      <View className="min-h-2 flex-row flex-wrap justify-center">
+      <Box className="min-h-2 flex-row flex-wrap justify-center">
         {marks?.map((occupancy, index) => (
           <Mark key={index} occupancy={occupancy} />
         ))}
-      </View>
+      </Box>
     </Touchable>
   );
 });
@@ -124,8 +121,8 @@ export function MonthGrid({ day: chosen, diary, onChoose }: MonthGridProps): Rea
   const turn = (months: number) => (): void => onChoose(plusMonths(chosen, months));
 
   return (
-    <View>
-      <View className="-mr-3 flex-row items-center pt-1">
+    <Box>
+      <Box className="-mr-3 flex-row items-center pt-1">
         <Touchable
           aria-label={`${title}: ${t("diary.goToDate")}`}
           onPress={calendar.show}
@@ -136,27 +133,10 @@ export function MonthGrid({ day: chosen, diary, onChoose }: MonthGridProps): Rea
           </Text>
           <Icon glyph={ChevronDown} size={16} tone="quiet" />
         </Touchable>
-        <IconButton icon={ChevronLeft} label={t("diary.previousMonth")} onPress={turn(-1)} />
-        <IconButton icon={ChevronRight} label={t("diary.nextMonth")} onPress={turn(1)} />
-      </View>
-      <View aria-hidden className="-mx-1 flex-row pb-1">
-        {Array.from({ length: 7 }, (_, index) => (
-          <Text
-            key={index}
-            variant="tag"
-            tone="quiet"
-            maxFontSizeMultiplier={1.5}
-            style={SEVENTH}
-            className="text-center"
-          >
-            {format(setDay(start, (firstWeekday + index) % 7), "EEE")}
-          </Text>
-        ))}
-      </View>
-      <View role="radiogroup" aria-label={title} className="-mx-1 flex-row flex-wrap">
-        {Array.from({ length: (start.getDay() - firstWeekday + 7) % 7 }, (_, index) => (
-          <View key={index} style={SEVENTH} />
-        ))}
+        <IconButton icon={ChevronLeft} label={t("dates.previousMonth")} onPress={turn(-1)} />
+        <IconButton icon={ChevronRight} label={t("dates.nextMonth")} onPress={turn(1)} />
+      </Box>
+      <MonthDays first={start} role="radiogroup">
         {cells.map((cell) => (
           <DayCell
             key={cell.day}
@@ -166,28 +146,28 @@ export function MonthGrid({ day: chosen, diary, onChoose }: MonthGridProps): Rea
             onChoose={onChoose}
           />
         ))}
-      </View>
-      <View aria-hidden className="flex-row flex-wrap items-center gap-x-2 py-2">
+      </MonthDays>
+      <Box aria-hidden className="flex-row flex-wrap items-center gap-x-2 py-2">
         <Text variant="note" tone="quiet" className="grow">
           {t("diary.legend")}
         </Text>
-        <View className="shrink flex-row flex-wrap gap-x-2">
+        <Box className="shrink flex-row flex-wrap gap-x-2">
           {(["confirmed", "option", "free"] as const).map((occupancy) => (
-            <View key={occupancy} className="flex-row items-center gap-1">
+            <Box key={occupancy} className="flex-row items-center gap-1">
               <Mark occupancy={occupancy} />
               <Text variant="note" tone="quiet">
                 {t(`diary.occupancy.${occupancy}`)}
               </Text>
-            </View>
+            </Box>
           ))}
-        </View>
-      </View>
+        </Box>
+      </Box>
       <CalendarSheet
         {...calendar}
         title={t("diary.goToDate")}
         value={startOfDayIn(chosen)}
         onChange={(date) => onChoose(dayOf(date))}
       />
-    </View>
+    </Box>
   );
 }

@@ -11,7 +11,7 @@ import type { Day } from "date-fns";
 import { format } from "date-fns/format";
 import { startOfWeek } from "date-fns/startOfWeek";
 
-import { firstWeekday } from "@/shared/lib/format/dates";
+import { firstWeekday } from "@/shared/lib/device/date-habits";
 
 export const units = ["week", "month", "range"] as const;
 export type Unit = (typeof units)[number];

@@ -54,12 +54,12 @@ function TargetFields({ targets }: { targets: SalesTarget[] }): ReactNode {
           <View className="flex-row">
             <IconButton
               icon={ChevronLeft}
-              label={t("reports.previousMonth")}
+              label={t("dates.previousMonth")}
               onPress={() => form.setMonth(previous)}
             />
             <IconButton
               icon={ChevronRight}
-              label={t("reports.nextMonth")}
+              label={t("dates.nextMonth")}
               onPress={() => form.setMonth(monthAfter(month, 1))}
             />
           </View>

@@ -2,7 +2,7 @@ import { format } from "date-fns/format";
 import { setDay } from "date-fns/setDay";
 import type { ReactNode } from "react";
 
-import { firstWeekday } from "@/shared/lib/format/dates";
+import { firstWeekday } from "@/shared/lib/device/date-habits";
 
 import { Box } from "./elements";
 import { Text } from "./text";

@@ -2,7 +2,8 @@ import { format } from "date-fns/format";
 import { set } from "date-fns/set";
 import type { ReactNode } from "react";
 
-import { timeText, usesTwelveHours } from "@/shared/lib/format/dates";
+import { usesTwelveHours } from "@/shared/lib/device/date-habits";
+import { timeText } from "@/shared/lib/format/dates";
 import { t } from "@/shared/lib/i18n/i18n";
 
 import { Button } from "./button";

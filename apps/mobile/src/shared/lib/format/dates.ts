@@ -4,16 +4,9 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 import { startOfDay } from "date-fns/startOfDay";
-import { getCalendars } from "expo-localization";
 
+import { usesTwelveHours } from "../device/date-habits";
 import { t } from "../i18n/i18n";
-
-const [calendar] = getCalendars();
-
-export const usesTwelveHours = calendar.uses24hourClock === false;
-
-/** 0 is Sunday. */
-export const firstWeekday = (calendar.firstWeekday ?? 2) - 1;
 
 export function timeText(moment: Date): string {
   return format(moment, usesTwelveHours ? "h:mm a" : "HH:mm");

@@ -25,8 +25,6 @@ export const space = {
 
 export const diary = {
   title: "Diary",
-  previousMonth: "Previous month",
-  nextMonth: "Next month",
   goToDate: "Go to a date",
   legend: "One mark per space",
   occupancy: { confirmed: "Confirmed", option: "Option", free: "Free" },

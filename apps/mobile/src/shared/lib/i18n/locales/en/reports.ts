@@ -70,8 +70,6 @@ export const reports = {
   teamTarget: "Team target",
   noTargets: "Set targets to follow each person's progress.",
   copyTargets: "Fill empty ones from {{month}}",
-  previousMonth: "Previous month",
-  nextMonth: "Next month",
   badTarget: "Enter an amount, such as 40000",
   targetsSaved: "Targets saved",
 };

@@ -26,8 +26,6 @@ export const space: typeof en.space = {
 
 export const diary: typeof en.diary = {
   title: "Salones",
-  previousMonth: "Mes anterior",
-  nextMonth: "Mes siguiente",
   goToDate: "Ir a una fecha",
   legend: "Una marca por espacio",
   occupancy: { confirmed: "Confirmado", option: "Opción", free: "Libre" },

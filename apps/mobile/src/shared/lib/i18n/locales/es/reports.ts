@@ -67,8 +67,6 @@ export const reports: typeof en.reports = {
   teamTarget: "Objetivo del equipo",
   noTargets: "Fija objetivos para seguir el avance de cada persona.",
   copyTargets: "Rellenar los vacíos con {{month}}",
-  previousMonth: "Mes anterior",
-  nextMonth: "Mes siguiente",
   badTarget: "Escribe un importe, como 40000",
   targetsSaved: "Objetivos guardados",
 };
