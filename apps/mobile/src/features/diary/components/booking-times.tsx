@@ -1,4 +1,12 @@
-import { type BookingFields, dayOf, daysBetween, inZone, startOfDayIn } from "@placecard/domain";
+import {
+  atHourIn,
+  type BookingFields,
+  dayOf,
+  daysBetween,
+  inZone,
+  plusDays,
+  startOfDayIn,
+} from "@placecard/domain";
 import { addDays } from "date-fns/addDays";
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
@@ -20,8 +28,10 @@ import { t } from "@/shared/lib/i18n/i18n";
 
 type Props = { form: RecordForm<BookingFields> };
 
-/** The same time on the hotel's clock, on another day. */
-const onDay = (moment: Date, day: string): Date => addDays(moment, daysBetween(dayOf(moment), day));
+/** A moment's time of day on the hotel's clock, on some day. A clock change is read alike on every device. */
+function onDay(moment: Date, day: string, zone: string): Date {
+  return inZone(new Date(atHourIn(day, moment.getHours() + moment.getMinutes() / 60, zone)), zone);
+}
 
 const instantOf = (moment: Date | number): string => new Date(moment.valueOf()).toISOString();
 
@@ -67,9 +77,13 @@ function MomentField({
         {...calendar}
         title={label}
         value={startOfDayIn(dayOf(moment))}
-        onChange={(date) => onDayChosen(onDay(moment, dayOf(date)))}
+        onChange={(date) => onDayChosen(onDay(moment, dayOf(date), clock.zone))}
       />
-      <TimeSheet {...times} value={moment} onChange={onTimeChosen} />
+      <TimeSheet
+        {...times}
+        value={moment}
+        onChange={(time) => onTimeChosen(onDay(time, dayOf(moment), clock.zone))}
+      />
     </Field>
   );
 }
@@ -83,7 +97,7 @@ export function BookingTimes({ form }: Props): ReactNode {
     form.change({ starts_at: instantOf(from), ends_at: instantOf(to) });
 
   function moveToDay(moved: Date): void {
-    set(moved, addDays(end, daysBetween(dayOf(start), dayOf(moved))));
+    set(moved, onDay(end, plusDays(dayOf(moved), daysBetween(dayOf(start), dayOf(end))), zone));
     // Nobody is reminded of a decision that is due after its event. Without a date it gets the usual one.
     if ((form.getValues("decision_date") ?? "") > dayOf(moved))
       form.change({ decision_date: null });
@@ -95,8 +109,8 @@ export function BookingTimes({ form }: Props): ReactNode {
   /** Unless it lasts for days, it ends when the clock next shows that time: 01:00 is after midnight. */
   function endAt(moved: Date): void {
     if (end > addDays(start, 1)) return set(start, moved);
-    const sameDay = onDay(moved, dayOf(start));
-    set(start, sameDay > start ? sameDay : addDays(sameDay, 1));
+    const sameDay = onDay(moved, dayOf(start), zone);
+    set(start, sameDay > start ? sameDay : onDay(moved, plusDays(dayOf(start), 1), zone));
   }
 
   return (
