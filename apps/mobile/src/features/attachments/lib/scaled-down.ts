@@ -9,13 +9,14 @@ export function renamed(name: string, extension: string): string {
   return `${name.replace(/\.[^.]*$/, "")}.${extension}`;
 }
 
-/** A photo as a JPEG no larger than is useful. Anything else, and what the device cannot decode, stays as it is. */
+/** A picture no larger than is useful. Anything else, and what the device cannot decode, stays as it is. */
 export async function scaledDown(file: PickedFile, bytes: number): Promise<PickedFile> {
   const type = attachmentTypes.get(extensionOf(file.name));
   if (!type?.startsWith("image/")) return file;
   const fits = bytes <= attachmentLimits.bytes;
   // A PNG is often a plan or a logo on a clear ground, which a JPEG would turn black.
-  if (fits && type === "image/png") return file;
+  const png = type === "image/png";
+  if (fits && png) return file;
   // A decoded photo takes tens of megabytes that the garbage collector does not know of.
   const held: { release(): void }[] = [];
   const holding = <T extends (typeof held)[number]>(object: T): T => (held.push(object), object);
@@ -30,9 +31,10 @@ export async function scaledDown(file: PickedFile, bytes: number): Promise<Picke
         oversized ? context.resize(width > height ? { width: side } : { height: side }) : context
       ).renderAsync(),
     );
+    const format = png ? SaveFormat.PNG : SaveFormat.JPEG;
     return {
-      name: renamed(file.name, "jpg"),
-      uri: (await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY })).uri,
+      name: png ? file.name : renamed(file.name, "jpg"),
+      uri: (await image.saveAsync({ format, compress: QUALITY })).uri,
     };
   } catch {
     return file;
