@@ -4,6 +4,7 @@ import { timingOf } from "@/features/follow-ups/lib/follow-up-looks";
 import { dueOf } from "@/features/tasks/lib/task-looks";
 import type { StatusTone } from "@/shared/components/ui/badge";
 import { calendarDayText } from "@/shared/lib/format/dates";
+import { firstNameOf } from "@/shared/lib/format/text";
 import { t } from "@/shared/lib/i18n/i18n";
 
 /** `about` is the kind of record, where the news does not say it. */
@@ -14,7 +15,7 @@ export function wordsOf(entry: Notification, today: Date, hotelToday: string): W
   const { kind, entity, due } = entry;
   const title =
     entity === "follow_up" ? t("notification.followUpWith", { name: entry.title }) : entry.title;
-  const name = entry.actor_name?.split(" ")[0] ?? t("notification.someone");
+  const name = entry.actor_name ? firstNameOf(entry.actor_name) : t("notification.someone");
   if (kind === "date_free" || kind === "moved_up" || kind === "passed_over") {
     const day = calendarDayText(due ?? hotelToday, hotelToday);
     const tone = kind === "passed_over" ? "caution" : "good";

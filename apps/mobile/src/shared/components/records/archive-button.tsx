@@ -28,7 +28,8 @@ export function ArchiveButton({
   const quickEdit = useQuickEdit(kind);
   const { records } = useWorkspace();
   const besideList = use(BesideListContext);
-  const name = kind.title(record);
+  // A follow-up goes by the name of its lead, who is not the one being archived.
+  const name = kind.entity === "follow_up" ? t("follow_up.one") : kind.title(record);
 
   async function archive(): Promise<void> {
     const own = records.all(bookings).filter(({ deal_id }) => deal_id === record.id);

@@ -65,7 +65,7 @@ export function RecordPicker<R extends BaseRecord>({
         (list.loading || list.error ? (
           <ReadFallback state={list} />
         ) : (
-          <Notice icon={SearchX} message={t("list.noMatch")} />
+          <Notice icon={SearchX} message={t(q ? "list.noMatch" : "list.noneYet")} />
         ))}
       {(list.hasMore || list.items.length > MOST_SHOWN) && (
         <Text variant="note" tone="quiet" className="text-center">

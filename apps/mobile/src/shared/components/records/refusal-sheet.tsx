@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { useRecord, useSavedRecord } from "@/shared/lib/data/use-record";
 import { momentText } from "@/shared/lib/format/dates";
-import { dotted } from "@/shared/lib/format/text";
+import { dotted, firstNameOf } from "@/shared/lib/format/text";
 import { useToday } from "@/shared/lib/format/use-today";
 import { useValueText } from "@/shared/lib/format/use-value-text";
 import { t } from "@/shared/lib/i18n/i18n";
@@ -60,7 +60,7 @@ function Comparison({
           <Side
             whose={t("sync.theirs")}
             value={valueText(name, theirs[name])}
-            by={byline(colleague?.full_name.split(" ")[0], theirs.updated_at)}
+            by={byline(colleague && firstNameOf(colleague.full_name), theirs.updated_at)}
           />
           <Side
             whose={t("sync.yours")}

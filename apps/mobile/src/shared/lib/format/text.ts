@@ -7,3 +7,7 @@ export function dotted(...parts: (string | null | undefined | false)[]): string 
 export function counted(label: string, count: number | undefined): string {
   return count === undefined ? label : `${label} ${count}`;
 }
+
+export function firstNameOf(fullName: string): string {
+  return fullName.replace(/ .*/s, "");
+}

@@ -54,6 +54,7 @@ export const list = {
   filtersButton_other: "Filters, {{count}} on",
   archivedOnly: "Archived only",
   reset: "Reset",
+  noneYet: "There are none yet",
   noMatch: "Nothing matches",
   showAll: "Show all",
 };
@@ -61,9 +62,9 @@ export const list = {
 export const record = {
   archive: "Archive",
   archived: "Archived",
-  archivedToast: "{{name}} archived",
+  archivedToast: "{{name}}\nArchived",
   restore: "Restore",
-  restoredToast: "{{name}} restored",
+  restoredToast: "{{name}}\nRestored",
   unassigned: "Nobody yet",
   assignedToast: "Assignee changed",
 };

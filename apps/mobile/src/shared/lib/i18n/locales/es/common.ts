@@ -54,6 +54,7 @@ export const list: typeof en.list = {
   filtersButton_other: "Filtros, {{count}} activos",
   archivedOnly: "Solo archivados",
   reset: "Quitar",
+  noneYet: "Aún no hay nada",
   noMatch: "No hay coincidencias",
   showAll: "Mostrar todo",
 };
@@ -61,9 +62,9 @@ export const list: typeof en.list = {
 export const record: typeof en.record = {
   archive: "Archivar",
   archived: "Archivado",
-  archivedToast: "Se archivó {{name}}",
+  archivedToast: "{{name}}\nSe archivó",
   restore: "Restaurar",
-  restoredToast: "Se restauró {{name}}",
+  restoredToast: "{{name}}\nSe restauró",
   unassigned: "Nadie todavía",
   assignedToast: "Asignación cambiada",
 };
