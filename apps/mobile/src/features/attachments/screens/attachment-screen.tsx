@@ -13,6 +13,7 @@ import { useQuickEdit } from "@/shared/components/records/use-quick-edit";
 import { Footer } from "@/shared/components/shell/footer";
 import { Screen } from "@/shared/components/shell/screen";
 import { Button, IconButton } from "@/shared/components/ui/button";
+import { useLateParts } from "@/shared/components/ui/late/use-late-parts";
 import { Notice } from "@/shared/components/ui/notice";
 import { Spinner } from "@/shared/components/ui/spinner";
 import { Text } from "@/shared/components/ui/text";
@@ -29,7 +30,6 @@ import { useIdentity, useWorkspace } from "@/shared/lib/session/use-session";
 import { useUnsentWrite } from "@/shared/lib/sync/use-outbox";
 
 import { AttachedPicture } from "../components/attached-picture";
-import { Zoomable } from "../components/zoomable";
 import { contentOf, thumbnailOf, useAttachedTo } from "../lib/attached";
 
 type Props = { attachment: Attachment };
@@ -38,17 +38,18 @@ function Preview({ attachment, retry }: Props & { retry(): void }): ReactNode {
   const thumbnail = useFile(thumbnailOf(attachment));
   const full = useFile(attachment.has_thumbnail ? contentOf(attachment) : null);
   const uri = full.uri ?? thumbnail.uri;
+  const parts = useLateParts();
   if (!attachment.has_thumbnail) return <Notice icon={FileText} message={attachment.file_name} />;
-  if (!uri)
+  if (!uri || !parts)
     return full.failed ? (
       <ReadFallback state={{ loading: false, error: null, retry }} />
     ) : (
       <Spinner />
     );
   return (
-    <Zoomable>
+    <parts.Zoomable>
       <AttachedPicture whole attachment={attachment} uri={uri} label={attachment.file_name} />
-    </Zoomable>
+    </parts.Zoomable>
   );
 }
 

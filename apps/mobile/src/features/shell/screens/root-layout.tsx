@@ -3,7 +3,6 @@ import { Stack, ThemeProvider } from "expo-router";
 import { hide as hideSplash } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { Fragment, type ReactNode, useEffect } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 
 import { alerts } from "@/features/notifications/lib/alerts";
@@ -63,13 +62,11 @@ export function RootLayout(): ReactNode {
   const theme = useNavigationTheme();
   if (!session || !ready) return null;
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <ThemeProvider value={theme}>
-          <StatusBar style={theme.dark ? "light" : "dark"} />
-          <GuardedRoutes session={session} />
-        </ThemeProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <KeyboardProvider>
+      <ThemeProvider value={theme}>
+        <StatusBar style={theme.dark ? "light" : "dark"} />
+        <GuardedRoutes session={session} />
+      </ThemeProvider>
+    </KeyboardProvider>
   );
 }

@@ -35,7 +35,13 @@ export function SignedInLayout(): ReactNode {
           <View role="main" className="flex-1">
             <Stack
               screenLayout={sceneLayout}
-              screenOptions={{ headerShown: false, animation, presentation }}
+              screenOptions={{
+                headerShown: false,
+                animation,
+                presentation,
+                // iOS 26 swipes back from anywhere, which would compete with dragging a zoomed photo.
+                fullScreenGestureEnabled: false,
+              }}
             />
           </View>
         </View>

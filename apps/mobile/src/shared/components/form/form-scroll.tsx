@@ -1,11 +1,8 @@
 import { createContext, type ReactNode, useCallback, useRef } from "react";
 import { View } from "react-native";
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
 
 import { RevealErrorContext } from "../ui/field";
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "../ui/keyboard";
 
 /** The pinned main button, and some air, between the keyboard and the field being typed in. */
 const ABOVE_KEYBOARD = 120;

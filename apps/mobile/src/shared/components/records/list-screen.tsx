@@ -22,6 +22,7 @@ import { Screen } from "../shell/screen";
 import type { Action } from "../ui/button";
 import { Box } from "../ui/elements";
 import { FLOATING_BUTTON_ROOM, FloatingButton } from "../ui/floating-button";
+import { dismissKeyboardOnDrag } from "../ui/keyboard";
 import { Notice, type NoticeProps } from "../ui/notice";
 import { SectionTitle } from "../ui/section-title";
 import type { SkeletonShape } from "../ui/skeleton";
@@ -182,6 +183,7 @@ export function ListScreen<R extends BaseRecord>({
           renderScrollComponent={ListScroller}
           refreshControl={refresher.control}
           keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={dismissKeyboardOnDrag}
           ListHeaderComponent={<Box className="w-full max-w-page self-center px-5">{header}</Box>}
           ListFooterComponent={
             <Box

@@ -10,6 +10,7 @@ import { hasLargeText, InTabsContext, useBottomClearance } from "@/shared/lib/th
 
 import { IconButton } from "../ui/button";
 import { Box } from "../ui/elements";
+import { dismissKeyboardOnDrag } from "../ui/keyboard";
 import { Text } from "../ui/text";
 import { Bell } from "./bell";
 import { SyncBanner } from "./sync-banner";
@@ -87,7 +88,7 @@ type PageProps = Pick<
 /** A screen's scrolling content, within the gutters and clear of the foot. */
 export function Page({ children, ...scroll }: PageProps): ReactNode {
   return (
-    <ScrollView {...scroll}>
+    <ScrollView keyboardDismissMode={dismissKeyboardOnDrag} {...scroll}>
       <Box
         className="w-full max-w-page self-center px-5"
         style={{ paddingBottom: useBottomClearance() + 24 }}

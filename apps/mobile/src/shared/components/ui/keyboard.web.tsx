@@ -1,10 +1,17 @@
-// A browser makes room for its keyboard itself. The library would follow nothing here, at a cost to every form.
+// A browser makes room for its keyboard itself. The libraries would follow nothing here, at a cost to every form.
 
 import type { ReactNode } from "react";
+
+export {
+  TextInput as KeyboardAwareInput,
+  ScrollView as KeyboardAwareScrollView,
+} from "react-native";
 
 function Unmoved({ children }: { children: ReactNode }): ReactNode {
   return children;
 }
 
 export { Unmoved as KeyboardProvider, Unmoved as KeyboardStickyView };
-export { ScrollView as KeyboardAwareScrollView } from "react-native";
+
+/** A browser would drop the focus at any scroll, also one that typing causes. */
+export const dismissKeyboardOnDrag = "none";

@@ -22,7 +22,7 @@ export function useScreenStore<State, Slice>(
   const navigation = useNavigation();
   const [, redraw] = useReducer((count: number) => count + 1, 0);
   // Not `useEffectEvent`, which within `memo` keeps its first values.
-  const isBehind = useRef(() => false);
+  const isBehind = useRef((): boolean => false);
 
   const subscribe = useCallback(
     (listener: () => void) => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -48,15 +48,17 @@ export function Zoomable({ children }: { children: ReactNode }): ReactNode {
   }));
 
   return (
-    <GestureDetector gesture={gestures}>
-      <Animated.View
-        style={StyleSheet.absoluteFill}
-        onLayout={({ nativeEvent: { layout } }) => frame.set(layout)}
-      >
-        <Animated.View style={[StyleSheet.absoluteFill, { pointerEvents: "none" }, placed]}>
-          {children}
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <GestureDetector gesture={gestures}>
+        <Animated.View
+          style={StyleSheet.absoluteFill}
+          onLayout={({ nativeEvent: { layout } }) => frame.set(layout)}
+        >
+          <Animated.View style={[StyleSheet.absoluteFill, { pointerEvents: "none" }, placed]}>
+            {children}
+          </Animated.View>
         </Animated.View>
-      </Animated.View>
-    </GestureDetector>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
