@@ -1,3 +1,4 @@
+import { ROW_HEIGHT } from "@placecard/brand";
 import { type FollowUp, parentOf } from "@placecard/domain";
 import { memo, type ReactNode, useDeferredValue } from "react";
 import { useWindowDimensions } from "react-native";
@@ -9,7 +10,7 @@ import { TaskRow } from "@/features/tasks/components/task-row";
 import type { RowProps } from "@/shared/components/records/list-screen";
 import { SyncBadge } from "@/shared/components/records/sync-badge";
 import { Box } from "@/shared/components/ui/elements";
-import { Row, ROW_HEIGHT } from "@/shared/components/ui/row";
+import { Row } from "@/shared/components/ui/row";
 import { Stress, Text } from "@/shared/components/ui/text";
 import { dotted } from "@/shared/lib/format/text";
 import { useToday } from "@/shared/lib/format/use-today";

@@ -10,9 +10,6 @@ import { Icon } from "./icon";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-/** At the usual text size. */
-export const ROW_HEIGHT = 68;
-
 type RowProps = {
   /** An avatar or an icon well. */
   start: ReactNode;
