@@ -40,4 +40,10 @@ function translate(key: string, values?: object): string {
 /** Call `t` while drawing, never as a module loads: screens are drawn anew when the language changes. */
 export const t = translate as typeof i18n.t;
 
+/** The words for a name that comes from data, such as a field's or a choice's, if its group has any. */
+export function wordsFor(group: string, name: string): string | undefined {
+  const words: Record<string, string> = i18n.getResource(i18n.language, "translation", group) ?? {};
+  return Object.hasOwn(words, name) ? words[name] : undefined;
+}
+
 export const { changeLanguage: speak } = i18n;

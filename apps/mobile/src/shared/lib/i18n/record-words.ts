@@ -2,21 +2,19 @@ import { type Entity, type Problem, Refusal } from "@placecard/domain";
 
 import type { OutboxEntry } from "../sync/entry";
 import { failureText } from "./failure-text";
-import { t } from "./i18n";
+import { t, wordsFor } from "./i18n";
 
 // Each kind's wording has `fields`, and may have `choices` and `problems`, by the fields' names.
 
 export function fieldLabel(entity: Entity, field: string): string {
   return field === "archived"
     ? t("record.archived")
-    : t(`${entity}.fields.${field}`, { defaultValue: field });
+    : (wordsFor(`${entity}.fields`, field) ?? field);
 }
 
 /** An enum's value as a word. Any other text is the user's own, and is given back as it is. */
 export function choiceLabel(entity: Entity, field: string, value: string): string {
-  return (
-    t(`${entity}.choices.${field}.${value}`, { defaultValue: "", nsSeparator: false }) || value
-  );
+  return wordsFor(`${entity}.choices.${field}`, value) ?? value;
 }
 
 export function choicesOf<T extends string>(
@@ -28,7 +26,7 @@ export function choicesOf<T extends string>(
 }
 
 export function problemText(entity: Entity, field: string, problem: Problem): string {
-  return t(`${entity}.problems.${field}.${problem}`, { defaultValue: t(`problem.${problem}`) });
+  return wordsFor(`${entity}.problems.${field}`, problem) ?? t(`problem.${problem}`);
 }
 
 export function refusalReason({ refusal, subject }: OutboxEntry): string {
