@@ -28,3 +28,16 @@ test("a Spanish device gets Spanish, errors and feed included, until English is 
   await page.reload();
   await expect(app.heading("Dashboard")).toBeVisible();
 });
+
+test.describe("an American browser", () => {
+  test.use({ locale: "en-US" });
+
+  test("gets a 12-hour clock, and weeks from Sunday", async ({ app, mei, page }) => {
+    await app.signIn(mei);
+    await page.goto("/follow-ups/new");
+    await expect(app.text(/\d:\d\d [AP]M/).first()).toBeVisible();
+    await page.goto("/tasks/new");
+    await app.press(/^Due date/);
+    await expect(page.getByRole("dialog")).toContainText("SunMonTue");
+  });
+});
