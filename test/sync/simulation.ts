@@ -82,7 +82,8 @@ export async function simulate(
         own.end = () => {
           [own.over, stats.kills] = [true, stats.kills + 1];
           // At an app's very first step, `start` has yet to hand its session to the phone.
-          queueMicrotask(() => phone.session.stop());
+          // A moment later the phone may already run the next one.
+          queueMicrotask(() => life === own && phone.session.stop());
           resolve(null);
         };
       });
