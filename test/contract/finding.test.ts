@@ -91,6 +91,9 @@ describeContract("finding records, and those that could slip", (backend) => {
     await plan({ deal_id: deal.id });
     await mei.edit("/follow-ups", call, { status: "done" });
     expect(await named()).toEqual(new Set([lead.id, ofLead.id]));
+    await plan({ lead_id: lead.id });
+    await mei.edit("/leads", await mei.read(`/leads/${lead.id}`), { archived: true });
+    expect(await named()).toEqual(new Set([ofLead.id]));
   });
 
   test("a lead has a reason only while it is lost", async () => {

@@ -23,7 +23,7 @@ export function ownOpenFilters(userId: string): { leads: LeadFilters; deals: Dea
 type Prospect = BaseRecord & { lead_id?: string | null };
 
 const isStep = (followUp: FollowUp | null): boolean =>
-  followUp !== null && !followUp.archived && isToDo(followUp);
+  followUp !== null && !followUp.archived && !followUp.parent_archived && isToDo(followUp);
 
 /** Whether any of these follow-ups is about a lead or a deal. */
 function concernedBy(changes: Change<FollowUp>[]): (prospect: Prospect) => boolean {

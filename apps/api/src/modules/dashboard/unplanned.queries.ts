@@ -22,10 +22,12 @@ function withoutStep(table: Table, filters: BaseFilters, links: Sql[]): Sql {
   )`;
 }
 
+const ofLiveLead = sql`f.lead_id = r.lead_id and not (select archived from leads l where l.id = f.lead_id)`;
+
 export function unplannedJson(userId: string): Sql {
   const own = ownOpenFilters(userId);
   return sql`json_build_object(
     'leads', ${withoutStep(leadRows, own.leads, [sql`f.lead_id = r.id`])},
-    'deals', ${withoutStep(dealRows, own.deals, [sql`f.deal_id = r.id`, sql`f.lead_id = r.lead_id`])}
+    'deals', ${withoutStep(dealRows, own.deals, [sql`f.deal_id = r.id`, ofLiveLead])}
   )`;
 }

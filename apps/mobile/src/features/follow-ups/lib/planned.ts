@@ -12,17 +12,23 @@ import type { Records } from "@/shared/lib/data/records";
 import { useList } from "@/shared/lib/data/use-list";
 import { useSavedRecord } from "@/shared/lib/data/use-record";
 
-/** These records' follow-ups that are on the device, in list order. */
-export function followUpsOf(records: Records, ...parentIds: (string | null)[]): FollowUp[] {
+/** A record's follow-ups that are on the device, in list order. */
+export function followUpsOf(records: Records, parentId: string | null): FollowUp[] {
   const own = records
     .all(followUps)
-    .filter((each) => !each.archived && parentIds.includes(parentOf(each).id));
+    .filter((each) => !each.archived && parentOf(each).id === parentId);
   return inOrder(followUps, own);
+}
+
+/** An archived lead's remind nobody, so they are no next step. */
+function withLeads(own: FollowUp[], ofLead: FollowUp[]): FollowUp[] {
+  return inOrder(followUps, [...own, ...ofLead.filter(({ parent_archived }) => !parent_archived)]);
 }
 
 /** A deal's follow-ups include those of its lead, which stay there when it is converted. */
 export function plannedFor(records: Records, { id }: Parent): FollowUp[] {
-  return followUpsOf(records, id, records.lookup(deals, id)?.lead_id ?? null);
+  const ofLead = followUpsOf(records, records.lookup(deals, id)?.lead_id ?? null);
+  return withLeads(followUpsOf(records, id), ofLead);
 }
 
 /** The same, asked of the server too. */
@@ -30,5 +36,5 @@ export function usePlannedFor(parent: Parent): FollowUp[] {
   const lead_id = useSavedRecord(deals, parent.id)?.lead_id;
   const own = useList(followUps, parentLink(parent)).items;
   const ofLead = useList(followUps, lead_id ? { lead_id } : parentLink(parent)).items;
-  return lead_id ? inOrder(followUps, [...own, ...ofLead]) : own;
+  return lead_id ? withLeads(own, ofLead) : own;
 }
