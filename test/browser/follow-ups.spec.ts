@@ -127,6 +127,20 @@ test("a call made from a half-typed follow-up keeps both notes", async ({ app, m
     .toMatchObject([{ outcome: "not_interested", notes: "Numbers? Parking?\nBooked elsewhere" }]);
 });
 
+test("a call made from a follow-up leaves the status that the user chose", async ({ app, mei }) => {
+  await mei.create("/follow-ups", { lead_id: lead.id, next_at: inHours(1) });
+  await app.signIn(mei, { tab: "Follow-ups" });
+  await app.holdCalls();
+  await app.row("Priya").click();
+  await app.chip("Rescheduled").click();
+  await app.press("Call Priya");
+  await app.chip("Not interested").click();
+  await app.fill({ Note: "Try later" });
+  await app.sheet.getByRole("button", { name: "Save" }).click();
+  await expect(app.field("Notes")).toHaveValue("Try later");
+  await expect(app.chip("Rescheduled")).toBeChecked();
+});
+
 test("a deal shows the call due on its lead, and a call from the deal takes its place", async ({
   app,
   mei,

@@ -23,7 +23,8 @@ function takeInCall(form: RecordForm<FollowUpFields>, called: FollowUp): void {
   if (!called.outcome || opened.outcome) return;
   const typed = form.getValues();
   const { status, outcome, next_at } = called;
-  if (!typed.outcome) form.change({ status, outcome, next_at });
+  const replanned = typed.status !== opened.status || typed.next_at !== opened.next_at;
+  if (!typed.outcome && !replanned) form.change({ status, outcome, next_at });
   const [before, after] = [opened.notes ?? "", called.notes ?? ""];
   const note = after.slice(after.startsWith(before) ? before.length : 0).trim();
   if (note && !typed.notes?.includes(note)) form.change({ notes: joinNotes(typed.notes, note) });
