@@ -1,3 +1,7 @@
+import { randomBytes } from "node:crypto";
+
+import sharp from "sharp";
+
 import { pdf, picture } from "../support/files";
 import { appOn } from "./support/app";
 import { expect, test } from "./support/fixtures";
@@ -112,6 +116,18 @@ test("without signal a plan is attached as it is, and the sync screen tells unse
   expect(await mei.list("/attachments")).toMatchObject([
     { file_name: "hall.png", size_bytes: plan.length },
   ]);
+});
+
+test("a PNG over the limit is scaled until it fits, and stays a PNG", async ({ app, mei }) => {
+  await mei.create("/tasks", { title: "Floor plan" });
+  await app.signIn(mei, { tab: "Tasks" });
+  await app.row("Floor plan").click();
+  const raw = { width: 2000, height: 1500, channels: 4 } as const;
+  const scan = await sharp(randomBytes(12_000_000), { raw }).png().toBuffer();
+  await app.attach("Files", { "scan.png": scan });
+  await expect
+    .poll(() => mei.list("/attachments"), { timeout: 60_000 })
+    .toMatchObject([{ file_name: "scan.png", mime_type: "image/png" }]);
 });
 
 test("check 11: an assignment reaches the colleague's open app, and opens the task @both", async ({

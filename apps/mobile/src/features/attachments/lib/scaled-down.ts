@@ -9,6 +9,12 @@ export function renamed(name: string, extension: string): string {
   return `${name.replace(/\.[^.]*$/, "")}.${extension}`;
 }
 
+/** The longer side at which a PNG is sure to fit: it takes up to four bytes a pixel, and a little more. */
+function pngSide(width: number, height: number): number {
+  const scale = Math.sqrt(attachmentLimits.bytes / (4.1 * width * height));
+  return Math.min(attachmentLimits.photoSide, Math.floor(Math.max(width, height) * scale));
+}
+
 /** A picture no larger than is useful. Anything else, and what the device cannot decode, stays as it is. */
 export async function scaledDown(file: PickedFile, bytes: number): Promise<PickedFile> {
   const type = attachmentTypes.get(extensionOf(file.name));
@@ -23,7 +29,7 @@ export async function scaledDown(file: PickedFile, bytes: number): Promise<Picke
   try {
     const context = holding(ImageManipulator.manipulate(file.uri));
     const { width, height } = holding(await context.renderAsync());
-    const side = attachmentLimits.photoSide;
+    const side = png ? pngSide(width, height) : attachmentLimits.photoSide;
     const oversized = Math.max(width, height) > side;
     if (!oversized && fits && type !== "image/heic") return file;
     const image = holding(
