@@ -49,21 +49,22 @@ export async function readForCaller(
 }
 
 /**
- * Like `readJson`, for a statement that searches. Part of a number reads the same in every phone region,
- * so the region comes with the answer, and only a number that it spells otherwise is sought again.
+ * Like `readJson`, for a statement that searches. A number's spelling depends on the phone region.
+ * Bare digits seldom change, so they are sought while it is asked for, and again only if they do.
  */
 export async function readSearched(
   database: UserDatabase,
   q: string | undefined = "",
   statement: (words: string[]) => Sql,
 ): Promise<string> {
-  const typed = wordsOf(q);
-  if (!mayBePhone(q)) return readJson(database, statement(typed));
-  const found = await database.first<{ json: string; region: Region }>(
-    sql`select json, (select region from organizations) from (${statement(typed)}) found`,
+  if (!mayBePhone(q)) return readJson(database, statement(wordsOf(q)));
+  const asTyped = /^[1-9]\d*$/.test(q) ? statement([q]) : sql`null`;
+  const found = await database.first<{ json: string | null; region: Region }>(
+    sql`select (${asTyped}) as json, region from organizations`,
   );
-  const words = found ? searchWords(q, found.region) : typed;
-  return found && words.join() === typed.join() ? found.json : readJson(database, statement(words));
+  if (!found) throw notFound("organization");
+  const words = searchWords(q, found.region);
+  return (words.join() === q && found.json) || readJson(database, statement(words));
 }
 
 export function readPage(
