@@ -8,29 +8,25 @@ import { ERASED, ERASED_NAME, type Mentions } from "./mentions";
  */
 export type Bond = "own" | "about" | null;
 
-/** What is left of the person's own records. The fields that reports count by are not among these. */
+/** The person's own records lose every other text. What reports count by stays. */
+const IMPERSONAL = ["industry"];
+
+/** What else becomes of those records. */
 const emptied: Partial<Record<Entity, Values>> = {
   lead: {
     first_name: ERASED_NAME,
     last_name: null,
     phone: "",
     email: null,
-    designation: null,
-    company_name: null,
-    company_address: null,
-    reference_name: null,
-    reference_phone: null,
-    notes: null,
   },
   contact: {
     full_name: ERASED_NAME,
-    designation: null,
     account_id: null,
     phone: null,
     email: null,
     whatsapp: null,
   },
-  follow_up: { notes: null, checkin_lat: null, checkin_lng: null },
+  follow_up: { checkin_lat: null, checkin_lng: null },
   comment: { text: ERASED, archived: true },
 };
 
@@ -73,7 +69,8 @@ export function withoutMentions<T>(value: T, mentions: Mentions, about: boolean)
 export function cleaned(kind: ListedKind, values: Values, mentions: Mentions, bond: Bond): Values {
   const changes: Values = {};
   for (const name of textColumns(kind).filter((each) => each in values)) {
-    const left = withoutMentions(values[name], mentions, bond !== null);
+    const theirs = bond === "own" && !IMPERSONAL.includes(name);
+    const left = theirs ? null : withoutMentions(values[name], mentions, bond !== null);
     if (JSON.stringify(left) !== JSON.stringify(values[name]))
       changes[name] = ALL_OR_NOTHING.includes(name) ? null : left;
   }
