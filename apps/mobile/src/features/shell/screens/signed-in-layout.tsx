@@ -35,13 +35,13 @@ export function SignedInLayout(): ReactNode {
           <View role="main" className="flex-1">
             <Stack
               screenLayout={sceneLayout}
-              screenOptions={{
+              screenOptions={({ route }) => ({
                 headerShown: false,
                 animation,
                 presentation,
                 // iOS 26 swipes back from anywhere, which would compete with dragging a zoomed photo.
-                fullScreenGestureEnabled: false,
-              }}
+                ...(route.name === "tasks/attachment/[id]" && { fullScreenGestureEnabled: false }),
+              })}
             />
           </View>
         </View>
