@@ -37,6 +37,7 @@ export * from "./tasks/task";
 export * from "./timeline";
 export * from "./values/characters";
 export * from "./values/days";
+export * from "./values/durations";
 export * from "./values/money";
 export * from "./values/once-each";
 export * from "./values/parse";

@@ -1,4 +1,4 @@
-import { dayIn, fold, instant } from "@placecard/domain";
+import { DAY_MS, dayIn, fold, instant } from "@placecard/domain";
 
 export const dateOrders = ["day-first", "month-first"] as const;
 export type DateOrder = (typeof dateOrders)[number];
@@ -8,7 +8,6 @@ const TIME = /[t ,]+\d{1,2}:\d{2}.*$/;
 /** "25 Mar 27" and "Mar-25-27". In "12-14 March" and "Dec 12 & 13", the second number is no year. */
 const SHORT_YEAR =
   /^(\p{L}+\.?, |(mon|tue|wed|thu|fri|sat|sun)\p{L}* )?\d+[^\d\p{L}]*\p{L}\D*\d\d$|^\p{L}+([-/.])\d+\3\d\d$/u;
-const DAY_MS = 86_400_000;
 
 let monthNames: string[][] | undefined;
 

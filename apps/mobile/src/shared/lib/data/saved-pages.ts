@@ -1,3 +1,4 @@
+import { DAY_MS } from "@placecard/domain";
 import type { Query, QueryClient } from "@tanstack/react-query";
 
 import type { Shelf } from "../device/shelf";
@@ -8,7 +9,7 @@ const BUDGET = 2_000_000;
 const LARGEST = 600_000;
 const MOST_PAGES = 20;
 const WRITE_AFTER_MS = 200;
-const OUTDATED_AFTER_MS = 14 * 24 * 60 * 60_000;
+const OUTDATED_AFTER_MS = 14 * DAY_MS;
 
 export type SavedPage = { key: DataKey; data: unknown; fetchedAt: number };
 

@@ -1,10 +1,8 @@
-import { dayIn, inZone, type Span } from "@placecard/domain";
+import { DAY_MS, dayIn, inZone, type Span } from "@placecard/domain";
 
 import { useIdentity } from "../session/use-session";
 import { calendarDayText, timeText } from "./dates";
 import { useHotelToday } from "./use-today";
-
-const DAY_MS = 24 * 60 * 60_000;
 
 export type HotelClock = {
   zone: string;

@@ -1,11 +1,9 @@
-import { dayIn } from "@placecard/domain";
+import { dayIn, MINUTE_MS } from "@placecard/domain";
 import { startOfToday } from "date-fns/startOfToday";
 import { useMemo, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { useIdentity } from "../session/use-session";
-
-const MINUTE_MS = 60_000;
 
 function onEachMinute(listener: () => void): () => void {
   const timer = setInterval(listener, MINUTE_MS);

@@ -1,9 +1,9 @@
-import type { Touch } from "@placecard/domain";
+import { DAY_MS, type Touch } from "@placecard/domain";
 
 import type { Shelf } from "../device/shelf";
 import type { OutboxEntry } from "./entry";
 
-const KEPT_MS = 30 * 24 * 60 * 60_000;
+const KEPT_MS = 30 * DAY_MS;
 
 /** A run of versions of one record in which every step was this user's own write. */
 export type OwnRun = { earlier: string[]; latest: string };
