@@ -92,6 +92,6 @@ export async function startProductionServer(databaseUrl: string, settings = {}) 
   return {
     origin,
     certFile,
-    stop: () => server.stop().finally(() => rm(folder, { recursive: true })),
+    stop: () => server.stop().finally(() => rm(folder, { recursive: true, force: true })),
   };
 }
