@@ -178,7 +178,7 @@ export function ListScreen<R extends BaseRecord>({
           getItemType={typeOf}
           maintainVisibleContentPosition={followTheTop}
           onEndReached={list.loadMore}
-          onEndReachedThreshold={2}
+          onEndReachedThreshold={1.5}
           {...pace}
           renderScrollComponent={ListScroller}
           refreshControl={refresher.control}
