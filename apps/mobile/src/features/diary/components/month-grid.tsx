@@ -12,15 +12,11 @@ import {
 import { clsx } from "clsx";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { format } from "date-fns/format";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, type ReactNode, useMemo } from "react";
 
-import { IconButton } from "@/shared/components/ui/button";
+import { CalendarHead } from "@/shared/components/ui/calendar-head";
 import { CalendarSheet } from "@/shared/components/ui/calendar-sheet";
 import { Box } from "@/shared/components/ui/elements";
-import { Icon } from "@/shared/components/ui/icon";
 import { MonthDays, SEVENTH } from "@/shared/components/ui/month-days";
 import { useSheet } from "@/shared/components/ui/sheet";
 import { Text } from "@/shared/components/ui/text";
@@ -118,24 +114,20 @@ export function MonthGrid({ day: chosen, diary, onChoose }: MonthGridProps): Rea
   const cells = useMemo(() => cellsOf(first, diary, zone), [first, diary, zone]);
   const start = startOfDayIn(first);
   const title = format(start, "MMMM yyyy");
-  const turn = (months: number) => (): void => onChoose(plusMonths(chosen, months));
 
   return (
     <Box>
-      <Box className="-mr-3 flex-row items-center pt-1">
-        <Touchable
-          aria-label={`${title}: ${t("diary.goToDate")}`}
-          onPress={calendar.show}
-          className="min-h-11 flex-1 flex-row items-center gap-1 rounded-small"
-        >
-          <Text variant="section" className="shrink">
-            {title}
-          </Text>
-          <Icon glyph={ChevronDown} size={16} tone="quiet" />
-        </Touchable>
-        <IconButton icon={ChevronLeft} label={t("dates.previousMonth")} onPress={turn(-1)} />
-        <IconButton icon={ChevronRight} label={t("dates.nextMonth")} onPress={turn(1)} />
-      </Box>
+      <CalendarHead
+        label={`${title}: ${t("diary.goToDate")}`}
+        onPress={calendar.show}
+        page="Month"
+        onTurn={(months) => onChoose(plusMonths(chosen, months))}
+        className="pt-1"
+      >
+        <Text variant="section" className="shrink">
+          {title}
+        </Text>
+      </CalendarHead>
       <MonthDays first={start} role="radiogroup">
         {cells.map((cell) => (
           <DayCell

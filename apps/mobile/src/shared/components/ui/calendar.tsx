@@ -5,19 +5,15 @@ import { endOfMonth } from "date-fns/endOfMonth";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 import { startOfMonth } from "date-fns/startOfMonth";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactNode, useState } from "react";
 import { Platform } from "react-native";
 
 import { useToday } from "@/shared/lib/format/use-today";
 import { t } from "@/shared/lib/i18n/i18n";
 
-import { IconButton } from "./button";
+import { CalendarHead, type CalendarPage } from "./calendar-head";
 import { Chips } from "./chips";
 import { Box } from "./elements";
-import { Icon } from "./icon";
 import { MonthDays, SEVENTH } from "./month-days";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -57,29 +53,24 @@ type CalendarProps = { value: Date | null; onChoose(day: Date): void };
 export function Calendar({ value, onChoose }: CalendarProps): ReactNode {
   const today = useToday();
   const [first, setFirst] = useState(() => startOfMonth(value ?? today));
-  const [page, setPage] = useState<"Month" | "Year">("Month");
+  const [page, setPage] = useState<CalendarPage>("Month");
   const title = format(first, page === "Month" ? "MMMM yyyy" : "yyyy");
-  const turn = (pages: number) => (): void =>
-    setFirst(addMonths(first, page === "Month" ? pages : pages * 12));
   const firstOf = (month: number): Date => new Date(first.getFullYear(), month);
 
   return (
     // As high as six weeks, so that the arrows stay under the thumb.
     <Box className="min-h-[336px]">
-      <Box className="-mr-3 flex-row items-center pb-1">
-        <Touchable
-          aria-label={`${title}: ${t(page === "Month" ? "dates.chooseMonth" : "dates.chooseDate")}`}
-          onPress={() => setPage(page === "Month" ? "Year" : "Month")}
-          className="min-h-11 flex-1 flex-row items-center gap-1 rounded-small"
-        >
-          <Text variant="strong" aria-live="polite" maxFontSizeMultiplier={1.3} className="shrink">
-            {title}
-          </Text>
-          <Icon glyph={ChevronDown} size={16} tone="quiet" />
-        </Touchable>
-        <IconButton icon={ChevronLeft} label={t(`dates.previous${page}`)} onPress={turn(-1)} />
-        <IconButton icon={ChevronRight} label={t(`dates.next${page}`)} onPress={turn(1)} />
-      </Box>
+      <CalendarHead
+        label={`${title}: ${t(page === "Month" ? "dates.chooseMonth" : "dates.chooseDate")}`}
+        onPress={() => setPage(page === "Month" ? "Year" : "Month")}
+        page={page}
+        onTurn={(pages) => setFirst(addMonths(first, page === "Month" ? pages : pages * 12))}
+        className="pb-1"
+      >
+        <Text variant="strong" aria-live="polite" maxFontSizeMultiplier={1.3} className="shrink">
+          {title}
+        </Text>
+      </CalendarHead>
       {page === "Month" ? (
         <MonthDays first={first} role="group">
           {eachDayOfInterval({ start: first, end: endOfMonth(first) }).map((day) => (
