@@ -13,7 +13,7 @@ import { useList } from "@/shared/lib/data/use-list";
 import { useSavedRecord } from "@/shared/lib/data/use-record";
 
 /** A record's follow-ups that are on the device, in list order. */
-export function followUpsOf(records: Records, parentId: string | null): FollowUp[] {
+export function followUpsOf(records: Records, parentId: string): FollowUp[] {
   const own = records
     .all(followUps)
     .filter((each) => !each.archived && parentOf(each).id === parentId);
@@ -27,8 +27,9 @@ function withLeads(own: FollowUp[], ofLead: FollowUp[]): FollowUp[] {
 
 /** A deal's follow-ups include those of its lead, which stay there when it is converted. */
 export function plannedFor(records: Records, { id }: Parent): FollowUp[] {
-  const ofLead = followUpsOf(records, records.lookup(deals, id)?.lead_id ?? null);
-  return withLeads(followUpsOf(records, id), ofLead);
+  const lead_id = records.lookup(deals, id)?.lead_id;
+  const own = followUpsOf(records, id);
+  return lead_id ? withLeads(own, followUpsOf(records, lead_id)) : own;
 }
 
 /** The same, asked of the server too. */
